@@ -1,0 +1,80 @@
+import {NO_ENTITLEMENT, type Entitlement} from 'core/entitlement';
+import {DAY} from 'core/time';
+import {BillingError, type BillingService} from './contract';
+import type {StorePurchase} from './NativeStoreBridge';
+import {offerTokenFor, plansFrom} from './offers';
+import type {StoreClient} from './storeClient';
+
+/** Play tells a phone no expiry date, so each good answer renews a lease. */
+const LEASE = 30 * DAY;
+
+const isPaid = ({state}: StorePurchase) => state === 'purchased';
+const isPending = ({state}: StorePurchase) => state === 'pending';
+
+/**
+ * Play lists a subscription while it is paid up or in its grace period, so an
+ * answer without one is a lapse. Paused and on-hold ones are marked suspended.
+ */
+export class PlayBilling implements BillingService {
+  private listedProductId: string | null = null;
+
+  constructor(
+    private readonly store: StoreClient,
+    private readonly now: () => number,
+  ) {}
+
+  async getProducts() {
+    return plansFrom(await this.store.offers());
+  }
+
+  async purchase(productId: string) {
+    // Play would sell the second plan to a subscriber and bill for both.
+    let purchases = await this.store.purchases();
+    if (!purchases.some(held => isPaid(held) || isPending(held))) {
+      const token = offerTokenFor(productId, await this.store.offers());
+      purchases = await this.store.buy(productId, token);
+    }
+    const entitlement = this.accept(purchases);
+    if (entitlement.active) {
+      return entitlement;
+    }
+    if (purchases.some(({isSuspended}) => isSuspended)) {
+      // Only Play's own page can resume it or repair its payment.
+      await this.openManage();
+      throw new BillingError('pending');
+    }
+    throw new BillingError(purchases.some(isPending) ? 'pending' : 'failed');
+  }
+
+  async restore() {
+    const entitlement = await this.getEntitlement();
+    if (!entitlement.active) {
+      // That answer may be Play's cache. Asking for prices tests the network.
+      await this.store.offers();
+    }
+    return entitlement;
+  }
+
+  async getEntitlement() {
+    return this.accept(await this.store.purchases());
+  }
+
+  openManage() {
+    return this.store.manage(this.listedProductId);
+  }
+
+  onChange(listener: () => void) {
+    return this.store.onChange(listener);
+  }
+
+  /** Play refunds a purchase that goes unacknowledged for three days. */
+  private accept(purchases: StorePurchase[]): Entitlement {
+    const paid = purchases.filter(isPaid);
+    const live = paid.find(({isSuspended}) => !isSuspended);
+    this.store.settle(paid);
+    this.listedProductId = (live ?? paid[0])?.productId ?? null;
+    return live
+      ? {active: true, productId: live.productId, expiresAt: this.now() + LEASE}
+      : NO_ENTITLEMENT;
+  }
+}
