@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BilliardsStats</string>
+    <string name="app_name">Billiards Stats</string>
 </resources>
