@@ -1,3 +1,47 @@
+import moment from 'moment';
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+
+/** A stretch of local time; `end` is the first instant after it. */
+export interface Period {
+  start: number;
+  end: number;
+}
+
+/** Monday to Sunday. Plain dates, because launch needs one per week played. */
+export function weekOf(instant: number): Period {
+  const date = new Date(instant);
+  const year = date.getFullYear();
+  const month = date.getMonth();
+  const monday = date.getDate() - ((date.getDay() + 6) % 7);
+  return {
+    start: new Date(year, month, monday).getTime(),
+    end: new Date(year, month, monday + 7).getTime(),
+  };
+}
+
+export const weekKey = (instant: number) =>
+  moment(instant).format('GGGG-[W]WW');
+
+export function monthOf(instant: number): Period {
+  const month = moment(instant);
+  return {
+    start: month.startOf('month').valueOf(),
+    end: month.endOf('month').valueOf() + 1,
+  };
+}
+
+/** The same time of day, whatever the clocks did in between. */
+export const addDays = (instant: number, days: number) =>
+  moment(instant).add(days, 'days').valueOf();
+
+export const isSameDay = (first: number, second: number) =>
+  moment(first).isSame(second, 'day');
+
+/** The next 19:00 that leaves time for a reminder. */
+export function nextEvening(now: number) {
+  const tonight = moment(now).startOf('day').hour(19).valueOf();
+  return tonight > now + HOUR ? tonight : addDays(tonight, 1);
+}

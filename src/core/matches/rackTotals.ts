@@ -1,0 +1,51 @@
+import type {Rack} from './match';
+
+export interface RackTotals {
+  racks: number;
+  /** 0 when no run was recorded. */
+  highRun: number;
+  highRunIndex: number;
+  breakAndRuns: number;
+  breakAndRunsInARow: number;
+  safetiesAttempted: number;
+  safetiesSuccessful: number;
+  fouls: number;
+}
+
+export function totalRacks(racks: readonly Rack[]): RackTotals {
+  let highRun = 0;
+  let highRunIndex = 0;
+  let breakAndRuns = 0;
+  let breakAndRunsInARow = 0;
+  let inARow = 0;
+  let safetiesAttempted = 0;
+  let safetiesSuccessful = 0;
+  let fouls = 0;
+  for (let index = 0; index < racks.length; index++) {
+    const rack = racks[index]!;
+    if (rack.highRun >= highRun) {
+      highRun = rack.highRun;
+      highRunIndex = index;
+    }
+    if (rack.breakAndRun) {
+      breakAndRuns++;
+      inARow++;
+      breakAndRunsInARow = Math.max(breakAndRunsInARow, inARow);
+    } else {
+      inARow = 0;
+    }
+    safetiesAttempted += rack.safetiesAttempted;
+    safetiesSuccessful += rack.safetiesSuccessful;
+    fouls += rack.fouls;
+  }
+  return {
+    racks: racks.length,
+    highRun,
+    highRunIndex,
+    breakAndRuns,
+    breakAndRunsInARow,
+    safetiesAttempted,
+    safetiesSuccessful,
+    fouls,
+  };
+}

@@ -1,0 +1,116 @@
+/**
+ * A sorted list cut into immutable pages. A change replaces only the pages
+ * that it touches, so storage and figures find their work by reference.
+ */
+export type Paged<Item> = readonly Page<Item>[];
+export type Page<Item> = readonly Item[];
+export type Order<Item> = (first: Item, second: Item) => number;
+
+export interface Identified {
+  id: string;
+}
+
+const PAGE_SIZE = 64;
+
+export const byId: Order<Identified> = (first, second) =>
+  first.id < second.id ? -1 : Number(first.id > second.id);
+
+export function paginate<Item>(sorted: readonly Item[]): Paged<Item> {
+  const pages = [];
+  for (let start = 0; start < sorted.length; start += PAGE_SIZE) {
+    pages.push(sorted.slice(start, start + PAGE_SIZE));
+  }
+  return pages;
+}
+
+export const allItems = <Item>(pages: Paged<Item>): Item[] =>
+  ([] as Item[]).concat(...pages);
+
+export const countItems = (pages: Paged<unknown>) =>
+  pages.reduce((count, page) => count + page.length, 0);
+
+/** Searches from the end, where the records in use are. */
+export function findLast<Item>(
+  pages: Paged<Item>,
+  isWanted: (item: Item) => boolean,
+): Item | undefined {
+  for (let pageIndex = pages.length - 1; pageIndex >= 0; pageIndex--) {
+    const page = pages[pageIndex]!;
+    for (let index = page.length - 1; index >= 0; index--) {
+      if (isWanted(page[index]!)) {
+        return page[index];
+      }
+    }
+  }
+  return undefined;
+}
+
+export const findById = <Item extends Identified>(
+  pages: Paged<Item>,
+  id: string | null,
+) => findLast(pages, item => item.id === id);
+
+/** Replaces each item, or drops it on null. Unchanged pages keep their identity. */
+export function revise<Item>(
+  pages: Paged<Item>,
+  change: (item: Item) => Item | null,
+): Paged<Item> {
+  const revised = pages.map(page =>
+    page.every(item => change(item) === item)
+      ? page
+      : page.flatMap(item => change(item) ?? []),
+  );
+  return revised.every((page, index) => page === pages[index])
+    ? pages
+    : revised.filter(page => page.length > 0);
+}
+
+export const removeById = <Item extends Identified>(
+  pages: Paged<Item>,
+  id: string,
+) => revise(pages, item => (item.id === id ? null : item));
+
+export function insert<Item>(
+  pages: Paged<Item>,
+  item: Item,
+  order: Order<Item>,
+): Paged<Item> {
+  let index = pages.length - 1;
+  while (index > 0 && order(item, pages[index]![0]!) < 0) {
+    index--;
+  }
+  const page = pages[index] ?? [];
+  const grown = [...page];
+  const later = page.findIndex(other => order(item, other) < 0);
+  grown.splice(later < 0 ? page.length : later, 0, item);
+  // Inner pages get slack, so that back-filling does not split at every entry.
+  const capacity = index === pages.length - 1 ? PAGE_SIZE : 2 * PAGE_SIZE - 1;
+  const result = [...pages];
+  result.splice(
+    Math.max(index, 0),
+    1,
+    ...(grown.length > capacity ? paginate(grown) : [grown]),
+  );
+  return result;
+}
+
+export const upsert = <Item extends Identified>(
+  pages: Paged<Item>,
+  item: Item,
+  order: Order<Item>,
+) => insert(removeById(pages, item.id), item, order);
+
+/** Remembers a result for as long as its argument lives. */
+export function memoByReference<Key extends object, Result extends {}>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const results = new WeakMap<Key, Result>();
+  return key => {
+    let result = results.get(key);
+    if (result === undefined) {
+      result = compute(key);
+      results.set(key, result);
+    }
+    return result;
+  };
+}

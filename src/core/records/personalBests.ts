@@ -1,0 +1,30 @@
+import {inPlayOrder, type Match} from 'core/matches/match';
+import {totalRacks} from 'core/matches/rackTotals';
+import {findLast, type Paged} from 'core/paging';
+
+// The least that is worth a badge: one break-and-run is not yet "in a row".
+const LEAST = {highRun: 1, breakAndRuns: 1, breakAndRunsInARow: 2};
+
+export interface PersonalBest {
+  kind: keyof typeof LEAST;
+  count: number;
+}
+
+/** What the match did better than every earlier one in its discipline. */
+export function personalBests(
+  pages: Paged<Match>,
+  match: Match,
+): PersonalBest[] {
+  const totals = totalRacks(match.racks);
+  const wasEqualled = ({kind, count}: PersonalBest) =>
+    findLast(
+      pages,
+      other =>
+        other.discipline === match.discipline &&
+        inPlayOrder(other, match) < 0 &&
+        totalRacks(other.racks)[kind] >= count,
+    );
+  return (Object.keys(LEAST) as PersonalBest['kind'][])
+    .map(kind => ({kind, count: totals[kind]}))
+    .filter(best => best.count >= LEAST[best.kind] && !wasEqualled(best));
+}

@@ -1,0 +1,41 @@
+import type {DisciplineRules} from 'core/matches/disciplines';
+import type {Records} from './records';
+
+const BANDS_OF_LONG_RUNS = 10;
+
+export interface RunBand {
+  from: number;
+  /** Infinity for the last band, which takes every longer run. */
+  to: number;
+  racks: number;
+}
+
+/** Racks whose high run lies in `from`–`to`. */
+export const racksWithRun = (
+  {racksByRun}: Records,
+  from: number,
+  to = Infinity,
+) =>
+  Object.entries(racksByRun).reduce(
+    (sum, [length, racks]) =>
+      Number(length) >= from && Number(length) <= to ? sum + racks : sum,
+    0,
+  );
+
+/** Racks by length of run. A run of 0 was not recorded, so it has no band. */
+export function runBands(records: Records, rules: DisciplineRules): RunBand[] {
+  const longest = records.topRuns[0]?.length ?? 0;
+  const step = rules.runStep;
+  const lastStart =
+    step === 1
+      ? (rules.clearance ?? Math.min(longest, rules.longestRun ?? longest))
+      : Math.min(longest, step * BANDS_OF_LONG_RUNS);
+  const bands = [];
+  for (let start = step === 1 ? 1 : 0; start <= lastStart; start += step) {
+    const from = Math.max(start, 1);
+    const end = start + step - 1;
+    const to = start + step > lastStart && longest > end ? Infinity : end;
+    bands.push({from, to, racks: racksWithRun(records, from, to)});
+  }
+  return bands;
+}

@@ -1,0 +1,22 @@
+import {allItems, type Paged} from 'core/paging';
+import {MINUTE} from 'core/time';
+import {isUpcoming, type LeagueEvent} from './event';
+
+// Android keeps 50 pending triggers and iOS about 64.
+const MAX_PENDING_REMINDERS = 45;
+
+export const reminderTime = (event: LeagueEvent) =>
+  event.startsAt - event.reminderMinutes * MINUTE;
+
+/** Scheduling an id again replaces its reminder, so an event never has two. */
+export const reminderId = (event: LeagueEvent) => `event-${event.id}`;
+
+export const isTooLateToRemind = (event: LeagueEvent, now: number) =>
+  isUpcoming(event, now) && reminderTime(event) <= now;
+
+/** The events whose reminders should be pending now, soonest first. */
+export const eventsToRemind = (events: Paged<LeagueEvent>, now: number) =>
+  allItems(events)
+    .filter(event => reminderTime(event) > now)
+    .sort((first, second) => reminderTime(first) - reminderTime(second))
+    .slice(0, MAX_PENDING_REMINDERS);

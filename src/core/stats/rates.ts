@@ -1,0 +1,25 @@
+import type {Result} from 'core/matches/match';
+
+export interface WinLoss {
+  wins: number;
+  losses: number;
+}
+
+export const NO_RESULTS: WinLoss = {wins: 0, losses: 0};
+
+export const played = ({wins, losses}: WinLoss) => wins + losses;
+
+export const withResult = ({wins, losses}: WinLoss, result: Result): WinLoss =>
+  result === 'win' ? {wins: wins + 1, losses} : {wins, losses: losses + 1};
+
+/** Null when there is nothing to divide by: an unrecorded rate is not 0. */
+export function ratio(part: number, whole: number, decimals: number) {
+  const scale = 10 ** decimals;
+  return whole === 0 ? null : Math.round((part * scale) / whole) / scale;
+}
+
+export const percent = (part: number, whole: number, decimals = 0) =>
+  ratio(part * 100, whole, decimals);
+
+export const winRate = (results: WinLoss) =>
+  percent(results.wins, played(results));

@@ -1,0 +1,8 @@
+import {useDispatch, useSelector} from 'react-redux';
+import type {AppDispatch, RootState} from './store';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** The time to the minute, for labels and lists that age. */
+export const useNow = () => useAppSelector(state => state.device.now);

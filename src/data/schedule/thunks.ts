@@ -1,0 +1,107 @@
+import {allItems} from 'core/paging';
+import {cleanEvent, isUpcoming, type LeagueEvent} from 'core/schedule/event';
+import {
+  eventsToRemind,
+  reminderId,
+  reminderTime,
+} from 'core/schedule/reminders';
+import {eventDeleted, eventSaved, remindersLinked} from 'data/career/slice';
+import {reminderAccessRead, schedulingSettled} from 'data/device/slice';
+import {commit} from 'data/device/thunks';
+import type {AppThunk} from 'data/store';
+import type {ReminderScheduler} from 'services/reminders/contract';
+
+const matchRemindersToEvents =
+  (): AppThunk =>
+  async (dispatch, getState, {reminders, clock, describeEvent}) => {
+    const access = await reminders.getAccess();
+    dispatch(reminderAccessRead(access));
+    const pending = await reminders.pendingIds();
+    const events = getState().career.leagueEvents;
+    const now = clock.now();
+    const wanted =
+      access.notifications === 'allowed' ? eventsToRemind(events, now) : [];
+    // Android may still deliver a reminder that is a little overdue.
+    const overdue = allItems(events).filter(
+      event =>
+        isUpcoming(event, now) &&
+        reminderTime(event) <= now &&
+        pending.some(id => id === event.notificationId),
+    );
+
+    const links = new Map(overdue.map(event => [event.id, reminderId(event)]));
+    const kept = [...wanted, ...overdue].map(reminderId);
+    for (const id of pending.filter(other => !kept.includes(other))) {
+      await reminders.cancel(id);
+    }
+    // All are set again, because the zone or the alarm permission may have changed.
+    const outcomes = await Promise.allSettled(
+      wanted.map(async event => {
+        const id = reminderId(event);
+        const at = reminderTime(event);
+        await reminders.schedule({id, at, ...describeEvent(event)});
+        links.set(event.id, id);
+      }),
+    );
+    dispatch(remindersLinked(links));
+    const hasFailed = outcomes.some(({status}) => status === 'rejected');
+    dispatch(schedulingSettled({hasFailed}));
+  };
+
+const lastRuns = new WeakMap<ReminderScheduler, Promise<unknown>>();
+
+/** Makes the pending reminders those that the events call for. Never rejects. */
+export const reconcileReminders =
+  (): AppThunk =>
+  async (dispatch, _getState, {reminders}) => {
+    // One at a time, or an older run could set what a newer one has cancelled.
+    const run = Promise.resolve(lastRuns.get(reminders))
+      .then(() => dispatch(matchRemindersToEvents()))
+      .catch(() => dispatch(schedulingSettled({hasFailed: true})));
+    lastRuns.set(reminders, run);
+    await run;
+  };
+
+const askForNotifications =
+  (): AppThunk =>
+  async (dispatch, _getState, {reminders}) => {
+    // If the prompt fails, the access that is read next still tells the truth.
+    await reminders.requestAccess().catch(() => {});
+    await dispatch(reconcileReminders());
+  };
+
+export const saveEvent =
+  (entry: LeagueEvent): AppThunk =>
+  async (dispatch, _getState, {clock}) => {
+    const event = {...cleanEvent(entry), notificationId: null};
+    await dispatch(commit(eventSaved(event)));
+    await dispatch(
+      reminderTime(event) > clock.now()
+        ? askForNotifications()
+        : reconcileReminders(),
+    );
+  };
+
+export const deleteEvent =
+  (id: string): AppThunk =>
+  async dispatch => {
+    await Promise.all([
+      dispatch(commit(eventDeleted(id))),
+      dispatch(reconcileReminders()),
+    ]);
+  };
+
+/** The system's prompt if it still offers one, and otherwise its settings. */
+export const allowNotifications =
+  (): AppThunk =>
+  async (dispatch, getState, {reminders}) => {
+    await dispatch(askForNotifications());
+    if (getState().device.reminderAccess.notifications !== 'allowed') {
+      await reminders.openNotificationSettings();
+    }
+  };
+
+export const allowExactAlarms =
+  (): AppThunk =>
+  (_dispatch, _getState, {reminders}) =>
+    reminders.openAlarmSettings();

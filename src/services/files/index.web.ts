@@ -1,0 +1,30 @@
+import type {FileService} from './contract';
+
+let downloads: string[] = [];
+
+export const files: FileService = {
+  async share({name, mimeType, text}) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+    link.download = name;
+    link.click();
+    downloads.push(link.href);
+  },
+
+  pick: () =>
+    new Promise(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.oncancel = () => resolve(null);
+      input.onchange = () => {
+        const file = input.files?.[0];
+        resolve(file ? {bytes: file.size, readText: () => file.text()} : null);
+      };
+      input.click();
+    }),
+
+  async clearCopies() {
+    downloads.forEach(url => URL.revokeObjectURL(url));
+    downloads = [];
+  },
+};

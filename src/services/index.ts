@@ -1,0 +1,22 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {LeagueEvent} from 'core/schedule/event';
+import type {BillingService} from './billing/contract';
+import type {Clock} from './clock/contract';
+import type {FileService} from './files/contract';
+import type {Reminder, ReminderScheduler} from './reminders/contract';
+
+export type KeyValueStore = Pick<
+  AsyncStorage,
+  'getItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
+>;
+
+/** Everything that the app asks of the world outside it. */
+export interface Services {
+  storage: KeyValueStore;
+  billing: BillingService;
+  reminders: ReminderScheduler;
+  files: FileService;
+  clock: Clock;
+  newId(): string;
+  describeEvent(event: LeagueEvent): Pick<Reminder, 'title' | 'body'>;
+}

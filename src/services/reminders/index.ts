@@ -1,0 +1,84 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  TriggerType,
+} from '@notifee/react-native';
+import {Linking, Platform} from 'react-native';
+import type {ReminderAccess, ReminderScheduler} from './contract';
+
+const CHANNEL_ID = 'league-reminders';
+
+async function getAccess(): Promise<ReminderAccess> {
+  const {authorizationStatus, android} =
+    await notifee.getNotificationSettings();
+  const isRefused =
+    authorizationStatus === AuthorizationStatus.DENIED ||
+    (await notifee.isChannelBlocked(CHANNEL_ID));
+  const isUnasked = authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
+  return {
+    notifications: isRefused ? 'denied' : isUnasked ? 'unasked' : 'allowed',
+    exactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
+  };
+}
+
+// Android reads a notification's title and body as HTML.
+const asPlainText = (text: string) =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+
+export function createReminders(
+  _now: () => number,
+  channelName: string,
+): ReminderScheduler {
+  // A reminder needs no work in the background, but Notifee warns without a handler.
+  notifee.onBackgroundEvent(async () => {});
+
+  return {
+    getAccess,
+    async requestAccess() {
+      await notifee.requestPermission();
+    },
+    pendingIds: () => notifee.getTriggerNotificationIds(),
+    async schedule({id, at, title, body}) {
+      const {exactAlarms} = await getAccess();
+      const channelId = await notifee.createChannel({
+        id: CHANNEL_ID,
+        name: channelName,
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      });
+      await notifee.createTriggerNotification(
+        {
+          id,
+          title: asPlainText(title),
+          body: asPlainText(body),
+          android: {
+            channelId,
+            smallIcon: 'ic_notification',
+            pressAction: {id: 'default'},
+          },
+          ios: {sound: 'default'},
+        },
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: at,
+          alarmManager: {
+            // Notifee silently skips an exact alarm that is not permitted.
+            type: exactAlarms
+              ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+              : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+          },
+        },
+      );
+    },
+    cancel: id => notifee.cancelTriggerNotification(id),
+    openNotificationSettings: () =>
+      Platform.OS === 'android'
+        ? notifee.openNotificationSettings()
+        : Linking.openSettings(),
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  };
+}
