@@ -21,7 +21,11 @@ async function openReadable(
   names: StandInNames,
 ): Promise<Opening> {
   try {
-    await setAside(services.storage, loaded.damagedValues, services.clock.now());
+    await setAside(
+      services.storage,
+      loaded.damagedValues,
+      services.clock.now(),
+    );
   } catch {
     return {status: 'unreadable'};
   }
@@ -39,7 +43,9 @@ export async function openStore(services: Services): Promise<Opening> {
   try {
     loaded = await loadStorage(services.storage);
   } catch (error) {
-    return {status: error instanceof NewerStorageError ? 'newer' : 'unreadable'};
+    return {
+      status: error instanceof NewerStorageError ? 'newer' : 'unreadable',
+    };
   }
   const {lostRows, isSalvaged} = loaded;
   if (isSalvaged || Object.keys(lostRows).length > 0) {

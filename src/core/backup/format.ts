@@ -3,6 +3,7 @@ import {DRILL_UNITS} from 'core/drills/drill';
 import type {Problem} from 'core/input/problems';
 import {cleanLine} from 'core/input/text';
 import {DISCIPLINES} from 'core/matches/disciplines';
+import {RESULTS} from 'core/matches/match';
 import {REMINDER_LEADS} from 'core/schedule/event';
 
 export const BACKUP_FORMAT = 'billiards-stats-backup';
@@ -33,8 +34,7 @@ export class BackupError extends Error {
   }
 }
 
-const ISO_TIME =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 // Date.parse would quietly turn 30 February into March.
 const isRealDay = (text: string) =>
@@ -75,7 +75,7 @@ export const RECORD_SHAPES = {
     forfeit: v.boolean(),
     myScore: v.number(),
     oppScore: v.number(),
-    result: v.picklist(['win', 'loss']),
+    result: v.picklist(RESULTS),
     isLeague: v.boolean(),
     notes: v.string(),
     createdAt: time,

@@ -126,7 +126,12 @@ export function mergeBackup(career: Career, backup: Backup): Merge {
     career: {
       opponents: settle('opponents', career.opponents, rivals, byId),
       matches: settle('matches', career.matches, matches, inPlayOrder),
-      drills: settle('drills', career.drills, mergeDrills(career, backup), byId),
+      drills: settle(
+        'drills',
+        career.drills,
+        mergeDrills(career, backup),
+        byId,
+      ),
       drillSessions: settle(
         'drillSessions',
         career.drillSessions,

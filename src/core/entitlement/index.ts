@@ -23,6 +23,11 @@ export const PRODUCT_IDS = {
 
 export type PlanPeriod = keyof typeof PRODUCT_IDS;
 
+export const PLAN_PERIODS = Object.keys(PRODUCT_IDS) as PlanPeriod[];
+
+export const periodOf = (productId: string | null | undefined) =>
+  PLAN_PERIODS.find(period => PRODUCT_IDS[period] === productId);
+
 export interface Plan {
   productId: string;
   period: PlanPeriod;

@@ -1,10 +1,21 @@
 import {numberText} from 'core/input/text';
-import {RULES, type Discipline} from 'core/matches/disciplines';
+import {
+  RULES,
+  rulesOf,
+  type Discipline,
+  type DisciplineRules,
+} from 'core/matches/disciplines';
 import type {Result, Score, Targets} from 'core/matches/match';
 import {resultByScore} from 'core/matches/result';
 import type {Habits} from './habits';
 import {usualRace, type MatchEntry} from './matchEntry';
-import {isBlankRack, stepCount, withImpliedRun} from './rackEntry';
+import {
+  BLANK_RACK,
+  isBlankRack,
+  stepCount,
+  withImpliedRun,
+  type RackEntry,
+} from './rackEntry';
 import {scoreOf, shownRacks} from './readEntry';
 
 /** What one tap does to the form. */
@@ -68,6 +79,22 @@ export const nameResult =
       entry.format === 'race' && score && resultByScore(score) === result;
     return {namedResult: followsScore ? null : result};
   };
+
+/** Touching one row keeps every row that is shown. */
+export const changeRack =
+  (
+    index: number,
+    change: (rack: RackEntry, rules: DisciplineRules) => RackEntry,
+  ): Change =>
+  entry => ({
+    racks: shownRacks(entry).map((rack, other) =>
+      other === index ? change(rack, rulesOf(entry.discipline)) : rack,
+    ),
+  });
+
+export const addRack: Change = entry => ({
+  racks: [...shownRacks(entry), BLANK_RACK],
+});
 
 export const removeRack =
   (index: number): Change =>

@@ -2,13 +2,19 @@ import {numberText} from 'core/input/text';
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
 import {resultByScore, targetsOf} from 'core/matches/result';
+import type {Opponent} from 'core/rivals/opponent';
 import type {Habits} from './habits';
 import {toRackEntry, type RackEntry} from './rackEntry';
 
 /** A rival with no id is created when the match saves. */
 export type OpponentChoice =
-  | {kind: 'rival'; id: string | null; name: string}
-  | {kind: 'solo' | 'unknown'};
+  {kind: 'rival'; id: string | null; name: string} | {kind: 'solo' | 'unknown'};
+
+export const rivalChoice = ({id, name}: Opponent): OpponentChoice => ({
+  kind: 'rival',
+  id,
+  name,
+});
 
 /** The match form as typed, right or wrong. A stored one is a draft. */
 export interface MatchEntry {

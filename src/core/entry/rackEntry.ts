@@ -41,15 +41,13 @@ export const BLANK_RACK: RackEntry = {
   fouls: '',
 };
 
-export const readRack = memoByReference(
-  (entry: RackEntry): Rack => ({
-    breakAndRun: entry.breakAndRun,
-    highRun: parseNumber(entry.highRun) ?? 0,
-    safetiesAttempted: parseNumber(entry.safetiesAttempted) ?? 0,
-    safetiesSuccessful: parseNumber(entry.safetiesSuccessful) ?? 0,
-    fouls: parseNumber(entry.fouls) ?? 0,
-  }),
-);
+export const readRack = memoByReference((entry: RackEntry): Rack => ({
+  breakAndRun: entry.breakAndRun,
+  highRun: parseNumber(entry.highRun) ?? 0,
+  safetiesAttempted: parseNumber(entry.safetiesAttempted) ?? 0,
+  safetiesSuccessful: parseNumber(entry.safetiesSuccessful) ?? 0,
+  fouls: parseNumber(entry.fouls) ?? 0,
+}));
 
 export const isBlankRack = (entry: RackEntry) =>
   !entry.breakAndRun &&

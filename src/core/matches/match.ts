@@ -1,7 +1,9 @@
 import {byId, type Order} from 'core/paging';
 import type {Discipline} from './disciplines';
 
-export type Result = 'win' | 'loss';
+export const RESULTS = ['win', 'loss'] as const;
+
+export type Result = (typeof RESULTS)[number];
 
 /** The player's own play. A rack's index is its place in its match's list. */
 export interface Rack {

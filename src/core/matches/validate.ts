@@ -16,8 +16,7 @@ import {decideResult} from './result';
 
 /** What a player says about a match; a form may not have all of it yet. */
 export interface MatchFacts
-  extends Scoreline,
-    Pick<Match, 'playedAt' | 'venue' | 'notes' | 'racks'> {
+  extends Scoreline, Pick<Match, 'playedAt' | 'venue' | 'notes' | 'racks'> {
   discipline: Discipline | null;
   result: Result | null;
 }

@@ -1,4 +1,4 @@
-import type {MatchEntry} from 'core/entry/matchEntry';
+import {rivalChoice, type MatchEntry} from 'core/entry/matchEntry';
 import {checkDate, checkLength} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, searchKey} from 'core/input/text';
@@ -93,6 +93,6 @@ export function resultEntry(
     venue: event.venue,
     discipline: event.discipline,
     isLeague: true,
-    opponent: rival ? {kind: 'rival', id: rival.id, name: rival.name} : null,
+    opponent: rival ? rivalChoice(rival) : null,
   };
 }

@@ -45,3 +45,9 @@ export function nextEvening(now: number) {
   const tonight = moment(now).startOf('day').hour(19).valueOf();
   return tonight > now + HOUR ? tonight : addDays(tonight, 1);
 }
+
+/** The time of day of `instant`, moved to the date of `day`. */
+export function onDayOf(instant: number, day: number) {
+  const {years, months, date} = moment(day).toObject();
+  return moment(instant).set({year: years, month: months, date}).valueOf();
+}

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {inRoutineOrder} from 'core/drills/drill';
 import {progressTally} from 'core/drills/progress';
-import {habitsTally, rivalsByRecency} from 'core/entry/habits';
+import {habitsTally} from 'core/entry/habits';
 import type {Discipline} from 'core/matches/disciplines';
 import {allItems, findById} from 'core/paging';
 import {runningTally} from 'core/paging/runningTally';
@@ -20,7 +20,10 @@ const selectTimeZone = (state: RootState) => state.device.timeZone;
 const selectId = (_state: RootState, id: string) => id;
 
 export const selectMatch = createSelector([selectMatches, selectId], findById);
-export const selectRival = createSelector([selectOpponents, selectId], findById);
+export const selectRival = createSelector(
+  [selectOpponents, selectId],
+  findById,
+);
 export const selectDrill = createSelector(
   [selectDrillPages, selectId],
   findById,
@@ -69,10 +72,6 @@ export const selectStandings = createSelector(
 export const selectHabits = createSelector(
   [selectMatches],
   runningTally(habitsTally),
-);
-export const selectRivalsByRecency = createSelector(
-  [selectOpponents, selectHabits],
-  rivalsByRecency,
 );
 
 export const selectDrills = createSelector([selectDrillPages], pages => {

@@ -11,11 +11,7 @@ import {
   saveMatch,
   type Career,
 } from 'core/career';
-import {
-  inSessionOrder,
-  type Drill,
-  type DrillSession,
-} from 'core/drills/drill';
+import {inSessionOrder, type Drill, type DrillSession} from 'core/drills/drill';
 import {byId, removeById, revise, upsert} from 'core/paging';
 import type {Opponent} from 'core/rivals/opponent';
 import {inStartOrder, type LeagueEvent} from 'core/schedule/event';
@@ -25,9 +21,7 @@ import {inStartOrder, type LeagueEvent} from 'core/schedule/event';
  * Immer from walking the whole history to freeze it.
  */
 const change =
-  <Payload>(
-    apply: (career: Career, payload: Payload) => Partial<Career>,
-  ) =>
+  <Payload>(apply: (career: Career, payload: Payload) => Partial<Career>) =>
   (draft: Draft<Career>, {payload}: PayloadAction<Payload>) => {
     const career = original(draft) as Career;
     const changed = Object.entries(apply(career, payload)).filter(

@@ -10,13 +10,17 @@ import {everythingDeleted, matchSaved, rivalSaved} from './slice';
 export const saveMatch =
   (entry: MatchEntry): AppThunk =>
   (dispatch, _getState, {clock, newId}) =>
-    dispatch(commit(matchSaved({entry, now: clock.now(), newRivalId: newId()})));
+    dispatch(
+      commit(matchSaved({entry, now: clock.now(), newRivalId: newId()})),
+    );
 
 export const saveRival =
   (entry: RivalEntry): AppThunk =>
   (dispatch, getState, {clock}) => {
     const existing = findById(getState().career.opponents, entry.id);
-    return dispatch(commit(rivalSaved(toOpponent(entry, existing, clock.now()))));
+    return dispatch(
+      commit(rivalSaved(toOpponent(entry, existing, clock.now()))),
+    );
   };
 
 /** Keeps only the entitlement. Rejects if some copy could not be removed. */

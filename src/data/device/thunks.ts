@@ -2,9 +2,11 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import type {AppThunk} from 'data/store';
 import {readClock} from './slice';
 
-export const tick = (): AppThunk<void> => (dispatch, _getState, {clock}) => {
-  dispatch(readClock(clock));
-};
+export const tick =
+  (): AppThunk<void> =>
+  (dispatch, _getState, {clock}) => {
+    dispatch(readClock(clock));
+  };
 
 /** The id and time that a new record starts with. */
 export const freshStamp =
@@ -18,3 +20,8 @@ export const commit =
     dispatch(change);
     return stored();
   };
+
+export const flushChanges =
+  (): AppThunk =>
+  (_dispatch, _getState, {stored}) =>
+    stored();

@@ -34,7 +34,12 @@ export const mapLists = <Value>(valueOf: (list: ListName) => Value) =>
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const PageEntry = v.tuple([count, count, count, count]);
 
-export type PageEntry = [id: number, rows: number, chunks: number, length: number];
+export type PageEntry = [
+  id: number,
+  rows: number,
+  chunks: number,
+  length: number,
+];
 
 export const Versioned = v.object({version: v.number()});
 export const Manifest = v.object({
@@ -55,7 +60,7 @@ export function parseChunkKey(key: string) {
 
 export function toChunks(text: string) {
   const chunks = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     let end = start + CHUNK_LENGTH;
     // Half an emoji would not survive the store's UTF-8.
     if ((text.codePointAt(end - 1) ?? 0) > 0xffff) {

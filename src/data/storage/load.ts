@@ -91,7 +91,8 @@ export async function loadStorage(storage: KeyValueStore): Promise<Loaded> {
       const [, rows, , length] = entry;
       const pageKeys = chunkKeys(list, entry);
       const text = pageKeys.map(key => values[key] ?? '').join('');
-      const page = (isSalvaged || text.length === length) && readPage(list, text);
+      const page =
+        (isSalvaged || text.length === length) && readPage(list, text);
       if (page) {
         loaded.shelves[list].set(page, entry);
         continue;

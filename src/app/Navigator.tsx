@@ -1,0 +1,74 @@
+import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {SceneBoundary} from 'components/SceneBoundary';
+import {tick} from 'data/device/thunks';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {selectIsUnlocked} from 'data/subscription/thunks';
+import {PaywallScene} from 'features/subscription/Paywall';
+import type {Routes} from 'navigation';
+import {DrillDetailScene} from 'scenes/drill-detail';
+import {DrillFormScene} from 'scenes/drill-form';
+import {EventFormScene} from 'scenes/event-form';
+import {LegalScene} from 'scenes/legal';
+import {MatchDetailScene} from 'scenes/match-detail';
+import {MatchFormScene} from 'scenes/match-form';
+import {RecordsScene} from 'scenes/records';
+import {RivalDetailScene} from 'scenes/rival-detail';
+import {RivalFormScene} from 'scenes/rival-form';
+import {RoutineScene} from 'scenes/routine';
+import {SessionFormScene} from 'scenes/session-form';
+import {SettingsScene} from 'scenes/settings';
+import {colors} from 'theme';
+import {Tabs} from './Tabs';
+import {useLifecycle} from './useLifecycle';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {...DarkTheme.colors, background: colors.screen},
+};
+
+/** The gate: without an entitlement, the other routes do not exist. */
+export function Navigator() {
+  useLifecycle();
+  const dispatch = useAppDispatch();
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  return (
+    <NavigationContainer
+      theme={THEME}
+      documentTitle={{enabled: false}}
+      onStateChange={() => dispatch(tick())}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false}}
+        screenLayout={({children, navigation}) => (
+          <SceneBoundary
+            onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </SceneBoundary>
+        )}>
+        {isUnlocked ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="MatchForm" component={MatchFormScene} />
+            <Stack.Screen name="MatchDetail" component={MatchDetailScene} />
+            <Stack.Screen name="Records" component={RecordsScene} />
+            <Stack.Screen name="RivalDetail" component={RivalDetailScene} />
+            <Stack.Screen name="RivalForm" component={RivalFormScene} />
+            <Stack.Screen name="DrillDetail" component={DrillDetailScene} />
+            <Stack.Screen name="DrillForm" component={DrillFormScene} />
+            <Stack.Screen name="SessionForm" component={SessionFormScene} />
+            <Stack.Screen name="Routine" component={RoutineScene} />
+            <Stack.Screen name="EventForm" component={EventFormScene} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="Paywall" component={PaywallScene} />
+        )}
+        <Stack.Group navigationKey={isUnlocked ? 'unlocked' : 'locked'}>
+          <Stack.Screen name="Settings" component={SettingsScene} />
+          <Stack.Screen name="Legal" component={LegalScene} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,45 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {Platform} from 'react-native';
+import {Chip} from 'components/Chip';
+import {t} from 'i18n';
+import {formatDate, formatTime} from 'i18n/dates';
+import {colors} from 'theme';
+import type {DateTimeInputProps} from './props';
+
+export function DateTimeInput({label, value, onChange}: DateTimeInputProps) {
+  const picker = {
+    value: new Date(value),
+    onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
+  };
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...picker}
+        accessibilityLabel={label}
+        mode="datetime"
+        display="compact"
+        themeVariant="dark"
+        accentColor={colors.redText}
+      />
+    );
+  }
+  // Android has no picker for both at once.
+  return (
+    <>
+      <Chip
+        label={t('common.dateIs', {date: formatDate(value)})}
+        text={formatDate(value)}
+        icon="calendar-outline"
+        onPress={() => DateTimePickerAndroid.open({...picker, mode: 'date'})}
+      />
+      <Chip
+        label={t('common.timeIs', {time: formatTime(value)})}
+        text={formatTime(value)}
+        icon="clock-outline"
+        onPress={() => DateTimePickerAndroid.open({...picker, mode: 'time'})}
+      />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+export interface DateTimeInputProps {
+  label: string;
+  value: number;
+  isInvalid?: boolean;
+  onChange(instant: number): void;
+}

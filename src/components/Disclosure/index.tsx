@@ -1,0 +1,39 @@
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from 'theme';
+import {layout} from 'theme/layout';
+
+interface Props {
+  title: string;
+  summary?: string;
+  isOpen: boolean;
+  onToggle(): void;
+}
+
+/** The heading of a part that opens and closes. */
+export function Disclosure({title, summary, isOpen, onToggle}: Props) {
+  return (
+    <Touchable
+      label={summary ? `${title}, ${summary}` : title}
+      aria-expanded={isOpen}
+      onPress={onToggle}
+      style={[layout.row, styles.heading]}>
+      <View style={styles.words}>
+        <Text face="label">{title}</Text>
+        {summary ? (
+          <Text face="caption" color="muted" style={layout.shrink}>
+            {summary}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingHorizontal: spacing.xs},
+  words: {...layout.spread, flex: 1, justifyContent: 'flex-start'},
+});

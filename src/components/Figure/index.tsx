@@ -1,0 +1,103 @@
+import {StyleSheet, View} from 'react-native';
+import {cardStyles} from 'components/Card';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {t} from 'i18n';
+import {colors, spacing} from 'theme';
+import {layout} from 'theme/layout';
+import {useTextScale} from 'theme/textScale';
+
+interface Props {
+  label: string;
+  /** Null reads "—": it was not recorded. */
+  value: string | number | null | undefined;
+  detail?: string | null;
+  /** The detail is the value's unit, and is spoken with it. */
+  isUnit?: boolean;
+  variant?: 'half' | 'third' | 'hero' | 'line';
+  onPress?(): void;
+}
+
+const TILE_WIDTHS = {half: 132, third: 90};
+
+/** A statistic, spoken as "Win rate: 62%, 41–25". */
+export function Figure({
+  label,
+  value,
+  detail,
+  isUnit,
+  variant = 'half',
+  onPress,
+}: Props) {
+  const scale = useTextScale();
+  const shown = value ?? t('common.notRecorded');
+  const name = `${label}: ${shown}${detail ? `${isUnit ? '' : ','} ${detail}` : ''}`;
+  const style =
+    variant === 'half' || variant === 'third'
+      ? [
+          cardStyles.card,
+          styles.tile,
+          {flexBasis: TILE_WIDTHS[variant] * scale},
+        ]
+      : styles[variant];
+
+  const content =
+    variant === 'line' ? (
+      <>
+        <Text color="muted">{label}</Text>
+        <Text face="label" style={layout.shrink}>
+          {detail ? `${shown} · ${detail}` : shown}
+        </Text>
+      </>
+    ) : (
+      <>
+        <Text
+          face={variant === 'hero' ? 'label' : 'caption'}
+          color={variant === 'hero' ? 'text' : 'muted'}>
+          {label}
+        </Text>
+        <Text
+          face={variant === 'hero' ? 'hero' : 'figure'}
+          color={variant === 'hero' ? 'gold' : 'text'}>
+          {shown}
+        </Text>
+        {detail ? (
+          <Text
+            face="caption"
+            color="muted"
+            style={variant === 'hero' && layout.centeredText}>
+            {detail}
+          </Text>
+        ) : null}
+        {onPress && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" color="muted" size={18} />
+          </View>
+        )}
+      </>
+    );
+
+  return onPress ? (
+    <Touchable label={name} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={name} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {flexGrow: 1, flexShrink: 1, gap: 0, paddingVertical: 10},
+  hero: {
+    ...cardStyles.card,
+    gap: 0,
+    alignItems: 'center',
+    borderColor: colors.redText,
+    backgroundColor: colors.sunken,
+  },
+  line: layout.spread,
+  chevron: {position: 'absolute', right: spacing.xxs, top: '44%'},
+});

@@ -1,0 +1,83 @@
+import {useContext, useEffect, useRef, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {RevealContext} from 'components/ScrollArea/useReveal';
+import {colors, MIN_TARGET, radii, spacing} from 'theme';
+import {typography, type Typeface} from 'theme/typography';
+
+export interface InputProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  isInvalid?: boolean;
+  face?: Typeface;
+}
+
+export const NUMBER_INPUT = {
+  inputMode: 'numeric',
+  returnKeyType: 'done',
+  selectTextOnFocus: true,
+} as const;
+
+export const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  returnKeyType: 'done',
+} as const;
+
+export function Input({
+  label,
+  isInvalid,
+  face = 'input',
+  style,
+  ...rest
+}: InputProps) {
+  const ref = useRef<TextInput>(null);
+  const revealer = useContext(RevealContext);
+  const [isFocused, setFocused] = useState(false);
+  useEffect(() => {
+    if (isFocused) {
+      revealer?.keepInView(ref.current);
+      return () => revealer?.keepInView(null);
+    }
+  }, [isFocused, revealer]);
+
+  return (
+    <TextInput
+      ref={ref}
+      aria-label={label}
+      aria-invalid={isInvalid || undefined}
+      autoComplete="off"
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={typography[face].maxScale}
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.redText}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[
+        inputStyles.input,
+        typography[face].style,
+        rest.multiline && inputStyles.multiline,
+        style,
+        isFocused && inputStyles.focused,
+        isInvalid && inputStyles.invalid,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export const inputStyles = StyleSheet.create({
+  input: {
+    minWidth: MIN_TARGET,
+    minHeight: MIN_TARGET,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.sunken,
+    color: colors.text,
+  },
+  multiline: {minHeight: 72, maxHeight: 180, textAlignVertical: 'top'},
+  focused: {borderColor: colors.text},
+  invalid: {borderColor: colors.redText},
+});

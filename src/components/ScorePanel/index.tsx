@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'components/Text';
+import {colors, radii, spacing} from 'theme';
+
+interface Props {
+  player: string;
+  isLeading: boolean;
+  /** Makes the panel one spoken item, for a score that is only read. */
+  label?: string;
+  children: ReactNode;
+}
+
+export function ScorePanel({player, isLeading, label, children}: Props) {
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label === undefined ? undefined : 'group'}
+      aria-label={label}
+      style={[styles.panel, isLeading && styles.leading]}>
+      <Text face="label" numberOfLines={1} style={styles.player}>
+        {player}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    alignItems: 'center',
+    padding: 6,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.sunken,
+  },
+  leading: {borderColor: colors.redText},
+  player: {maxWidth: '100%', paddingHorizontal: spacing.xxs},
+});

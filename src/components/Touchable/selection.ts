@@ -1,0 +1,3 @@
+export const selectionProps = (isSelected: boolean | undefined) => ({
+  'aria-selected': isSelected,
+});

@@ -1,0 +1,34 @@
+export const paywall = {
+  eyebrow: 'Subscription',
+  headline: 'See your game improve',
+  logging: 'Log a match in four taps, in seven games',
+  records: 'High runs and break-and-runs, rack by rack',
+  rivals: 'Trends, rivals, drills and league reminders',
+  privacy: 'Offline and private, with CSV export',
+  yearly: 'Yearly',
+  monthly: 'Monthly',
+  yearlyPrice: '%{price} a year',
+  monthlyPrice: '%{price} a month',
+  dayTrial: '%{count}-day free trial',
+  weekTrial: '%{count}-week free trial',
+  monthTrial: '%{count}-month free trial',
+  yearTrial: '%{count}-year free trial',
+  afterTrial: 'Billed when the trial ends, unless you cancel',
+  billedNow: 'Billed today',
+  renewal:
+    'A subscription renews automatically at the price shown, until you cancel it in your store’s settings at least 24 hours before the period or trial ends.',
+  restore: 'Restore',
+  restoreNote:
+    'Restore brings back your purchase, not your history. History moves by backup file, and is never deleted when a subscription ends.',
+  waiting: 'Waiting for the store',
+  noPlans: 'The plans could not be loaded. Check your connection.',
+  purchaseCancelled: 'The purchase was cancelled.',
+  purchaseFailed: 'The purchase failed. Check your connection and try again.',
+  purchasePending:
+    'The purchase is waiting for approval or payment. The app opens once it goes through.',
+  restored: 'Your subscription is active.',
+  nothingToRestore: 'No active subscription was found for this store account.',
+  restoreFailed:
+    'The restore did not finish. Check your connection and try again.',
+  manageFailed: 'The store’s settings could not be opened.',
+};

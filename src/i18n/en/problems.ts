@@ -1,0 +1,43 @@
+import type {ProblemCode} from 'core/input/problems';
+
+const RACE_MISMATCH = "Scores don't match the race";
+
+const messages: Record<ProblemCode, string> = {
+  required: 'Fill this in',
+  notNumber: 'Enter a number with at most two decimals, such as 72.5',
+  notWhole: 'Enter a whole number',
+  negative: "This can't be negative",
+  negativePoints:
+    "A score can't be negative. Enter 0 and keep the real figure in the notes",
+  tooSmall: 'Enter %{min} or more',
+  tooLarge: "This can't be more than %{max}",
+  tooLong: 'Use at most %{max} characters',
+  dateOutOfRange: 'Choose a date from %{first} to %{last}',
+  nameRequired: 'Enter a name',
+  nameTaken: 'You already have a rival named %{name}',
+  disciplineRequired: 'Choose a discipline',
+  opponentRequired: 'Choose a rival, add a new one, or choose Solo',
+  scoreRequired: 'Enter both scores',
+  winnerRequired: 'Choose who won',
+  tie: "Ties aren't allowed",
+  raceTie: RACE_MISMATCH,
+  raceMismatch: RACE_MISMATCH,
+  handicapMismatch: RACE_MISMATCH,
+  resultMismatch: "The result doesn't match the scores and the race",
+  conflictingFormats: 'A match has only one of a race, a handicap or a forfeit',
+  soloWithRival: "A solo entry can't have a rival",
+  tooManyRacks: 'A match holds at most %{max} racks',
+  safetiesExceedAttempts:
+    "Successful safeties can't be more than the %{attempted} attempted",
+  belowBestScore:
+    'You have logged %{best}, which is more than a limit of %{max} allows',
+};
+
+export const problems = {
+  ...messages,
+  tieHint: 'For a walkover, choose Forfeit below',
+  raceTieHint: "Ties aren't allowed. One of you needs exactly %{raceTo}",
+  raceMismatchHint: 'One of you needs exactly %{myTarget}, and the other fewer',
+  handicapMismatchHint:
+    'Either you have exactly %{myTarget} or they have exactly %{oppTarget}, and the other falls short',
+};

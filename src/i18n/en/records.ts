@@ -1,0 +1,20 @@
+export const records = {
+  title: 'Records',
+  pointsHighest: 'Highest break',
+  ballsHighest: 'Highest run',
+  rateDetail: 'in %{rows} logged · %{rate}',
+  mostInAMatch: 'Most in a match',
+  mostInARow: 'Most in a row',
+  recent: 'Last 10 matches',
+  career: 'Career rate',
+  milestone: 'Breaks of %{length}+',
+  byMonth: 'Break-and-runs by month',
+  byLength: '%{rows} by length of run',
+  band: 'run of %{band} in %{rows}',
+  topRuns: 'Top runs',
+  topRun: 'Run of %{run}, %{opponent}, %{place}',
+  emptyTitle: 'No runs logged in %{discipline}',
+  emptyMessage:
+    'Open “%{section}” when you log a match and tap in your runs. Your records grow from there.',
+  soloLeftOut: 'Solo entries are left out, as chosen on Home.',
+};

@@ -1,0 +1,33 @@
+export const settings = {
+  title: 'Settings',
+  subscription: 'Subscription',
+  status: 'Status',
+  active: 'Active',
+  inactive: 'Not subscribed',
+  manage: 'Manage',
+  notifications: 'Notifications',
+  permission: 'Permission',
+  allowed: 'Allowed',
+  denied: 'Off',
+  unasked: 'Not asked yet',
+  data: 'Your data',
+  dataNote:
+    'Your history is on this phone only, and is left out of cloud backups. Save a backup file to move it to a new phone.',
+  exportCsv: 'Export CSV',
+  exportHint: 'Every match, for a spreadsheet',
+  exportEmptyHint: 'Log a match first',
+  exportFailed:
+    'The file could not be written. Free some storage space and try again.',
+  working: 'Working…',
+  deleteAll: 'Delete all data',
+  deleteHint: 'Keeps your subscription',
+  deleteTitle: 'Delete all data?',
+  deleteMessage:
+    'Every match, rival, drill and event on this phone is deleted, and all reminders are cancelled. This cannot be undone.',
+  deleteWord: 'DELETE',
+  deletePrompt: 'Type DELETE to confirm',
+  deleteWrongWord: 'Type the word DELETE first',
+  deleteConfirm: 'Delete everything',
+  deleted: 'All data was deleted.',
+  deleteFailed: 'Some files could not be removed. Try again.',
+};

@@ -1,0 +1,36 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import {useNavigation} from '@react-navigation/native';
+import type {MatchEntry} from 'core/entry/matchEntry';
+
+export type Routes = {
+  Tabs: undefined;
+  /** Edits `matchId`, resumes `draftId`, or starts a match from `prefilled`. */
+  MatchForm: {
+    matchId?: string;
+    draftId?: string;
+    prefilled?: Partial<MatchEntry>;
+  };
+  MatchDetail: {id: string};
+  Records: undefined;
+  RivalDetail: {id: string};
+  RivalForm: {id?: string};
+  DrillDetail: {id: string};
+  DrillForm: {id?: string};
+  SessionForm: {drillId: string};
+  Routine: undefined;
+  EventForm: {id?: string};
+  Paywall: undefined;
+  Settings: undefined;
+  Legal: {page: 'terms' | 'privacy'};
+};
+
+export type SceneProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export const useAppNavigation = () =>
+  useNavigation<NativeStackNavigationProp<Routes>>();

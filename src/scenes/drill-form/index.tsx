@@ -1,0 +1,71 @@
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Field} from 'components/Field';
+import {NUMBER_INPUT} from 'components/Input';
+import {Section} from 'components/Section';
+import {
+  checkDrill,
+  DRILL_UNITS,
+  newDrill,
+  toDrill,
+  toDrillEntry,
+} from 'core/drills/drill';
+import {selectDrillProgress, selectDrills} from 'data/career/selectors';
+import {drillSaved} from 'data/career/slice';
+import {commit} from 'data/device/thunks';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {t} from 'i18n';
+import type {SceneProps} from 'navigation';
+import {EntryForm} from 'scenes/shared/EntryForm';
+import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
+import {useFreshStamp} from 'scenes/shared/useFreshStamp';
+import {layout} from 'theme/layout';
+
+export function DrillFormScene({route}: SceneProps<'DrillForm'>) {
+  const dispatch = useAppDispatch();
+  const drills = useAppSelector(selectDrills).all;
+  const progress = useAppSelector(selectDrillProgress);
+  const fresh = useFreshStamp();
+  const existing = drills.find(({id}) => id === route.params.id);
+  return (
+    <EntryForm
+      title={t(existing ? 'practice.edit' : 'practice.add')}
+      initial={toDrillEntry(existing ?? newDrill(fresh.id, drills))}
+      check={entry => checkDrill(toDrill(entry), progress.get(entry.id)?.best)}
+      onSave={entry => dispatch(commit(drillSaved(toDrill(entry))))}>
+      {form => (
+        <>
+          <Field
+            {...fieldProps(form, 'name')}
+            autoFocus={!existing}
+            label={t('practice.name')}
+          />
+          <Field
+            {...fieldProps(form, 'description')}
+            multiline
+            label={t('practice.description')}
+            placeholder={t('practice.optional')}
+          />
+          <Section title={t('practice.unit')}>
+            <View style={layout.wrap}>
+              {DRILL_UNITS.map(unit => (
+                <Chip
+                  key={unit}
+                  label={t(`practice.${unit}`)}
+                  isSelected={unit === form.values.unit}
+                  onPress={() => form.onChange({unit})}
+                />
+              ))}
+            </View>
+          </Section>
+          <Field
+            {...NUMBER_INPUT}
+            {...fieldProps(form, 'maxScore')}
+            label={t('practice.maxScore')}
+            placeholder={t('practice.optional')}
+          />
+        </>
+      )}
+    </EntryForm>
+  );
+}

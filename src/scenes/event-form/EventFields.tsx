@@ -1,0 +1,68 @@
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Field} from 'components/Field';
+import {NAME_INPUT} from 'components/Input';
+import {Message} from 'components/Message';
+import {Section} from 'components/Section';
+import {
+  isUpcoming,
+  REMINDER_LEADS,
+  type LeagueEvent,
+} from 'core/schedule/event';
+import {isTooLateToRemind} from 'core/schedule/reminders';
+import {useNow} from 'data/hooks';
+import {t} from 'i18n';
+import {DisciplineChips} from 'scenes/shared/DisciplineChips';
+import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
+import type {FormControls} from 'scenes/shared/EntryForm/useEntryForm';
+import {WhenField} from 'scenes/shared/WhenField';
+import {layout} from 'theme/layout';
+
+export function EventFields({form}: {form: FormControls<LeagueEvent>}) {
+  const {values: event, problems, onChange} = form;
+  const now = useNow();
+  return (
+    <>
+      <Field
+        {...NAME_INPUT}
+        {...fieldProps(form, 'title')}
+        label={t('schedule.opponent')}
+      />
+      <WhenField
+        value={event.startsAt}
+        problem={problems.startsAt}
+        warning={isUpcoming(event, now) ? null : t('schedule.inThePast')}
+        onChange={startsAt => onChange({startsAt})}
+      />
+      <Field
+        {...NAME_INPUT}
+        {...fieldProps(form, 'venue')}
+        label={t('match.venue')}
+        placeholder={t('form.venuePlaceholder')}
+      />
+      <Section title={t('disciplines.one')}>
+        <DisciplineChips
+          chosen={event.discipline}
+          onChoose={chosen =>
+            onChange({discipline: chosen === event.discipline ? null : chosen})
+          }
+        />
+      </Section>
+      <Section title={t('schedule.reminder')}>
+        <View style={layout.wrap}>
+          {REMINDER_LEADS.map(reminderMinutes => (
+            <Chip
+              key={reminderMinutes}
+              label={t(`schedule.lead${reminderMinutes}`)}
+              isSelected={reminderMinutes === event.reminderMinutes}
+              onPress={() => onChange({reminderMinutes})}
+            />
+          ))}
+        </View>
+        {isTooLateToRemind(event, now) && (
+          <Message tone="warning" text={t('schedule.tooLate')} />
+        )}
+      </Section>
+    </>
+  );
+}

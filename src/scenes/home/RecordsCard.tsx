@@ -1,0 +1,56 @@
+import {Card} from 'components/Card';
+import {Figure} from 'components/Figure';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import type {Overview} from 'core/stats/overview';
+import {played} from 'core/stats/rates';
+import {t} from 'i18n';
+import {disciplineName, scoreText} from 'i18n/describeMatch';
+import {useAppNavigation} from 'navigation';
+import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
+import {layout} from 'theme/layout';
+
+export function RecordsCard({overview}: {overview: Overview}) {
+  const navigation = useAppNavigation();
+  const opponentLabel = useOpponentLabel();
+  const {biggestWin, mostPlayed} = overview;
+  return (
+    <Card>
+      <Touchable
+        label={t('records.title')}
+        style={layout.row}
+        onPress={() => navigation.navigate('Records')}>
+        <Icon name="trophy" color="gold" />
+        <Text face="strong" color="gold">
+          {t('records.title')}
+        </Text>
+        <Text
+          face="caption"
+          color="muted"
+          numberOfLines={1}
+          style={layout.fill}>
+          {t('home.recordsHint')}
+        </Text>
+        <Icon name="chevron-right" />
+      </Touchable>
+      <Figure
+        variant="line"
+        label={t('home.longestStreak')}
+        value={overview.longestWinStreak}
+      />
+      <Figure
+        variant="line"
+        label={t('home.biggestWin')}
+        value={biggestWin && scoreText(biggestWin)}
+        detail={biggestWin && disciplineName(biggestWin.discipline)}
+      />
+      <Figure
+        variant="line"
+        label={t('home.mostPlayed')}
+        value={mostPlayed && opponentLabel(mostPlayed.last)}
+        detail={mostPlayed && t('matches.count', {count: played(mostPlayed)})}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {EmptyState} from 'components/EmptyState';
+import {Figure} from 'components/Figure';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {ScrollArea} from 'components/ScrollArea';
+import {played} from 'core/stats/rates';
+import {useNow} from 'data/hooks';
+import {t} from 'i18n';
+import {formatShortDate} from 'i18n/dates';
+import {winRateText} from 'i18n/describeMatch';
+import {bestRunUnit} from 'i18n/describeRacks';
+import {DisciplineRates} from 'scenes/shared/DisciplineRates';
+import {LogMatchButton} from 'scenes/shared/LogMatchButton';
+import {layout} from 'theme/layout';
+import {DraftBanner} from './DraftBanner';
+import {RecentForm} from './RecentForm';
+import {RecordsCard} from './RecordsCard';
+import {useHome} from './useHome';
+import {WeeklyTrend} from './WeeklyTrend';
+
+export function HomeScene() {
+  const home = useHome();
+  const now = useNow();
+  const {overview, overall} = home;
+  const {streak, bestRun, breakAndRuns} = overview;
+  const hasResults = played(overall) > 0;
+
+  return (
+    <Screen
+      title={t('home.title')}
+      actions={
+        <IconButton
+          label={t('settings.title')}
+          icon="cog-outline"
+          onPress={home.onOpenSettings}
+        />
+      }
+      footer={<LogMatchButton />}>
+      <ScrollArea isReadOnly>
+        <DraftBanner />
+        <View style={layout.wrap}>
+          <Figure
+            label={t('home.winRate')}
+            value={winRateText(overall)}
+            detail={hasResults ? t('home.wonLost', {...overall}) : null}
+          />
+          <Figure
+            label={t('home.streak')}
+            value={
+              streak && `${t(`match.${streak.result}Letter`)}${streak.length}`
+            }
+            detail={
+              streak &&
+              t('home.since', {date: formatShortDate(streak.since, now)})
+            }
+          />
+          <Figure
+            label={t('home.bestRun')}
+            value={bestRun?.length}
+            isUnit
+            detail={bestRunUnit(bestRun)}
+          />
+          <Figure
+            label={t('home.totalRacks')}
+            value={hasResults ? overview.totalRacks : null}
+            detail={
+              breakAndRuns > 0
+                ? t('home.breakAndRuns', {count: breakAndRuns})
+                : null
+            }
+          />
+        </View>
+        {home.hasSolo && (
+          <View>
+            <Chip
+              role="switch"
+              aria-checked={home.countsSolo}
+              label={t('home.countSolo')}
+              icon={
+                home.countsSolo ? 'toggle-switch' : 'toggle-switch-off-outline'
+              }
+              color={home.countsSolo ? 'text' : 'muted'}
+              onPress={home.onToggleSolo}
+            />
+          </View>
+        )}
+        {hasResults && (
+          <>
+            <RecentForm results={home.recentForm} />
+            <WeeklyTrend weeks={overview.weeks} />
+            <DisciplineRates results={overview.byDiscipline} />
+            <RecordsCard overview={overview} />
+          </>
+        )}
+        {home.isEmpty && (
+          <EmptyState
+            icon="billiards-rack"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyMessage')}
+          />
+        )}
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import {View} from 'react-native';
+import {Ball} from 'components/Ball';
+import {Banner} from 'components/Banner';
+import {Card} from 'components/Card';
+import {Chip} from 'components/Chip';
+import {Icon} from 'components/Icon';
+import {ResultBadge} from 'components/ResultBadge';
+import {ScorePanel} from 'components/ScorePanel';
+import {Screen} from 'components/Screen';
+import {ScrollArea} from 'components/ScrollArea';
+import {Text} from 'components/Text';
+import {RULES} from 'core/matches/disciplines';
+import type {Match} from 'core/matches/match';
+import {selectMatch} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
+import {t} from 'i18n';
+import {formatDateTime} from 'i18n/dates';
+import {disciplineName, formatText, joinParts} from 'i18n/describeMatch';
+import type {SceneProps} from 'navigation';
+import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
+import {RecordActions} from 'scenes/shared/RecordActions';
+import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
+import {layout} from 'theme/layout';
+import {RackFigures} from './RackFigures';
+import {RackTable} from './RackTable';
+import {styles} from './styles';
+import {useMatchDetail} from './useMatchDetail';
+
+export function MatchDetailScene({route}: SceneProps<'MatchDetail'>) {
+  const match = useAppSelector(state => selectMatch(state, route.params.id));
+  useLeaveWhenGone(match);
+  return match ? <MatchDetail match={match} /> : null;
+}
+
+function MatchDetail({match}: {match: Match}) {
+  const detail = useMatchDetail(match);
+  const rules = RULES[match.discipline];
+  const sides = [
+    [t('match.you'), match.myScore, match.result === 'win'],
+    [detail.opponent, match.oppScore, match.result === 'loss'],
+  ] as const;
+
+  return (
+    <Screen
+      title={t('match.title')}
+      onBack={detail.onDone}
+      actions={
+        <RecordActions
+          onEdit={detail.onEdit}
+          onDelete={() => detail.setDeleting(true)}
+        />
+      }
+      footer={
+        <View style={layout.wrap}>
+          <Chip
+            label={t('match.logAnother')}
+            style={styles.action}
+            onPress={detail.onLogAnother}
+          />
+          <Chip
+            label={t('common.done')}
+            style={styles.action}
+            onPress={detail.onDone}
+          />
+        </View>
+      }>
+      <ScrollArea isReadOnly>
+        <View style={layout.row}>
+          <Ball number={rules.ball} size={36} />
+          <View style={layout.fill}>
+            <Text face="strong">
+              {joinParts(disciplineName(match.discipline), formatText(match))}
+            </Text>
+            <Text face="caption" color="muted">
+              {joinParts(
+                formatDateTime(match.playedAt),
+                match.venue,
+                match.isLeague && t('match.league'),
+                match.isSolo && t('match.solo'),
+              )}
+            </Text>
+          </View>
+          <ResultBadge result={match.result} size="word" />
+        </View>
+        <View style={styles.panels}>
+          {sides.map(([player, score, hasWon], side) => (
+            <ScorePanel
+              key={side}
+              player={player}
+              isLeading={hasWon}
+              label={`${player}: ${score} ${t(`form.${rules.scoreUnit}Score`).toLowerCase()}`}>
+              <Text
+                face={score > 999 ? 'figure' : 'score'}
+                color={hasWon ? 'text' : 'muted'}>
+                {score}
+              </Text>
+            </ScorePanel>
+          ))}
+        </View>
+        {detail.bests.length > 0 && (
+          <Banner>
+            {detail.bests.map(({kind, count}) => (
+              <View key={kind} style={layout.row}>
+                <Icon name="trophy" color="gold" />
+                <Text face="label" color="gold" style={layout.fill}>
+                  {t(`match.${kind}Best`, {count})}
+                </Text>
+              </View>
+            ))}
+          </Banner>
+        )}
+        <RackFigures racks={match.racks} rules={rules} />
+        {match.notes.trim() !== '' && (
+          <Card title={t('match.notes')}>
+            <Text selectable>{match.notes}</Text>
+          </Card>
+        )}
+        {detail.onOpenRival && (
+          <View>
+            <Chip
+              label={t('match.viewRival', {name: detail.opponent})}
+              icon="sword-cross"
+              onPress={detail.onOpenRival}
+            />
+          </View>
+        )}
+        {match.racks.length > 0 && (
+          <RackTable racks={match.racks} rules={rules} />
+        )}
+      </ScrollArea>
+      {detail.isDeleting && (
+        <DeleteMatchDialog
+          match={match}
+          onClose={() => detail.setDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import {useMemo, useState} from 'react';
+import {carriedOver} from 'core/entry/matchEntry';
+import type {Match} from 'core/matches/match';
+import {personalBests} from 'core/records/personalBests';
+import {selectMatches} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
+import {useAppNavigation} from 'navigation';
+import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
+
+export function useMatchDetail(match: Match) {
+  const navigation = useAppNavigation();
+  const matches = useAppSelector(selectMatches);
+  const [isDeleting, setDeleting] = useState(false);
+  const {opponentId} = match;
+  return {
+    opponent: useOpponentLabel()(match),
+    bests: useMemo(() => personalBests(matches, match), [matches, match]),
+    isDeleting,
+    setDeleting,
+    onDone: navigation.goBack,
+    onEdit: () => navigation.navigate('MatchForm', {matchId: match.id}),
+    onLogAnother: () =>
+      navigation.replace('MatchForm', {prefilled: carriedOver(match)}),
+    onOpenRival:
+      opponentId === null
+        ? null
+        : () => navigation.navigate('RivalDetail', {id: opponentId}),
+  };
+}

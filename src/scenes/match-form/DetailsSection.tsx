@@ -1,0 +1,72 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Field} from 'components/Field';
+import {NAME_INPUT} from 'components/Input';
+import {suggestVenues} from 'core/entry/habits';
+import {isInFuture} from 'core/matches/warnings';
+import {addDays, isSameDay, onDayOf} from 'core/time';
+import {useNow} from 'data/hooks';
+import {t} from 'i18n';
+import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
+import {WhenField} from 'scenes/shared/WhenField';
+import {layout} from 'theme/layout';
+import {unlessChanged, type SectionProps} from './sectionProps';
+
+export const DetailsSection = memo(
+  ({form, habits}: SectionProps) => {
+    const {values, problems, onChange} = form;
+    const {playedAt, isLeague} = values;
+    const now = useNow();
+    const yesterday = addDays(now, -1);
+    const isYesterday = isSameDay(playedAt, yesterday);
+    const onYesterday = () =>
+      onChange({playedAt: onDayOf(playedAt, isYesterday ? now : yesterday)});
+
+    return (
+      <>
+        <WhenField
+          value={playedAt}
+          problem={problems.playedAt}
+          warning={isInFuture(playedAt, now) ? t('form.futureDate') : null}
+          onChange={instant => onChange({playedAt: instant})}>
+          <Chip
+            label={t('form.yesterday')}
+            isSelected={isYesterday}
+            onPress={onYesterday}
+          />
+        </WhenField>
+        <Field
+          {...NAME_INPUT}
+          {...fieldProps(form, 'venue')}
+          label={t('match.venue')}
+          placeholder={t('form.venuePlaceholder')}
+        />
+        <View style={layout.wrap}>
+          {suggestVenues(habits, values.venue).map(venue => (
+            <Chip
+              key={venue}
+              label={venue}
+              icon="map-marker-outline"
+              color="muted"
+              onPress={() => onChange({venue})}
+            />
+          ))}
+          <Chip
+            label={t('match.league')}
+            icon={isLeague ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            isSelected={isLeague}
+            onPress={() => onChange({isLeague: !isLeague})}
+          />
+        </View>
+        <Field
+          {...fieldProps(form, 'notes')}
+          multiline
+          label={t('match.notes')}
+          placeholder={t('form.notesPlaceholder')}
+        />
+      </>
+    );
+  },
+  unlessChanged('playedAt', 'venue', 'isLeague', 'notes'),
+);

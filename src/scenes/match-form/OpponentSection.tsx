@@ -1,0 +1,117 @@
+import {memo, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Input, NAME_INPUT} from 'components/Input';
+import {Message} from 'components/Message';
+import {Section} from 'components/Section';
+import {rivalsByRecency} from 'core/entry/habits';
+import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
+import {selectOpponents} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
+import {t} from 'i18n';
+import {describeProblem} from 'i18n/describeProblem';
+import {layout} from 'theme/layout';
+import {OpponentSheet} from './OpponentSheet';
+import {unlessChanged, type SectionProps} from './sectionProps';
+import {styles} from './styles';
+import {useOpponent} from './useOpponent';
+
+const RECENT_RIVALS = 5;
+
+export const OpponentSection = memo((props: SectionProps) => {
+  const {values, problems, onChange} = props.form;
+  const {opponent} = values;
+  const {rival, name} = useOpponent(props);
+  const opponents = useAppSelector(selectOpponents);
+  const rivals = useMemo(
+    () => rivalsByRecency(opponents, props.habits),
+    [opponents, props.habits],
+  );
+  const [mode, setMode] = useState<'chips' | 'naming' | 'searching'>('chips');
+
+  const recent = rivals.slice(0, RECENT_RIVALS);
+  const newName =
+    opponent?.kind === 'rival' && opponent.id === null ? opponent.name : null;
+  const isNaming =
+    mode === 'naming' || (newName !== null && Boolean(problems.opponent));
+  const hasOwnChip =
+    name !== '' &&
+    !isNaming &&
+    opponent?.kind !== 'solo' &&
+    !(rival && recent.includes(rival));
+
+  const onChoose = (choice: OpponentChoice) => {
+    setMode('chips');
+    onChange({opponent: choice});
+  };
+  const onType = (text: string) => {
+    setMode('naming');
+    onChange({opponent: {kind: 'rival', id: null, name: text}});
+  };
+
+  return (
+    <Section title={t('form.opponent')}>
+      <View style={layout.wrap}>
+        {hasOwnChip && (
+          <Chip
+            label={name}
+            isSelected
+            style={styles.rival}
+            onPress={() => setMode(newName === null ? 'searching' : 'naming')}
+          />
+        )}
+        {recent.map(other => (
+          <Chip
+            key={other.id}
+            label={other.name}
+            isSelected={other === rival}
+            style={styles.rival}
+            onPress={() => onChoose(rivalChoice(other))}
+          />
+        ))}
+        <Chip
+          label={t('form.findRival')}
+          text=""
+          icon="magnify"
+          onPress={() => setMode('searching')}
+        />
+        <Chip
+          label={t('form.newRival')}
+          text={t('form.newShort')}
+          icon="plus"
+          onPress={() => onType(newName ?? '')}
+        />
+        <Chip
+          label={t('match.solo')}
+          isSelected={opponent?.kind === 'solo'}
+          onPress={() => onChoose({kind: 'solo'})}
+        />
+      </View>
+      {isNaming && (
+        <>
+          <Input
+            {...NAME_INPUT}
+            autoFocus={mode === 'naming'}
+            label={t('form.rivalName')}
+            placeholder={t('form.rivalName')}
+            value={newName ?? ''}
+            isInvalid={Boolean(problems.opponent)}
+            onChangeText={onType}
+            onSubmitEditing={() =>
+              rival ? onChoose(rivalChoice(rival)) : setMode('chips')
+            }
+          />
+          <Message tone="info" text={rival && t('form.knownRival', {name})} />
+        </>
+      )}
+      <Message text={describeProblem(problems.opponent)} />
+      {mode === 'searching' && (
+        <OpponentSheet
+          rivals={rivals}
+          onChoose={onChoose}
+          onClose={() => setMode('chips')}
+        />
+      )}
+    </Section>
+  );
+}, unlessChanged('opponent'));

@@ -1,0 +1,110 @@
+import {memo} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Message} from 'components/Message';
+import {Section} from 'components/Section';
+import {chooseScore} from 'core/entry/changes';
+import {
+  canNameResult,
+  resultOf,
+  scoreOf,
+  validTargets,
+} from 'core/entry/readEntry';
+import {rulesOf} from 'core/matches/disciplines';
+import {RESULTS} from 'core/matches/match';
+import {finalScores, resultByScore} from 'core/matches/result';
+import {t} from 'i18n';
+import {resultText, scoreText} from 'i18n/describeMatch';
+import {describeProblem, hintForProblem} from 'i18n/describeProblem';
+import {ResultChips} from './ResultChips';
+import {ScoreStepper} from './ScoreStepper';
+import {unlessChanged, type SectionProps} from './sectionProps';
+import {styles} from './styles';
+import {useOpponent} from './useOpponent';
+
+// Below this width, two digits do not fit between the steppers.
+const ROOMY_WINDOW = 380;
+
+export const ScoreSection = memo(
+  (props: SectionProps) => {
+    const {form} = props;
+    const {values, problems, onChange} = form;
+    const {scoreUnit} = rulesOf(values.discipline);
+    const opponent = useOpponent(props).name || t('form.opponent');
+    const inlineDigits = useWindowDimensions().width < ROOMY_WINDOW ? 1 : 2;
+
+    const score = scoreOf(values);
+    const result = resultOf(values);
+    const isLevel = !score || score.myScore === score.oppScore;
+    const leader = result ?? (isLevel ? null : resultByScore(score));
+    const targets = validTargets(values);
+    const finals = targets && finalScores(targets);
+    const isWide =
+      scoreUnit === 'points' ||
+      Math.max(values.myScore.length, values.oppScore.length) > inlineDigits;
+    const isForfeit = values.format === 'forfeit';
+    const problem =
+      problems.myScore ??
+      problems.oppScore ??
+      (isForfeit ? undefined : problems.result);
+
+    return (
+      <Section title={t(`form.${scoreUnit}Score`)}>
+        <View style={styles.panels}>
+          <ScoreStepper
+            form={form}
+            side="myScore"
+            player={t('match.you')}
+            isLeading={leader === 'win'}
+            isWide={isWide}
+          />
+          <ScoreStepper
+            form={form}
+            side="oppScore"
+            player={opponent}
+            isLeading={leader === 'loss'}
+            isWide={isWide}
+          />
+        </View>
+        <Message
+          text={describeProblem(problem)}
+          hint={hintForProblem(problem)}
+        />
+        {finals?.win.length
+          ? RESULTS.map(outcome => (
+              <View key={outcome} style={styles.finalScores}>
+                {finals[outcome].map(final => (
+                  <Chip
+                    key={scoreText(final)}
+                    label={resultText(outcome, final)}
+                    text={scoreText(final)}
+                    color={outcome === 'win' ? 'text' : 'muted'}
+                    fill={outcome === 'win' ? 'green' : 'red'}
+                    isSelected={
+                      score !== null && scoreText(score) === scoreText(final)
+                    }
+                    style={styles.finalScore}
+                    onPress={() => onChange(chooseScore(final))}
+                  />
+                ))}
+              </View>
+            ))
+          : null}
+        {canNameResult(values) && !isForfeit && !isLevel && (
+          <ResultChips form={form} />
+        )}
+      </Section>
+    );
+  },
+  unlessChanged(
+    'discipline',
+    'opponent',
+    'format',
+    'raceTo',
+    'myTarget',
+    'oppTarget',
+    'myScore',
+    'oppScore',
+    'namedResult',
+  ),
+);

@@ -1,0 +1,52 @@
+import {View} from 'react-native';
+import {IconButton} from 'components/IconButton';
+import {Input, NUMBER_INPUT} from 'components/Input';
+import {ScorePanel} from 'components/ScorePanel';
+import {stepScore} from 'core/entry/changes';
+import type {Score} from 'core/matches/match';
+import {t} from 'i18n';
+import type {SectionProps} from './sectionProps';
+import {styles} from './styles';
+
+interface Props {
+  form: SectionProps['form'];
+  side: keyof Score;
+  player: string;
+  isLeading: boolean;
+  /** Long scores take the panel's width, with the steppers beneath. */
+  isWide: boolean;
+}
+
+export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
+  const {values, problems, onChange} = form;
+  const isRaceFault =
+    problems.result && problems.result.code !== 'winnerRequired';
+  const stepper = (step: 1 | -1) => (
+    <IconButton
+      label={t(step > 0 ? `form.${side}Up` : `form.${side}Down`)}
+      icon={step > 0 ? 'plus' : 'minus'}
+      color="onBright"
+      style={styles.stepper}
+      onPress={() => onChange(stepScore(side, step))}
+    />
+  );
+  return (
+    <ScorePanel player={player} isLeading={isLeading}>
+      <View style={[styles.stepperRow, isWide && styles.stepperColumn]}>
+        {!isWide && stepper(-1)}
+        <Input
+          {...NUMBER_INPUT}
+          label={t(`form.${side}`)}
+          placeholder="–"
+          face={values[side].length > 3 ? 'figure' : 'score'}
+          value={values[side]}
+          isInvalid={Boolean(problems[side] ?? isRaceFault)}
+          onChangeText={text => onChange({[side]: text})}
+          style={[styles.numeral, isWide && styles.wideNumeral]}
+        />
+        {isWide && stepper(-1)}
+        {stepper(1)}
+      </View>
+    </ScorePanel>
+  );
+}

@@ -1,0 +1,37 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  card: {gap: spacing.xxs, paddingHorizontal: 5, paddingVertical: spacing.xxs},
+  rows: {gap: spacing.xxs, paddingBottom: spacing.xxs},
+  row: {flexDirection: 'row', gap: spacing.xxs},
+  column: {flex: 1, textAlign: 'center'},
+  number: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.raised,
+  },
+  cellInput: {width: 0, paddingHorizontal: 0, textAlign: 'center'},
+  starred: {borderColor: colors.gold, backgroundColor: colors.gold},
+  openCell: {borderColor: colors.text},
+  panel: {
+    gap: 6,
+    padding: 6,
+    borderRadius: radii.md,
+    backgroundColor: colors.sunken,
+  },
+  field: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xxs},
+  fieldInput: {width: '100%', paddingHorizontal: 0, textAlign: 'center'},
+  runChip: {flexGrow: 0},
+});

@@ -1,0 +1,30 @@
+import {StyleSheet} from 'react-native';
+import {colors, MIN_TARGET, radii} from 'theme';
+
+export const styles = StyleSheet.create({
+  rival: {flexGrow: 3},
+  raceInput: {flexGrow: 1, paddingHorizontal: 2, textAlign: 'center'},
+  typedRace: {borderColor: colors.red, backgroundColor: colors.red},
+  panels: {flexDirection: 'row', gap: 6},
+  stepperRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  stepperColumn: {flexWrap: 'wrap', justifyContent: 'space-around'},
+  stepper: {borderRadius: radii.pill, backgroundColor: colors.text},
+  numeral: {
+    flex: 1,
+    width: MIN_TARGET,
+    height: 68,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    borderColor: colors.sunken,
+    textAlign: 'center',
+  },
+  wideNumeral: {flex: undefined, width: '100%'},
+  finalScore: {paddingHorizontal: 2},
+  finalScores: {flexDirection: 'row', flexWrap: 'wrap', gap: 5},
+  target: {flexGrow: 1, flexBasis: 120},
+});

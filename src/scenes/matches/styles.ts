@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  filters: {gap: 6},
+  deleteAction: {
+    width: 88,
+    marginLeft: 6,
+    gap: spacing.xxs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.lg,
+    backgroundColor: colors.red,
+  },
+});

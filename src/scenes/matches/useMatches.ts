@@ -1,0 +1,30 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {useDeferredValue, useMemo, useState} from 'react';
+import type {Match} from 'core/matches/match';
+import {createMatchSearch, type MatchFilter} from 'core/matches/search';
+import {selectMatches} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
+import {selectOpponentLabel} from 'scenes/shared/useOpponentLabel';
+
+const NO_FILTER: MatchFilter = {discipline: null, result: null, query: ''};
+
+const selectSearch = createSelector([selectOpponentLabel], createMatchSearch);
+
+export function useMatches() {
+  const pages = useAppSelector(selectMatches);
+  const search = useAppSelector(selectSearch);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [deleting, setDeleting] = useState<Match | null>(null);
+  // The typed letter shows first, and the list follows.
+  const applied = useDeferredValue(filter);
+  return {
+    filter,
+    found: useMemo(() => search(pages, applied), [search, pages, applied]),
+    isEmpty: pages.length === 0,
+    deleting,
+    setDeleting,
+    onFilter: (change: Partial<MatchFilter>) =>
+      setFilter({...filter, ...change}),
+    onClearFilter: () => setFilter(NO_FILTER),
+  };
+}

@@ -1,0 +1,32 @@
+import {useMemo, useState} from 'react';
+import type {Match} from 'core/matches/match';
+import {rivalry} from 'core/rivals/standings';
+import {selectMatches, selectRival} from 'data/career/selectors';
+import {rivalDeleted} from 'data/career/slice';
+import {commit} from 'data/device/thunks';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import type {SceneProps} from 'navigation';
+import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
+
+export function useRivalDetail({navigation, route}: SceneProps<'RivalDetail'>) {
+  const {id} = route.params;
+  const dispatch = useAppDispatch();
+  const rival = useAppSelector(state => selectRival(state, id));
+  const pages = useAppSelector(selectMatches);
+  const [isDeleting, setDeleting] = useState(false);
+  useLeaveWhenGone(rival);
+  return {
+    rival,
+    ...useMemo(() => rivalry(pages, id), [pages, id]),
+    isDeleting,
+    setDeleting,
+    onBack: navigation.goBack,
+    onEdit: () => navigation.navigate('RivalForm', {id}),
+    onOpenMatch: (match: Match) =>
+      navigation.push('MatchDetail', {id: match.id}),
+    onDelete(keepMatches: boolean) {
+      setDeleting(false);
+      dispatch(commit(rivalDeleted({id, keepMatches})));
+    },
+  };
+}

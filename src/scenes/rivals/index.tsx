@@ -1,0 +1,68 @@
+import {StyleSheet, View} from 'react-native';
+import {EmptyState} from 'components/EmptyState';
+import {List} from 'components/List';
+import {MainButton} from 'components/MainButton';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import type {Standing} from 'core/rivals/standings';
+import {selectStandings} from 'data/career/selectors';
+import {useAppSelector, useNow} from 'data/hooks';
+import {t} from 'i18n';
+import {formatDay} from 'i18n/dates';
+import {recordText, winRateText} from 'i18n/describeMatch';
+import {useAppNavigation} from 'navigation';
+
+export function RivalsScene() {
+  const navigation = useAppNavigation();
+  const standings = useAppSelector(selectStandings);
+  const now = useNow();
+
+  const renderRival = ({opponent, results, last}: Standing) => (
+    <Row
+      title={opponent.name}
+      subtitle={
+        last
+          ? t('rivals.lastPlayed', {date: formatDay(last.playedAt, now)})
+          : t('rivals.notPlayed')
+      }
+      label={`${opponent.name}, ${recordText(results)}, ${winRateText(results)}`}
+      trailing={
+        <View style={styles.record}>
+          <Text face="title">{recordText(results)}</Text>
+          <Text face="caption" color="muted">
+            {winRateText(results)}
+          </Text>
+        </View>
+      }
+      onPress={() => navigation.navigate('RivalDetail', {id: opponent.id})}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('rivals.title')}
+      footer={
+        <MainButton
+          label={t('rivals.add')}
+          icon="plus"
+          onPress={() => navigation.navigate('RivalForm', {})}
+        />
+      }>
+      <List
+        items={standings}
+        keyOf={({opponent}) => opponent.id}
+        renderItem={renderRival}
+        empty={
+          <EmptyState
+            icon="sword-cross"
+            title={t('rivals.emptyTitle')}
+            message={t('rivals.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({record: {alignItems: 'flex-end'}});

@@ -1,0 +1,63 @@
+import {Disclosure} from 'components/Disclosure';
+import {EmptyState} from 'components/EmptyState';
+import {List} from 'components/List';
+import {MainButton} from 'components/MainButton';
+import {Screen} from 'components/Screen';
+import {t} from 'i18n';
+import {ReminderBanner} from 'scenes/shared/ReminderBanner';
+import {EventCard} from './EventCard';
+import {useSchedule, type ScheduleRow} from './useSchedule';
+
+export function ScheduleScene() {
+  const view = useSchedule();
+
+  const renderRow = (row: ScheduleRow) => {
+    switch (row) {
+      case 'nothingAhead':
+        return (
+          <EmptyState
+            icon="calendar-clock"
+            title={t('schedule.emptyTitle')}
+            message={t('schedule.emptyMessage')}
+          />
+        );
+      case 'pastHeading':
+        return (
+          <Disclosure
+            title={t('schedule.past')}
+            summary={String(view.pastCount)}
+            isOpen={view.showsPast}
+            onToggle={view.onTogglePast}
+          />
+        );
+      default:
+        return (
+          <EventCard
+            event={row}
+            onEdit={view.onEdit}
+            onResult={view.onResult}
+          />
+        );
+    }
+  };
+
+  return (
+    <Screen
+      title={t('schedule.title')}
+      footer={
+        <MainButton
+          label={t('schedule.add')}
+          icon="plus"
+          onPress={view.onAdd}
+        />
+      }>
+      <List
+        header={view.hasEvents ? <ReminderBanner /> : undefined}
+        items={view.rows}
+        keyOf={row => (typeof row === 'string' ? row : `event/${row.id}`)}
+        kindOf={row => (typeof row === 'string' ? row : 'event')}
+        renderItem={renderRow}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import {useState} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import {Card} from 'components/Card';
+import {Dialog} from 'components/Dialog';
+import {Icon} from 'components/Icon';
+import {Message} from 'components/Message';
+import {Meter} from 'components/Meter';
+import {Row} from 'components/Row';
+import {Revealed} from 'components/ScrollArea/Revealed';
+import {Text} from 'components/Text';
+import {selectMatches} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
+import {t} from 'i18n';
+import {describeChanges} from 'i18n/describeBackup';
+import {colors} from 'theme';
+import {layout} from 'theme/layout';
+import {DeleteAllDialog} from './DeleteAllDialog';
+import {useDataTasks} from './useDataTasks';
+
+export function DataCard() {
+  const tasks = useDataTasks();
+  const {progress, outcome, preview} = tasks;
+  const hasMatches = useAppSelector(selectMatches).length > 0;
+  const [isDeleting, setDeleting] = useState(false);
+  const rows = [
+    {
+      title: 'settings.exportCsv',
+      hint: hasMatches ? 'settings.exportHint' : 'settings.exportEmptyHint',
+      icon: 'file-delimited-outline',
+      onPress: hasMatches ? tasks.onExport : undefined,
+    },
+    {
+      title: 'backup.save',
+      hint: 'backup.saveHint',
+      icon: 'content-save-outline',
+      onPress: tasks.onBackup,
+    },
+    {
+      title: 'backup.restore',
+      hint: 'backup.restoreHint',
+      icon: 'backup-restore',
+      onPress: tasks.onPick,
+    },
+    {
+      title: 'settings.deleteAll',
+      hint: 'settings.deleteHint',
+      icon: 'trash-can-outline',
+      onPress: () => setDeleting(true),
+    },
+  ] as const;
+
+  return (
+    <Card title={t('settings.data')}>
+      <Text color="muted">{t('settings.dataNote')}</Text>
+      <View>
+        {rows.map(({title, hint, icon, onPress}) => (
+          <Row
+            key={title}
+            isInCard
+            title={t(title)}
+            label={t(title)}
+            subtitle={t(hint)}
+            accessibilityHint={t(hint)}
+            leading={
+              <Icon
+                name={icon}
+                color={title === 'settings.deleteAll' ? 'redText' : 'text'}
+              />
+            }
+            disabled={!onPress || progress !== null}
+            onPress={onPress}
+          />
+        ))}
+      </View>
+      {progress !== null && (
+        <Revealed>
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('settings.working')}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(progress * 100)}
+            style={layout.row}>
+            <ActivityIndicator aria-hidden color={colors.gold} />
+            <View style={layout.fill}>
+              <Meter percent={progress * 100} />
+            </View>
+          </View>
+        </Revealed>
+      )}
+      {outcome && (
+        <Revealed>
+          <Message {...outcome} />
+        </Revealed>
+      )}
+      {preview && (
+        <Dialog
+          title={t('backup.previewTitle')}
+          message={describeChanges(preview.changes)}
+          actions={[
+            {
+              label: t('backup.confirm'),
+              onPress: () => tasks.onRestore(preview),
+            },
+          ]}
+          onCancel={tasks.onCancelRestore}
+        />
+      )}
+      {isDeleting && (
+        <DeleteAllDialog
+          onConfirm={tasks.onDeleteAll}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import {Card} from 'components/Card';
+import {Figure} from 'components/Figure';
+import {Screen} from 'components/Screen';
+import {ScrollArea} from 'components/ScrollArea';
+import {useAppSelector} from 'data/hooks';
+import {selectIsUnlocked} from 'data/subscription/thunks';
+import {LegalLinks} from 'features/subscription/LegalLinks';
+import {SubscriptionCard} from 'features/subscription/SubscriptionCard';
+import {t} from 'i18n';
+import type {SceneProps} from 'navigation';
+import {ReminderBanner} from 'scenes/shared/ReminderBanner';
+import {DataCard} from './DataCard';
+
+export function SettingsScene({navigation}: SceneProps<'Settings'>) {
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const notifications = useAppSelector(
+    state => state.device.reminderAccess.notifications,
+  );
+  return (
+    <Screen title={t('settings.title')} onBack={navigation.goBack}>
+      <ScrollArea>
+        <SubscriptionCard />
+        {isUnlocked && (
+          <>
+            <DataCard />
+            <Card title={t('settings.notifications')}>
+              <Figure
+                variant="line"
+                label={t('settings.permission')}
+                value={t(`settings.${notifications}`)}
+              />
+              <ReminderBanner />
+            </Card>
+            <LegalLinks />
+          </>
+        )}
+      </ScrollArea>
+    </Screen>
+  );
+}

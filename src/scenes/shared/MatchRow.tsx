@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import {ResultBadge} from 'components/ResultBadge';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import type {TouchableProps} from 'components/Touchable';
+import type {Match} from 'core/matches/match';
+import {useNow} from 'data/hooks';
+import {formatDay} from 'i18n/dates';
+import {
+  disciplineName,
+  highlightText,
+  joinParts,
+  resultText,
+  scoreText,
+} from 'i18n/describeMatch';
+import {useOpponentLabel} from './useOpponentLabel';
+
+interface Props extends Omit<TouchableProps, 'label'> {
+  match: Match;
+}
+
+export function MatchRow({match, ...touch}: Props) {
+  const now = useNow();
+  const opponent = useOpponentLabel()(match);
+  const highlight = highlightText(match);
+  const details = joinParts(
+    disciplineName(match.discipline),
+    formatDay(match.playedAt, now),
+    match.venue,
+  );
+  return (
+    <Row
+      title={opponent}
+      subtitle={details}
+      label={joinParts(
+        opponent,
+        resultText(match.result, match),
+        details,
+        highlight,
+      )}
+      leading={<ResultBadge result={match.result} />}
+      trailing={
+        <View style={styles.score}>
+          <Text face="title">{scoreText(match)}</Text>
+          {highlight && (
+            <Text face="gridLabel" color="gold">
+              {highlight}
+            </Text>
+          )}
+        </View>
+      }
+      {...touch}
+    />
+  );
+}
+
+const styles = StyleSheet.create({score: {alignItems: 'flex-end'}});

@@ -1,0 +1,59 @@
+export const colors = {
+  screen: '#000000',
+  sunken: '#050505',
+  card: '#0E0E10',
+  raised: '#15161B',
+  chip: '#141414',
+  hairline: 'rgba(255, 255, 255, 0.08)',
+  track: 'rgba(255, 255, 255, 0.16)',
+  outline: 'rgba(255, 255, 255, 0.36)',
+  scrim: 'rgba(0, 0, 0, 0.76)',
+  text: '#FFFFFF',
+  muted: '#9B9B9B',
+  onBright: '#000000',
+  /** For fills; as text it lacks contrast, so text takes `redText`. */
+  red: '#C91D24',
+  redText: '#FF4444',
+  redLine: 'rgba(255, 52, 52, 0.34)',
+  redWash: 'rgba(201, 29, 36, 0.18)',
+  gold: '#F1D48D',
+  goldLine: 'rgba(241, 212, 141, 0.45)',
+  goldWash: 'rgba(241, 212, 141, 0.08)',
+  green: '#00C95E',
+  buttonEdge: '#650606',
+  buttonCore: '#B3120D',
+} as const;
+
+export type Color = keyof typeof colors;
+
+/** Balls 1 to 8; a striped ball has the colour of its number less 8. */
+export const ballColors = [
+  '#F2B705',
+  '#1565D8',
+  '#D8232A',
+  '#8A3FB0',
+  '#F07818',
+  '#12A05C',
+  '#8E2323',
+  '#3A3A3E',
+] as const;
+
+export const glows = {
+  soft: '0 4px 14px rgba(255, 20, 20, 0.22)',
+  halo: '0 0 16px rgba(255, 20, 20, 0.45)',
+} as const;
+
+export const radii = {sm: 8, md: 12, lg: 18, xl: 24, pill: 999} as const;
+
+export const spacing = {
+  xxs: 4,
+  xs: 8,
+  sm: 12,
+  md: 16,
+  lg: 24,
+  xl: 32,
+  xxl: 40,
+} as const;
+
+export const MIN_TARGET = 44;
+export const COLUMN_WIDTH = 520;

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '.';
+
+/** Arrangements that every screen uses. */
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  grow: {flexGrow: 1},
+  shrink: {flexShrink: 1},
+  stack: {gap: spacing.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  wrap: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  centeredText: {textAlign: 'center'},
+});

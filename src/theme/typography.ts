@@ -1,0 +1,36 @@
+import type {TextStyle} from 'react-native';
+import {textSize} from './textScale';
+
+export const MAX_TEXT_SCALE = 2;
+
+const face = (
+  points: number,
+  fontWeight: TextStyle['fontWeight'],
+  maxScale = MAX_TEXT_SCALE,
+  extra: TextStyle = {},
+) => ({
+  maxScale,
+  style: {fontSize: textSize(points, maxScale), fontWeight, ...extra},
+});
+
+const tabular: TextStyle = {fontVariant: ['tabular-nums']};
+
+/** Text follows the system size, less far where it is already big or sits in a grid. */
+export const typography = {
+  eyebrow: face(11, '800', 2, {letterSpacing: 1.2, textTransform: 'uppercase'}),
+  gridLabel: face(11, '600', 1.3),
+  caption: face(13, '400'),
+  body: face(14, '400'),
+  label: face(14, '700'),
+  prose: face(16, '400'),
+  input: face(16, '600'),
+  strong: face(16, '700'),
+  badge: face(14, '900', 1.3),
+  cell: face(16, '800', 1.4, tabular),
+  title: face(18, '800', 1.5),
+  figure: face(28, '900', 1.4, tabular),
+  score: face(56, '900', 1, tabular),
+  hero: face(72, '900', 1, tabular),
+};
+
+export type Typeface = keyof typeof typography;

@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
+    <title>Billiards Stats</title>
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>
