@@ -69,7 +69,10 @@ module.exports = {
       },
     },
     {files: ['*.mts'], parser: '@typescript-eslint/parser'},
-    {files: ['*.mjs'], parserOptions: {sourceType: 'module'}},
+    {
+      files: ['*.mjs'],
+      parserOptions: {sourceType: 'module', ecmaVersion: 2022},
+    },
     {files: ['tests/**'], env: {jest: true, node: true, es2021: true}},
     {
       files: ['e2e/**', 'scripts/**', 'bench/**'],

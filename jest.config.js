@@ -20,5 +20,10 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+  moduleNameMapper: {
+    // As Metro does: the prebuilt copy's gestures cannot be made into worklets.
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
+      '$1/src/components/$2',
+  },
   testTimeout: 60000,
 };

@@ -52,5 +52,6 @@ export default defineConfig({
     outDir: pathTo('../dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 3000,
+    rolldownOptions: {checks: {bundlerTimings: false}},
   },
 });

@@ -76,8 +76,11 @@ export const inputStyles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.sunken,
     color: colors.text,
+    // The border shows focus; a browser's own ring would hide an error's red.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: {minHeight: 72, maxHeight: 180, textAlignVertical: 'top'},
   focused: {borderColor: colors.text},
-  invalid: {borderColor: colors.redText},
+  invalid: {borderWidth: 2, borderColor: colors.redText},
 });

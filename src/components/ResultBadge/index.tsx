@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {colors, radii, spacing} from 'theme';
@@ -10,11 +11,21 @@ interface Props {
 }
 
 export function ResultBadge({result, size = 'disc'}: Props) {
+  const color = result === 'win' ? 'onBright' : 'text';
   return (
     <View style={[styles.badge, styles[result], styles[size]]}>
-      <Text face="badge" color={result === 'win' ? 'onBright' : 'text'}>
-        {t(size === 'word' ? `match.${result}` : `match.${result}Letter`)}
-      </Text>
+      {size === 'disc' ? (
+        // An icon, because the row around it names the result in full.
+        <Icon
+          name={result === 'win' ? 'alpha-w' : 'alpha-l'}
+          color={color}
+          size={28}
+        />
+      ) : (
+        <Text face="badge" color={color}>
+          {t(size === 'word' ? `match.${result}` : `match.${result}Letter`)}
+        </Text>
+      )}
     </View>
   );
 }

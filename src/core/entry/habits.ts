@@ -14,7 +14,7 @@ export interface Habits {
   byHandicap: Map<string, Match>;
 }
 
-const VENUE_SUGGESTIONS = 4;
+const VENUE_SUGGESTIONS = 3;
 
 const isNewer = (match: Match, known: Match | null | undefined) =>
   !known || match.createdAt >= known.createdAt;

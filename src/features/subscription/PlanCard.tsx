@@ -24,7 +24,7 @@ export function PlanCard({plan, ...touch}: Props) {
   const billing = t(offer ? 'paywall.afterTrial' : 'paywall.billedNow');
   return (
     <Touchable
-      label={[name, amount, offer, billing].filter(Boolean).join(', ')}
+      label={[name, offer, amount, billing].filter(Boolean).join(', ')}
       style={[styles.plan, period === 'yearly' && styles.featuredPlan]}
       {...touch}>
       <View style={layout.spread}>

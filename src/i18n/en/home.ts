@@ -12,7 +12,6 @@ export const home = {
   weekly: 'Weekly win rate',
   noWeeks: 'No matches in this game yet.',
   byDiscipline: 'Win rate by discipline',
-  recordsHint: 'Runs and break-and-runs',
   longestStreak: 'Longest win streak',
   biggestWin: 'Biggest win',
   mostPlayed: 'Most-played rival',

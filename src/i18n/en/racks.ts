@@ -28,7 +28,6 @@ export const racks = {
   safetyMissedCell: '%{row} safety missed',
   foulCell: '%{row} foul',
   runOf: 'Run of %{run}',
-  noRun: 'No run',
   edit: 'Edit %{row}',
   remove: 'Remove %{row}',
   add: 'Add %{row}',

@@ -10,8 +10,6 @@ export const rivals = {
   headToHead: 'Head-to-head',
   winRate: '%{rate} won',
   lastMeeting: 'Last meeting',
-  lastPlayed: 'Last played: %{date}',
-  notPlayed: 'Not played yet',
   bestRun: 'Best run',
   noMatches: 'Matches against %{name} will be listed here.',
   emptyTitle: 'No rivals yet',

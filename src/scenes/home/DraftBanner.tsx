@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
+import {Revealed} from 'components/ScrollArea/Revealed';
 import {Text} from 'components/Text';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {scoreOf} from 'core/entry/readEntry';
@@ -13,7 +15,6 @@ import {formatDateTime} from 'i18n/dates';
 import {disciplineName, joinParts, scoreText} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
 import {layout} from 'theme/layout';
-import {useIsFocused} from '@react-navigation/native';
 
 function describeDraft(draft: MatchEntry) {
   const score = scoreOf(draft);
@@ -35,8 +36,11 @@ function NewestDraft() {
   const [discarded, setDiscarded] = useState<MatchEntry | null>(null);
   const draft = drafts[drafts.length - 1];
 
+  if (!draft && !discarded) {
+    return null;
+  }
   return (
-    <>
+    <Revealed>
       {discarded && (
         <Banner>
           <Message tone="info" text={t('home.draftDiscarded')} />
@@ -75,6 +79,6 @@ function NewestDraft() {
           </View>
         </Banner>
       )}
-    </>
+    </Revealed>
   );
 }

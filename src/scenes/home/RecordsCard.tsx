@@ -22,15 +22,8 @@ export function RecordsCard({overview}: {overview: Overview}) {
         style={layout.row}
         onPress={() => navigation.navigate('Records')}>
         <Icon name="trophy" color="gold" />
-        <Text face="strong" color="gold">
+        <Text face="strong" color="gold" style={layout.fill}>
           {t('records.title')}
-        </Text>
-        <Text
-          face="caption"
-          color="muted"
-          numberOfLines={1}
-          style={layout.fill}>
-          {t('home.recordsHint')}
         </Text>
         <Icon name="chevron-right" />
       </Touchable>

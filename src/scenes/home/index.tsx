@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {Chip} from 'components/Chip';
 import {EmptyState} from 'components/EmptyState';
 import {Figure} from 'components/Figure';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
+import {Switch} from 'components/Switch';
 import {played} from 'core/stats/rates';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
@@ -72,27 +72,20 @@ export function HomeScene() {
             }
           />
         </View>
-        {home.hasSolo && (
-          <View>
-            <Chip
-              role="switch"
-              aria-checked={home.countsSolo}
-              label={t('home.countSolo')}
-              icon={
-                home.countsSolo ? 'toggle-switch' : 'toggle-switch-off-outline'
-              }
-              color={home.countsSolo ? 'text' : 'muted'}
-              onPress={home.onToggleSolo}
-            />
-          </View>
-        )}
         {hasResults && (
           <>
             <RecentForm results={home.recentForm} />
             <WeeklyTrend weeks={overview.weeks} />
-            <DisciplineRates results={overview.byDiscipline} />
             <RecordsCard overview={overview} />
+            <DisciplineRates results={overview.byDiscipline} />
           </>
+        )}
+        {home.hasSolo && (
+          <Switch
+            label={t('home.countSolo')}
+            isOn={home.countsSolo}
+            onToggle={home.onToggleSolo}
+          />
         )}
         {home.isEmpty && (
           <EmptyState

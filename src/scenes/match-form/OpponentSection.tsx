@@ -69,23 +69,25 @@ export const OpponentSection = memo((props: SectionProps) => {
             onPress={() => onChoose(rivalChoice(other))}
           />
         ))}
-        <Chip
-          label={t('form.findRival')}
-          text=""
-          icon="magnify"
-          onPress={() => setMode('searching')}
-        />
-        <Chip
-          label={t('form.newRival')}
-          text={t('form.newShort')}
-          icon="plus"
-          onPress={() => onType(newName ?? '')}
-        />
-        <Chip
-          label={t('match.solo')}
-          isSelected={opponent?.kind === 'solo'}
-          onPress={() => onChoose({kind: 'solo'})}
-        />
+        <View style={[layout.wrap, styles.otherOpponents]}>
+          <Chip
+            label={t('form.findRival')}
+            text=""
+            icon="magnify"
+            onPress={() => setMode('searching')}
+          />
+          <Chip
+            label={t('form.newRival')}
+            text={t('form.newShort')}
+            icon="plus"
+            onPress={() => onType(newName ?? '')}
+          />
+          <Chip
+            label={t('match.solo')}
+            isSelected={opponent?.kind === 'solo'}
+            onPress={() => onChoose({kind: 'solo'})}
+          />
+        </View>
       </View>
       {isNaming && (
         <>

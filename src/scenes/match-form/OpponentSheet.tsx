@@ -4,16 +4,11 @@ import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Row} from 'components/Row';
 import {Sheet} from 'components/Sheet';
-import {Text} from 'components/Text';
 import {searchRivals} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
 import {cleanLine} from 'core/input/text';
 import {findByName, type Opponent} from 'core/rivals/opponent';
-import {NO_RESULTS} from 'core/stats/rates';
-import {selectOverview} from 'data/career/selectors';
-import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
-import {recordText} from 'i18n/describeMatch';
 
 interface Props {
   rivals: readonly Opponent[];
@@ -23,7 +18,6 @@ interface Props {
 
 export function OpponentSheet({rivals, onChoose, onClose}: Props) {
   const [query, setQuery] = useState('');
-  const headToHeads = useAppSelector(selectOverview).rivals;
   const name = cleanLine(query);
   const found = searchRivals(rivals, query);
   const namesake = findByName([found], name);
@@ -65,15 +59,7 @@ export function OpponentSheet({rivals, onChoose, onClose}: Props) {
       items={found}
       keyOf={rival => rival.id}
       renderItem={rival => (
-        <Row
-          title={rival.name}
-          trailing={
-            <Text color="muted">
-              {recordText(headToHeads.get(rival.id) ?? NO_RESULTS)}
-            </Text>
-          }
-          onPress={() => onChoose(rivalChoice(rival))}
-        />
+        <Row title={rival.name} onPress={() => onChoose(rivalChoice(rival))} />
       )}
       footer={
         <Chip

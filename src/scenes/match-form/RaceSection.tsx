@@ -51,7 +51,11 @@ export const RaceSection = memo(
             value={typed}
             isInvalid={Boolean(problems.raceTo)}
             onChangeText={text => onChange(chooseRace(text))}
-            style={[styles.raceInput, {width}, isOwnRace && styles.typedRace]}
+            style={[
+              styles.raceInput,
+              {width},
+              isOwnRace ? styles.typedRace : targets && styles.chipRace,
+            ]}
           />
           <Chip
             label={t('match.noRace')}

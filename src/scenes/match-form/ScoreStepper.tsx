@@ -42,7 +42,10 @@ export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
           value={values[side]}
           isInvalid={Boolean(problems[side] ?? isRaceFault)}
           onChangeText={text => onChange({[side]: text})}
-          style={[styles.numeral, isWide && styles.wideNumeral]}
+          style={[
+            styles.numeral,
+            isWide ? styles.wideNumeral : styles.inlineNumeral,
+          ]}
         />
         {isWide && stepper(-1)}
         {stepper(1)}

@@ -3,7 +3,10 @@ import {colors, MIN_TARGET, radii} from 'theme';
 
 export const styles = StyleSheet.create({
   rival: {flexGrow: 3},
+  otherOpponents: {flexGrow: 1, maxWidth: '100%'},
+  venue: {flexGrow: 9, flexBasis: 160},
   raceInput: {flexGrow: 1, paddingHorizontal: 2, textAlign: 'center'},
+  chipRace: {color: colors.muted},
   typedRace: {borderColor: colors.red, backgroundColor: colors.red},
   panels: {flexDirection: 'row', gap: 6},
   stepperRow: {
@@ -15,15 +18,14 @@ export const styles = StyleSheet.create({
   stepperColumn: {flexWrap: 'wrap', justifyContent: 'space-around'},
   stepper: {borderRadius: radii.pill, backgroundColor: colors.text},
   numeral: {
-    flex: 1,
-    width: MIN_TARGET,
     height: 68,
     paddingHorizontal: 0,
     paddingVertical: 0,
     borderColor: colors.sunken,
     textAlign: 'center',
   },
-  wideNumeral: {flex: undefined, width: '100%'},
+  inlineNumeral: {flex: 1, width: MIN_TARGET},
+  wideNumeral: {width: '100%'},
   finalScore: {paddingHorizontal: 2},
   finalScores: {flexDirection: 'row', flexWrap: 'wrap', gap: 5},
   target: {flexGrow: 1, flexBasis: 120},

@@ -7,25 +7,18 @@ import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import type {Standing} from 'core/rivals/standings';
 import {selectStandings} from 'data/career/selectors';
-import {useAppSelector, useNow} from 'data/hooks';
+import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
-import {formatDay} from 'i18n/dates';
 import {recordText, winRateText} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
 
 export function RivalsScene() {
   const navigation = useAppNavigation();
   const standings = useAppSelector(selectStandings);
-  const now = useNow();
 
-  const renderRival = ({opponent, results, last}: Standing) => (
+  const renderRival = ({opponent, results}: Standing) => (
     <Row
       title={opponent.name}
-      subtitle={
-        last
-          ? t('rivals.lastPlayed', {date: formatDay(last.playedAt, now)})
-          : t('rivals.notPlayed')
-      }
       label={`${opponent.name}, ${recordText(results)}, ${winRateText(results)}`}
       trailing={
         <View style={styles.record}>

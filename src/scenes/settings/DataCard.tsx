@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Dialog} from 'components/Dialog';
 import {Icon} from 'components/Icon';
@@ -12,7 +12,7 @@ import {selectMatches} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {describeChanges} from 'i18n/describeBackup';
-import {colors} from 'theme';
+import {colors, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {DeleteAllDialog} from './DeleteAllDialog';
 import {useDataTasks} from './useDataTasks';
@@ -54,22 +54,23 @@ export function DataCard() {
       <Text color="muted">{t('settings.dataNote')}</Text>
       <View>
         {rows.map(({title, hint, icon, onPress}) => (
-          <Row
-            key={title}
-            isInCard
-            title={t(title)}
-            label={t(title)}
-            subtitle={t(hint)}
-            accessibilityHint={t(hint)}
-            leading={
-              <Icon
-                name={icon}
-                color={title === 'settings.deleteAll' ? 'redText' : 'text'}
-              />
-            }
-            disabled={!onPress || progress !== null}
-            onPress={onPress}
-          />
+          <View key={title}>
+            <Row
+              isInCard
+              title={t(title)}
+              leading={
+                <Icon
+                  name={icon}
+                  color={title === 'settings.deleteAll' ? 'redText' : 'text'}
+                />
+              }
+              disabled={!onPress || progress !== null}
+              onPress={onPress}
+            />
+            <Text face="caption" color="muted" style={styles.hint}>
+              {t(hint)}
+            </Text>
+          </View>
         ))}
       </View>
       {progress !== null && (
@@ -116,3 +117,12 @@ export function DataCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: {
+    marginTop: -spacing.xs,
+    marginBottom: spacing.xs,
+    marginLeft: spacing.xl,
+    pointerEvents: 'none',
+  },
+});

@@ -5,12 +5,12 @@ import {Text} from 'components/Text';
 import type {TouchableProps} from 'components/Touchable';
 import type {Match} from 'core/matches/match';
 import {useNow} from 'data/hooks';
+import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
 import {
   disciplineName,
   highlightText,
   joinParts,
-  resultText,
   scoreText,
 } from 'i18n/describeMatch';
 import {useOpponentLabel} from './useOpponentLabel';
@@ -34,9 +34,10 @@ export function MatchRow({match, ...touch}: Props) {
       subtitle={details}
       label={joinParts(
         opponent,
-        resultText(match.result, match),
         details,
+        scoreText(match),
         highlight,
+        t(`match.${match.result}`),
       )}
       leading={<ResultBadge result={match.result} />}
       trailing={

@@ -33,7 +33,7 @@ export function RunChips({index, rack, rules, actions}: RackProps) {
         {runs.map(run => (
           <Chip
             key={run}
-            label={run === 0 ? t('racks.noRun') : t('racks.runOf', {run})}
+            label={t('racks.runOf', {run})}
             text={String(run)}
             isSelected={run === readRack(rack).highRun}
             style={styles.runChip}

@@ -33,5 +33,5 @@ export const styles = StyleSheet.create({
   },
   field: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xxs},
   fieldInput: {width: '100%', paddingHorizontal: 0, textAlign: 'center'},
-  runChip: {flexGrow: 0},
+  runChip: {flexBasis: '17%', maxWidth: '20%'},
 });

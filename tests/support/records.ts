@@ -1,0 +1,58 @@
+// Hand-made records in the backup format, with plain defaults.
+
+export const at = (...local) =>
+  new Date(local[0], local[1] - 1, ...local.slice(2)).toISOString();
+
+export const rival = (name, fields = {}) => ({
+  id: name,
+  name,
+  notes: '',
+  createdAt: at(2020, 1, 1),
+  updatedAt: at(2020, 1, 1),
+  ...fields,
+});
+
+export const rack = (fields = {}) => ({
+  breakAndRun: false,
+  highRun: 0,
+  safetiesAttempted: 0,
+  safetiesSuccessful: 0,
+  fouls: 0,
+  ...fields,
+});
+
+let matchesMade = 0;
+
+/** A 9-ball race to 5 against Sam T., won 5–3 or lost 3–5. */
+export const match = (result, playedAt, fields = {}) => ({
+  id: `m${++matchesMade}`,
+  discipline: 'nine_ball',
+  playedAt,
+  opponentId: 'Sam T.',
+  isSolo: false,
+  venue: '',
+  raceTo: 5,
+  handicap: null,
+  forfeit: false,
+  myScore: result === 'win' ? 5 : 3,
+  oppScore: result === 'win' ? 3 : 5,
+  result,
+  isLeague: false,
+  notes: '',
+  createdAt: playedAt,
+  updatedAt: playedAt,
+  racks: [],
+  ...fields,
+});
+
+export const backup = (lists = {}) => ({
+  format: 'billiards-stats-backup',
+  version: 1,
+  exportedAt: at(2027, 1, 1),
+  opponents: [rival('Sam T.')],
+  matches: [],
+  drills: [],
+  drillSessions: [],
+  leagueEvents: [],
+  ...lists,
+});
