@@ -1,5 +1,6 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactNode} from 'react';
 import {SceneBoundary} from 'components/SceneBoundary';
 import {tick} from 'data/device/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
@@ -24,10 +25,22 @@ import {useLifecycle} from './useLifecycle';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+interface SceneFrame {
+  children: ReactNode;
+  navigation: {canGoBack(): boolean; goBack(): void};
+}
+
 const THEME = {
   ...DarkTheme,
   colors: {...DarkTheme.colors, background: colors.screen},
 };
+
+const withBoundary = ({children, navigation}: SceneFrame) => (
+  <SceneBoundary
+    onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+    {children}
+  </SceneBoundary>
+);
 
 /** The gate: without an entitlement, the other routes do not exist. */
 export function Navigator() {
@@ -41,12 +54,7 @@ export function Navigator() {
       onStateChange={() => dispatch(tick())}>
       <Stack.Navigator
         screenOptions={{headerShown: false}}
-        screenLayout={({children, navigation}) => (
-          <SceneBoundary
-            onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-            {children}
-          </SceneBoundary>
-        )}>
+        screenLayout={withBoundary}>
         {isUnlocked ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,0 +1,71 @@
+import {readFileSync} from 'node:fs';
+import {parse} from 'csv-parse/sync';
+import {makeHistory} from '../tests/support/history';
+import {expect, test} from './player';
+
+for (const [mode, message] of [
+  ['fail', 'The purchase failed'],
+  ['cancel', 'The purchase was cancelled'],
+]) {
+  test(`?store=${mode} keeps the paywall and says why`, async ({
+    player,
+    page,
+  }) => {
+    await page.goto(`/?store=${mode}`);
+    await player.tap('Monthly…');
+    await expect(page.getByRole('alert')).toContainText(message);
+    await expect(page.getByRole('tab')).toHaveCount(0);
+  });
+}
+
+test('?store=offline honours the cache, and ?store=lapsed locks without deleting', async ({
+  player,
+  page,
+}) => {
+  await player.subscribe();
+  await player.tap(
+    'Log match',
+    '9-ball',
+    'Solo',
+    'Race to 3',
+    'Won 3–1',
+    'Save…',
+    'Done',
+  );
+  await page.goto('/?store=offline');
+  await player.sees('Win rate: 100%…');
+  await page.goto('/?store=lapsed');
+  await player.sees('Yearly…');
+  await page.goto('/');
+  await player.sees('Win rate: 100%…');
+});
+
+test('Export CSV downloads every match', async ({player, page}) => {
+  const history = makeHistory({seed: 8, matches: 30});
+  await player.subscribe();
+  await player.restore(history);
+  const download = page.waitForEvent('download');
+  await player.tap('Settings', 'Export CSV');
+  const bytes = readFileSync(await (await download).path());
+  expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect(
+    parse(bytes, {bom: true, columns: true}).map(row => row.result),
+  ).toEqual(history.matches.map(match => match.result));
+});
+
+test('a dragged drill keeps its new place after a reload', async ({
+  player,
+  page,
+}) => {
+  const order = () => page.getByRole('button', {name: /No scores yet$/});
+  await player.subscribe();
+  await player.restore(makeHistory({drills: 3}));
+  await player.tab('Practice');
+  await player.drag(player.button('Drag to reorder Line-up 1'), 0, 150);
+  const dragged = [/^Long pots 2/, /^Stop shots 3/, /^Line-up 1/];
+  await expect(order()).toHaveText(dragged);
+  await page.waitForTimeout(300);
+  await page.reload();
+  await player.tab('Practice');
+  await expect(order()).toHaveText(dragged);
+});
