@@ -126,9 +126,10 @@ export async function tourFull(player, look) {
   await look('delete-rival');
   await tap('Cancel', 'Back');
   await tab('Practice');
-  await tap('Archived…');
   await look('practice');
-  await tap('Line-up 1…');
+  await tap('Archived…');
+  await look('archive-sheet');
+  await tap('Close', 'Line-up 1…');
   await look('drill');
   await tap('Add session');
   await look('session-form');

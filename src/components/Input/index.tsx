@@ -26,7 +26,7 @@ export const NAME_INPUT = {
 export function Input({
   label,
   isInvalid,
-  face = 'input',
+  face = 'prose',
   style,
   ...rest
 }: InputProps) {

@@ -34,9 +34,7 @@ export function Row({
       {...rest}>
       {leading}
       <View style={layout.fill}>
-        <Text face="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Text face="strong">{title}</Text>
         {subtitle ? (
           <Text face="caption" color="muted">
             {subtitle}

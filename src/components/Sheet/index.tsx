@@ -46,7 +46,9 @@ export function Sheet<Item>({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView style={styles.column}>
           <View
-            style={layout.fill}
+            // Takes a browser's first focus, which would scroll a sheet still sliding in.
+            tabIndex={-1}
+            style={styles.backdrop}
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
@@ -96,6 +98,7 @@ export function Sheet<Item>({
 
 const styles = StyleSheet.create({
   scrim: {flex: 1, alignItems: 'center', backgroundColor: colors.scrim},
+  backdrop: {flex: 1, outlineStyle: 'solid', outlineWidth: 0},
   column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH},
   sheet: {
     borderTopLeftRadius: radii.xl,

@@ -2,7 +2,7 @@ export const matches = {
   title: 'Matches',
   count: {one: '1 match', other: '%{count} matches'},
   search: 'Search matches',
-  searchPlaceholder: 'Search opponent or venue',
+  searchPlaceholder: 'Opponent or venue',
   winFilter: 'Wins',
   lossFilter: 'Losses',
   emptyMessage: 'Every match that you log is listed here, newest first.',

@@ -25,6 +25,7 @@ export const practice = {
   archive: 'Archive',
   unarchive: 'Return to routine',
   archived: 'Archived',
+  archivedCount: 'Archived (%{count})',
   emptyTitle: 'No drills in your routine',
   emptyMessage: 'Add the drills that you practise, then score them in order.',
   startRoutine: 'Start routine',

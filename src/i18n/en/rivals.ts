@@ -4,7 +4,7 @@ export const rivals = {
   add: 'Add rival',
   edit: 'Edit rival',
   notes: 'Scouting notes',
-  notesPlaceholder: 'Strengths, weaknesses, habits',
+  notesPlaceholder: 'Strengths and weaknesses',
   editNotes: 'Edit notes',
   noNotes: 'No notes yet.',
   headToHead: 'Head-to-head',

@@ -16,10 +16,12 @@ import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
 import {layout} from 'theme/layout';
+import {useTextScale} from 'theme/textScale';
 import {ResultChips} from './ResultChips';
 import {unlessChanged, type SectionProps} from './sectionProps';
-import {styles} from './styles';
 import {useOpponent} from './useOpponent';
+
+const TARGET_WIDTH = 130;
 
 /** The two ways that a match can end without a plain race. */
 export const FormatSection = memo(
@@ -29,6 +31,7 @@ export const FormatSection = memo(
     const {usualHandicap} = useOpponent(props);
     // A panel that came with the match, or from a chip above, must not scroll the form.
     const [isOpenedHere, setOpenedHere] = useState(false);
+    const targetWidth = TARGET_WIDTH * useTextScale();
     const toggle = (own: typeof format, choose: Change) => ({
       isSelected: format === own,
       onPress() {
@@ -53,7 +56,9 @@ export const FormatSection = memo(
           <Revealed isWanted={isOpenedHere}>
             <View style={layout.wrap}>
               {(['myTarget', 'oppTarget'] as const).map(target => (
-                <View key={target} style={styles.target}>
+                <View
+                  key={target}
+                  style={[layout.grow, {flexBasis: targetWidth}]}>
                   <Field
                     {...NUMBER_INPUT}
                     {...fieldProps(form, target)}

@@ -37,7 +37,7 @@ export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
         <Input
           {...NUMBER_INPUT}
           label={t(`form.${side}`)}
-          placeholder="–"
+          placeholder="?"
           face={values[side].length > 3 ? 'figure' : 'score'}
           value={values[side]}
           isInvalid={Boolean(problems[side] ?? isRaceFault)}

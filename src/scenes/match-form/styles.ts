@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
   stepperColumn: {flexWrap: 'wrap', justifyContent: 'space-around'},
   stepper: {borderRadius: radii.pill, backgroundColor: colors.text},
   numeral: {
-    height: 68,
+    height: 72,
     paddingHorizontal: 0,
     paddingVertical: 0,
     borderColor: colors.sunken,
@@ -28,5 +28,4 @@ export const styles = StyleSheet.create({
   wideNumeral: {width: '100%'},
   finalScore: {paddingHorizontal: 2},
   finalScores: {flexDirection: 'row', flexWrap: 'wrap', gap: 5},
-  target: {flexGrow: 1, flexBasis: 120},
 });

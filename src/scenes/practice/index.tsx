@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import {Disclosure} from 'components/Disclosure';
+import {Chip} from 'components/Chip';
 import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
 import {MainButton} from 'components/MainButton';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {Sheet} from 'components/Sheet';
 import {t} from 'i18n';
 import {DrillRow} from './DrillRow';
 import {styles} from './styles';
@@ -53,19 +53,32 @@ export function PracticeScene() {
         }
         ListFooterComponent={
           archived.length > 0 ? (
-            <View style={styles.archive}>
-              <Disclosure
-                title={t('practice.archived')}
-                summary={String(archived.length)}
-                isOpen={showsArchive}
-                onToggle={() => setShowsArchive(!showsArchive)}
-              />
-              {showsArchive &&
-                archived.map(drill => <Row key={drill.id} {...rowOf(drill)} />)}
-            </View>
+            <Chip
+              label={t('practice.archivedCount', {count: archived.length})}
+              icon="archive-outline"
+              color="muted"
+              onPress={() => setShowsArchive(true)}
+            />
           ) : null
         }
       />
+      {showsArchive && (
+        <Sheet
+          title={t('practice.archived')}
+          items={archived}
+          keyOf={drill => drill.id}
+          renderItem={drill => (
+            <Row
+              {...rowOf(drill)}
+              onPress={() => {
+                setShowsArchive(false);
+                rowOf(drill).onPress();
+              }}
+            />
+          )}
+          onClose={() => setShowsArchive(false)}
+        />
+      )}
     </Screen>
   );
 }

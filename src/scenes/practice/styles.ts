@@ -4,5 +4,4 @@ import {spacing} from 'theme';
 export const styles = StyleSheet.create({
   list: {padding: spacing.sm},
   drill: {flexDirection: 'row', alignItems: 'center', paddingBottom: 6},
-  archive: {gap: 6},
 });

@@ -1,0 +1,149 @@
+import {fireEvent} from '@testing-library/react-native';
+import {
+  alerts,
+  button,
+  has,
+  launch,
+  launchWith,
+  names,
+  shows,
+  stored,
+  tab,
+  tap,
+  type,
+} from '../support/app';
+import {at, backup, match, rack, rival} from '../support/records';
+
+const career = () =>
+  backup({
+    opponents: [rival('Sam T.'), rival('Łukasz Zoë'), rival('Bea')],
+    matches: [
+      match('win', at(2026, 12, 1), {
+        venue: 'Café Carom',
+        racks: [rack({breakAndRun: true, highRun: 9})],
+      }),
+      match('loss', at(2026, 12, 3), {discipline: 'eight_ball'}),
+      match('win', at(2026, 12, 2), {opponentId: 'Łukasz Zoë'}),
+    ],
+  });
+const listedDays = () =>
+  names(/ Dec 2026/).map(name => Number(/(\d) Dec/.exec(name)[1]));
+
+describe('Matches', () => {
+  beforeEach(async () => {
+    await launchWith(career());
+    await tab('Matches');
+  });
+
+  test('lists newest first, and filters by result and discipline', async () => {
+    expect(listedDays()).toEqual([3, 2, 1]);
+    expect(
+      has('Sam T. · 9-ball · 1 Dec 2026 · Café Carom · 5–3 · 1 B&R · Win'),
+    ).toBe(true);
+    await tap('Wins');
+    expect(listedDays()).toEqual([2, 1]);
+    await tap('Discipline filter…', '8-ball');
+    expect(shows('Nothing found')).toBe(true);
+    await tap('Losses');
+    expect(listedDays()).toEqual([3]);
+  });
+
+  test.each([
+    [' LUKASZ  zoe', [2]],
+    ['cafe', [1]],
+    ['sam', [3, 1]],
+    ['.*', []],
+  ])('a search for "%s" finds opponents and venues', async (query, days) => {
+    await type({'Search matches': query});
+    expect(listedDays()).toEqual(days);
+  });
+
+  test('a screen reader deletes through the row’s action, after confirming', async () => {
+    const askToDelete = () =>
+      fireEvent(button('Łukasz…'), 'accessibilityAction', {
+        nativeEvent: {actionName: 'delete'},
+      });
+    askToDelete();
+    await tap('Cancel');
+    expect(await stored('matches')).toHaveLength(3);
+    askToDelete();
+    await tap('Delete match');
+    expect([listedDays(), (await stored('matches')).length]).toEqual([
+      [3, 1],
+      2,
+    ]);
+  });
+});
+
+describe('Rivals', () => {
+  test('are sorted by most played, and each shows the head-to-head', async () => {
+    await launchWith(career());
+    await tab('Rivals');
+    expect(names(/, \d-\d, /)).toEqual([
+      'Sam T., 1-1, 50%',
+      'Łukasz Zoë, 1-0, 100%',
+      'Bea, 0-0, —',
+    ]);
+    await tap('Sam T.…');
+    const figures = [
+      'Head-to-head: 1-1, 50% won',
+      'Last meeting: 3–5, Loss · 3 Dec 2026',
+      'Best run: 9 balls · 9-ball',
+      'Break-and-runs: 1',
+      '9-ball: 100%, 1 won, 0 lost',
+      '8-ball: 0%, 0 won, 1 lost',
+    ];
+    expect(figures.filter(has)).toEqual(figures);
+    expect(names('Sam T. ·…')).toHaveLength(2);
+  });
+
+  test('a taken name is refused by name, and a free one renames the history', async () => {
+    await launchWith(career());
+    await tab('Rivals');
+    await tap('Sam T.…', 'Edit notes');
+    await type({'Rival name': ' BEA', 'Scouting notes': 'Soft break'});
+    await tap('Save');
+    expect(alerts()).toEqual(['You already have a rival named Bea']);
+    await type({'Rival name': 'SAM T.'});
+    await tap('Save');
+    expect(shows('Soft break')).toBe(true);
+    await tap('Back');
+    await tab('Matches');
+    expect(names('SAM T. ·…')).toHaveLength(2);
+  });
+
+  test('a rival added ahead of a match is offered on the form', async () => {
+    await launch();
+    await tab('Rivals');
+    await tap('Add rival');
+    await type({'Scouting notes': 'n'.repeat(2001)});
+    await tap('Save');
+    expect(alerts()).toEqual(['Enter a name', 'Use at most 2000 characters']);
+    await type({'Rival name': 'Kit', 'Scouting notes': ''});
+    await tap('Save');
+    await tab('Home');
+    await tap('Log match');
+    expect(has('Kit')).toBe(true);
+  });
+
+  test('deleting a rival with their matches leaves everyone else’s', async () => {
+    await launchWith(career());
+    await tab('Rivals');
+    await tap('Sam T.…', 'Delete', 'Cancel', 'Delete', 'Delete 2 matches');
+    expect(await stored('matches')).toMatchObject([{opponentId: 'Łukasz Zoë'}]);
+    expect(names(/, \d-\d, /)).toHaveLength(2);
+  });
+
+  test('a match against a deleted rival can still be edited', async () => {
+    await launchWith(career());
+    await tab('Rivals');
+    await tap('Łukasz…', 'Delete', 'Keep matches');
+    await tab('Matches');
+    await tap('Unknown opponent…', 'Edit', 'Won 5–0', 'Save…');
+    expect((await stored('matches'))[1]).toMatchObject({
+      opponentId: null,
+      isSolo: false,
+      oppScore: 0,
+    });
+  });
+});

@@ -1,0 +1,164 @@
+import {fireEvent} from '@testing-library/react-native';
+import {
+  alerts,
+  button,
+  field,
+  has,
+  launch,
+  launchWith,
+  names,
+  pickDate,
+  shows,
+  stored,
+  tab,
+  tap,
+  type,
+  wait,
+} from '../support/app';
+import {at, backup} from '../support/records';
+
+const drill = (name, sortOrder, unit, maxScore = null) => ({
+  id: name,
+  name,
+  description: '',
+  unit,
+  maxScore,
+  sortOrder,
+  archived: false,
+});
+const routine = () => names(/^(Line-up|Long pots|Stops), /);
+
+async function openPractice() {
+  const phone = await launchWith(
+    backup({
+      drills: [
+        drill('Line-up', 0, 'balls', 15),
+        drill('Long pots', 1, 'percent'),
+        drill('Stops', 2, 'points'),
+      ],
+      drillSessions: [
+        {id: 's1', drillId: 'Line-up', score: 12, performedAt: at(2026, 12, 1)},
+      ],
+    }),
+  );
+  await tab('Practice');
+  return phone;
+}
+
+test('a new drill joins the end of the routine', async () => {
+  await launch();
+  await tab('Practice');
+  await tap('Add drill', 'Percent');
+  await type({'Max score': 101});
+  await tap('Save');
+  expect(alerts()).toEqual(['Enter a name', "This can't be more than 100"]);
+  await type({Name: 'Stops', 'Max score': ''});
+  await tap('Save', 'Add drill');
+  await type({
+    Name: ' Line-up ',
+    Description: 'Fifteen in a row',
+    'Max score': 15,
+  });
+  await tap('Save');
+  expect(routine()).toEqual(['Stops, No scores yet', 'Line-up, No scores yet']);
+  expect(await stored('drills')).toMatchObject([
+    {unit: 'percent', maxScore: null},
+    {unit: 'balls', maxScore: 15, description: 'Fifteen in a row'},
+  ]);
+});
+
+test('a score takes a decimal comma, and a percent stops at 100', async () => {
+  await openPractice();
+  await tap('Long pots…', 'Add session');
+  await type({Score: '100,5'});
+  await tap('Save');
+  expect([alerts(), field('Score').props.value]).toEqual([
+    ["This can't be more than 100"],
+    '100,5',
+  ]);
+  await type({Score: '72,5'});
+  await tap('Save');
+  expect(has('Last score: 72.5%')).toBe(true);
+  expect((await stored('drillSessions')).pop().score).toBe(72.5);
+});
+
+test('last goes by date and best by score, and both follow a deleted session', async () => {
+  await openPractice();
+  await tap('Line-up…', 'Add session');
+  await type({Score: 16});
+  await tap('Save');
+  expect(alerts()).toEqual(["This can't be more than 15"]);
+  await type({Score: 14});
+  await pickDate(new Date(2026, 10, 1));
+  await tap('Save');
+  expect([has('Last score: 12'), has('Best score: 14')]).toEqual([true, true]);
+  expect(
+    has('Score over time chart: 1 Nov 2026: 14 balls, 1 Dec 2026: 12 balls'),
+  ).toBe(true);
+  await tap('Delete session of 1 Nov…', 'Delete session');
+  expect(has('Best score: 12')).toBe(true);
+});
+
+test('a max cannot fall below a score already logged', async () => {
+  await openPractice();
+  await tap('Line-up…', 'Edit');
+  await type({'Max score': 10});
+  await tap('Save');
+  expect(alerts()).toEqual([
+    'You have logged 12, which is more than a limit of 10 allows',
+  ]);
+});
+
+test('a routine stores each score as it is given, and nothing for Skip', async () => {
+  await openPractice();
+  await tap('Start routine');
+  await type({Score: 9});
+  await tap('Save and go on');
+  expect(await stored('drillSessions')).toHaveLength(2);
+  expect([shows('Drill 2 of 3'), field('Score').props.value]).toEqual([
+    true,
+    '',
+  ]);
+  await tap('Skip');
+  await type({Score: 40});
+  await tap('Save and finish');
+  expect(routine()).toEqual([
+    'Line-up, Last 9 balls · Best 12 balls',
+    'Long pots, No scores yet',
+    'Stops, Last 40 points · Best 40 points',
+  ]);
+});
+
+test('skipping the last drill ends the routine, even with a score typed', async () => {
+  await openPractice();
+  await tap('Start routine', 'Skip', 'Skip');
+  await type({Score: 40});
+  await tap('Skip');
+  expect(has('Start routine')).toBe(true);
+  expect(await stored('drillSessions')).toHaveLength(1);
+});
+
+test('a screen reader reorders drills, and the order lasts', async () => {
+  const phone = await openPractice();
+  for (const name of ['Stops…', 'Line-up…']) {
+    fireEvent(button(name), 'accessibilityAction', {
+      nativeEvent: {actionName: 'moveUp'},
+    });
+    await wait();
+  }
+  await launch(phone);
+  await tab('Practice');
+  expect(routine().map(name => name.split(',')[0])).toEqual([
+    'Line-up',
+    'Stops',
+    'Long pots',
+  ]);
+});
+
+test('archiving takes a drill out of the routine and keeps its history', async () => {
+  await openPractice();
+  await tap('Line-up…', 'Archive', 'Back');
+  expect(routine()).toHaveLength(2);
+  await tap('Archived (1)', 'Line-up…', 'Return to routine', 'Back');
+  expect(routine()[0]).toBe('Line-up, Last 12 balls · Best 12 balls');
+});

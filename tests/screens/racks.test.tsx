@@ -1,0 +1,154 @@
+import {t} from 'i18n';
+import {
+  alerts,
+  all,
+  has,
+  isDisabled,
+  launch,
+  launchWith,
+  names,
+  shows,
+  stored,
+  tab,
+  tap,
+  type,
+  wait,
+} from '../support/app';
+import {at, backup, match, rack} from '../support/records';
+
+jest.mock('i18n', () => ({t: jest.fn(jest.requireActual('i18n').t)}));
+
+const rowCount = () => all(/^Edit (rack|frame) \d+$/).length;
+const savedRacks = async () => {
+  await tap('Save…');
+  return (await stored('matches'))[0].racks;
+};
+
+async function openRacks(...steps) {
+  await launch();
+  await tap('Log match', 'Solo', ...steps, /^(Racks|Frames), /);
+}
+
+test('there is a row per rack played, at most 40, and an untouched section stores nothing', async () => {
+  await openRacks('9-ball');
+  expect(rowCount()).toBe(1);
+  await type({'My score': 30, 'Opponent score': 25});
+  expect(rowCount()).toBe(40);
+  await tap('Race to 3', 'Won 3–1');
+  expect(rowCount()).toBe(4);
+  await tap('Straight pool');
+  expect(rowCount()).toBe(1);
+  expect(await savedRacks()).toEqual([]);
+});
+
+test('each tap counts, and Undo takes them back one by one', async () => {
+  await openRacks('8-ball', 'Race to 3', 'Won 3–0');
+  await tap(
+    'Rack 1 safety made…',
+    'Rack 1 safety missed…',
+    'Rack 1 foul…',
+    'Rack 1 foul…',
+  );
+  await tap('Rack 2 break-and-run', 'Edit rack 3');
+  await type({'High run': 1});
+  await type({'High run': 12});
+  expect(names('Racks,…')).toEqual([
+    'Racks, 1 B&R · high run 12 · safeties 1/2 · 2 fouls',
+  ]);
+  await tap('Undo');
+  expect(names('Racks,…')).toEqual([
+    'Racks, 1 B&R · high run 8 · safeties 1/2 · 2 fouls',
+  ]);
+  await tap('Undo', 'Undo');
+  expect(names('Racks,…')).toEqual(['Racks, safeties 1/2 · 1 foul']);
+  await tap('Undo', 'Undo', 'Undo');
+  expect(isDisabled('Undo')).toBe(true);
+  expect(await savedRacks()).toEqual([]);
+});
+
+test('a break-and-run fills only an empty run, and takes only that run away again', async () => {
+  await openRacks('9-ball', 'Race to 3', 'Won 3–0');
+  await tap('Rack 1 run', 'Run of 5', 'Rack 1 break-and-run');
+  await tap(
+    'Rack 2 break-and-run',
+    'Rack 2 break-and-run',
+    'Rack 3 break-and-run',
+    '10-ball',
+  );
+  expect(await savedRacks()).toEqual([
+    rack({breakAndRun: true, highRun: 5}),
+    rack(),
+    rack({breakAndRun: true, highRun: 10}),
+  ]);
+});
+
+test('racks filled during play are joined by the rest once there is a score', async () => {
+  await openRacks('9-ball');
+  await tap('Add rack', 'Rack 2 foul', 'Race to 3', 'Lost 1–3');
+  expect(await savedRacks()).toEqual([
+    rack(),
+    rack({fouls: 1}),
+    rack(),
+    rack(),
+  ]);
+});
+
+test('a removed row stays removed', async () => {
+  await openRacks('9-ball', 'Race to 3', 'Won 3–0');
+  await tap('Rack 3 foul', 'Edit rack 1', 'Remove rack 1', 'Won 3–2');
+  expect(await savedRacks()).toEqual([rack(), rack({fouls: 1})]);
+});
+
+test('a lower score or another discipline drops no row; empty ones go on request', async () => {
+  await openRacks('9-ball', 'Race to 5', 'Won 5–4');
+  await tap('Rack 7 foul', 'Won 5–0', 'Snooker');
+  expect(rowCount()).toBe(9);
+  expect(shows('There are 9 rows, but the score adds up to 5')).toBe(true);
+  await tap('Remove the empty rows');
+  expect(await savedRacks()).toEqual([
+    ...Array(6).fill(rack()),
+    rack({fouls: 1}),
+  ]);
+});
+
+test('warnings show and never block', async () => {
+  await openRacks('8-ball', 'Race to 3', 'Lost 0–3');
+  await tap('Rack 1 break-and-run', 'Rack 1 foul', 'Edit rack 2');
+  await type({'High run': 9});
+  const warnings = [
+    'There are more break-and-runs (1) than you won (0)',
+    'A break-and-run has no foul or safety in it',
+    'A run above 8 is unusual in this game',
+  ];
+  expect([warnings.filter(shows), alerts()]).toEqual([warnings, []]);
+  expect(await savedRacks()).toHaveLength(3);
+});
+
+test('in a match of 237 racks, one tap draws one row', async () => {
+  const racks = Array(237).fill(rack());
+  await launchWith(
+    backup({
+      matches: [
+        match('win', at(2026, 12, 1), {
+          raceTo: 120,
+          myScore: 120,
+          oppScore: 117,
+          racks,
+        }),
+      ],
+    }),
+  );
+  await tab('Matches');
+  await tap('Sam T.…', 'Edit', 'Racks…');
+  for (let step = 0; step < 20; step++) {
+    await wait();
+  }
+  expect(rowCount()).toBe(237);
+
+  // Every row words its own labels as it draws.
+  t.mockClear();
+  await tap('Rack 200 foul');
+  const drawn = t.mock.calls.filter(([key]) => key === 'racks.foulCell');
+  expect(drawn).toEqual([['racks.foulCell', {row: 'Rack 200'}]]);
+  expect(has('Rack 200 foul: 1')).toBe(true);
+});
