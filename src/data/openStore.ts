@@ -49,11 +49,13 @@ export async function openStore(services: Services): Promise<Opening> {
   }
   const {lostRows, isSalvaged} = loaded;
   if (isSalvaged || Object.keys(lostRows).length > 0) {
+    // A second tap must not make a second writer.
+    let mending: Promise<Opening> | undefined;
     return {
       status: 'damaged',
       lostRows,
       isSalvaged,
-      goOn: names => openReadable(services, loaded, names),
+      goOn: names => (mending ??= openReadable(services, loaded, names)),
     };
   }
   return {

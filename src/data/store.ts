@@ -55,6 +55,8 @@ export async function createStore(
     new PageWriter(services.storage, loaded),
     hasFailed => store.dispatch(writeSettled({hasFailed})),
   );
+  // Immer would otherwise walk the whole history to freeze it, during launch.
+  Object.freeze(state.career);
   let queued = isStored ? state : null;
   const engine: Storage = {
     getItem: async () => state,

@@ -9,6 +9,7 @@ import {REMINDER_LEADS} from 'core/schedule/event';
 export const BACKUP_FORMAT = 'billiards-stats-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 100;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 export type BackupList = keyof typeof RECORD_SHAPES;
 
@@ -47,6 +48,9 @@ const time = v.pipe(
     ISO_TIME.test(text) && isRealDay(text) ? Date.parse(text) : NaN,
   ),
   v.number(),
+  // Outside these years, a time could not be written back in this form.
+  v.minValue(Date.parse('0000-01-01T00:00:00.000Z')),
+  v.maxValue(Date.parse('9999-12-31T23:59:59.999Z')),
 );
 const id = v.string();
 const line = v.pipe(v.string(), v.transform(cleanLine));
@@ -96,7 +100,7 @@ export const RECORD_SHAPES = {
     description: v.string(),
     unit: v.picklist(DRILL_UNITS),
     maxScore: v.nullable(v.number()),
-    sortOrder: v.pipe(v.number(), v.safeInteger()),
+    sortOrder: v.pipe(v.number(), v.integer()),
     archived: v.boolean(),
   }),
   drillSessions: v.object({

@@ -1,4 +1,5 @@
 import type {Career} from 'core/career';
+import {isStandIn} from 'core/career/repair';
 import {
   highestScore,
   inSessionOrder,
@@ -63,20 +64,23 @@ const laterMatch = (own: Match, incoming: Match) =>
 function mergeDrills(career: Career, backup: Backup) {
   const firstPlace = nextSortOrder(allItems(career.drills));
   const bestScores = new Map<string, number>();
-  for (const {drillId, score} of backup.drillSessions) {
+  const sessions = allItems([backup.drillSessions, ...career.drillSessions]);
+  for (const {drillId, score} of sessions) {
     bestScores.set(drillId, Math.max(score, bestScores.get(drillId) ?? 0));
   }
+  // A drill must have room for both sides' sessions.
+  const withRoom = (kept: Drill, {unit, maxScore}: Drill) =>
+    (bestScores.get(kept.id) ?? 0) > highestScore(kept)
+      ? {...kept, unit, maxScore}
+      : kept;
   return unite<Drill>(
     career.drills,
     backup.drills.map(drill => ({
       ...drill,
       sortOrder: firstPlace + drill.sortOrder,
     })),
-    // The drill must have room for the sessions that come with it.
-    (own, {unit, maxScore}) =>
-      (bestScores.get(own.id) ?? 0) > highestScore(own)
-        ? {...own, unit, maxScore}
-        : own,
+    (own, incoming) =>
+      isStandIn(own) ? withRoom(incoming, own) : withRoom(own, incoming),
   );
 }
 

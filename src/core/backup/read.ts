@@ -10,7 +10,7 @@ import {
   BACKUP_LISTS,
   BACKUP_VERSION,
   BackupError,
-  MAX_BACKUP_MEGABYTES,
+  MAX_BACKUP_BYTES,
   RECORD_SHAPES,
   type Backup,
   type BackupList,
@@ -28,7 +28,7 @@ const HasId = v.object({id: v.string()});
 
 /** Called before the file is read, so that a huge one is refused at once. */
 export function checkBackupSize(bytes: number) {
-  if (bytes > MAX_BACKUP_MEGABYTES * 1024 * 1024) {
+  if (bytes > MAX_BACKUP_BYTES) {
     throw new BackupError({code: 'tooLarge'});
   }
 }
@@ -42,8 +42,9 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    const wasOurs = json.startsWith('{') && json.includes(BACKUP_FORMAT);
-    throw new BackupError({code: wasOurs ? 'cutShort' : 'notBackup'});
+    // The format's name may be in the part that is missing.
+    const beganAsOne = /^\{\s*("|$)/.test(json);
+    throw new BackupError({code: beganAsOne ? 'cutShort' : 'notBackup'});
   }
 }
 

@@ -53,9 +53,9 @@ export const chunkKeys = (list: ListName, [id, , chunks]: PageEntry) =>
   Array.from({length: chunks}, (_, chunk) => `${list}/${id}/${chunk}`);
 
 export function parseChunkKey(key: string) {
-  const [, name, id] = /^(\w+)\/(\d+)\/\d+$/.exec(key) ?? [];
+  const [, name, id, chunk] = /^(\w+)\/(\d+)\/(\d+)$/.exec(key) ?? [];
   const list = LIST_NAMES.find(known => known === name);
-  return list ? {list, id: Number(id)} : null;
+  return list ? {list, id: Number(id), chunk: Number(chunk)} : null;
 }
 
 export function toChunks(text: string) {

@@ -25,7 +25,7 @@ export interface Loaded {
   hasManifest: boolean;
   /** The manifest was damaged, so pages were found by their keys, in any order. */
   isSalvaged: boolean;
-  /** How many records each list's damaged pages held. */
+  /** How many records each list's damaged pages held; 0 when salvage cannot tell. */
   lostRows: Partial<Record<ListName, number>>;
   damagedValues: Record<string, string>;
 }
@@ -48,17 +48,18 @@ function parseManifest(text: string | null) {
 /** Every stored page, oldest first. Their rows and lengths are unknown. */
 function manifestFromKeys(keys: string[]) {
   const chunkCounts = mapLists(() => new Map<number, number>());
-  let nextId = 0;
-  for (const {list, id} of keys.flatMap(key => parseChunkKey(key) ?? [])) {
-    chunkCounts[list].set(id, (chunkCounts[list].get(id) ?? 0) + 1);
-    nextId = Math.max(nextId, id + 1);
+  const found = keys.flatMap(key => parseChunkKey(key) ?? []);
+  for (const {list, id, chunk} of found) {
+    // Counting past a missing chunk lets the later ones be set aside too.
+    const counts = chunkCounts[list];
+    counts.set(id, Math.max(counts.get(id) ?? 0, chunk + 1));
   }
   const lists = mapLists(list =>
     [...chunkCounts[list]]
       .sort(([first], [second]) => first - second)
       .map(([id, chunks]): PageEntry => [id, 0, chunks, 0]),
   );
-  return {nextId, lists};
+  return {nextId: 0, lists};
 }
 
 /** Reads everything and writes nothing. It rejects if any read fails. */
@@ -67,11 +68,10 @@ export async function loadStorage(storage: KeyValueStore): Promise<Loaded> {
   const manifest = parseManifest(manifestText);
   const {lists, nextId} =
     manifest ?? manifestFromKeys(await storage.getAllKeys());
-  const isSalvaged = !manifest && (manifestText !== null || nextId > 0);
-
   const keys = LIST_NAMES.flatMap(list =>
     lists[list].flatMap(entry => chunkKeys(list, entry)),
   );
+  const isSalvaged = !manifest && (manifestText !== null || keys.length > 0);
   const values: Record<string, string | null> = Object.assign(
     {},
     ...(await Promise.all(inBatches(keys).map(some => storage.getMany(some)))),
@@ -88,7 +88,9 @@ export async function loadStorage(storage: KeyValueStore): Promise<Loaded> {
   };
   for (const list of LIST_NAMES) {
     for (const entry of lists[list]) {
-      const [, rows, , length] = entry;
+      const [id, rows, , length] = entry;
+      // Whatever the manifest says, a new page must not land on a stored one.
+      loaded.nextId = Math.max(loaded.nextId, id + 1);
       const pageKeys = chunkKeys(list, entry);
       const text = pageKeys.map(key => values[key] ?? '').join('');
       const page =

@@ -24,6 +24,7 @@ const emptyShelves = (): Shelves => mapLists(() => new Map());
  * manifest switches to them, and only then are the old keys removed.
  */
 export class PageWriter {
+  /** The pages known to be stored, whether or not the manifest names them yet. */
   private shelves: Shelves;
   private nextId: number;
   private hasManifest: boolean;
@@ -76,6 +77,7 @@ export class PageWriter {
         shelves[list].set(page, entry);
         if (batchLength > BATCH_LENGTH) {
           await this.storage.setMany(batch);
+          this.keep(shelves);
           batch = {};
           batchLength = 0;
         }
@@ -83,6 +85,15 @@ export class PageWriter {
     }
     await this.storage.setMany({...batch, ...this.manifestOf(shelves)});
     return shelves;
+  }
+
+  /** A retry goes on from here; fresh copies would eat the space that was freed. */
+  private keep(written: Shelves) {
+    for (const list of LIST_NAMES) {
+      written[list].forEach((entry, page) =>
+        this.shelves[list].set(page, entry),
+      );
+    }
   }
 
   private manifestOf(shelves: Shelves) {

@@ -29,11 +29,17 @@ export const saveBackup =
   (onProgress: OnProgress): AppThunk =>
   async (_dispatch, getState, {files, clock}) => {
     const now = clock.now();
-    await files.share({
-      name: fileName('backup', now, 'json'),
-      mimeType: 'application/json',
-      text: await runInSlices(writeBackup(getState().career, now), onProgress),
-    });
+    const writing = writeBackup(getState().career, now);
+    const parts = await runInSlices(writing, onProgress);
+    for (const [index, text] of parts.entries()) {
+      const part =
+        parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : '';
+      await files.share({
+        name: fileName(`backup${part}`, now, 'json'),
+        mimeType: 'application/json',
+        text,
+      });
+    }
   };
 
 export interface RestorePreview {

@@ -25,7 +25,7 @@ export const backup = {
   unreadable: 'The file could not be read. Nothing was changed.',
   empty: 'This file is empty.',
   notBackup: 'This file is not a backup from this app.',
-  cutShort: 'This backup is damaged or cut short.',
+  cutShort: 'This file is damaged or cut short.',
   newer: 'This backup is from a newer version. Update the app to restore it.',
   tooLarge: 'This file is larger than the limit of %{max} MB.',
   missingList: 'This backup is damaged: its “%{list}” list is missing.',

@@ -12,6 +12,8 @@ export const recovery = {
   lostSettings: 'an unsaved match or a setting',
   salvaged:
     'The index of your history is damaged. It can be rebuilt from the records themselves.',
+  salvagedInPart:
+    'The index of your history is damaged, and some records cannot be read. It can be rebuilt from the rest.',
   goOn: 'Go on with what is readable',
   rival: 'Recovered rival %{number}',
   drill: 'Recovered drill %{number}',

@@ -23,7 +23,8 @@ const STAND_IN_NAMES: StandInNames = {
 
 function describeDamage(fault: OpeningFault & {status: 'damaged'}) {
   if (fault.isSalvaged) {
-    return t('recovery.salvaged');
+    const isWhole = Object.keys(fault.lostRows).length === 0;
+    return t(isWhole ? 'recovery.salvaged' : 'recovery.salvagedInPart');
   }
   const records = recordCounts(list => fault.lostRows[list] ?? 0);
   return t('recovery.lost', {records: records || t('recovery.lostSettings')});

@@ -1,0 +1,91 @@
+import {readBackup} from 'core/backup/read';
+import {newDrill} from 'core/drills/drill';
+import {toEntry} from 'core/entry/matchEntry';
+import {newEvent} from 'core/schedule/event';
+import {DAY} from 'core/time';
+import {
+  drillSaved,
+  matchDeleted,
+  rivalDeleted,
+  sessionDeleted,
+} from 'data/career/slice';
+import {deleteAllData, saveMatch, saveRival} from 'data/career/thunks';
+import {commit} from 'data/device/thunks';
+import {draftChanged} from 'data/drafts/slice';
+import {soloCountingSet} from 'data/preferences/slice';
+import {saveEvent} from 'data/schedule/thunks';
+import {restoreBackup} from 'data/transfer/thunks';
+import {HISTORY_END, makeHistory} from '../support/history';
+import {entryFor, runToEnd, withFullNotes} from './harness';
+
+const LISTS = {drills: 3, sessions: 70, events: 4};
+
+export const smallHistory = seed => makeHistory({seed, matches: 70, ...LISTS});
+
+/** JSON spends six characters on each of these, so a commit takes several batches. */
+export const bulkyHistory = seed =>
+  withFullNotes(
+    makeHistory({seed, matches: 200, rivals: 2, ...LISTS}),
+    '\u0001',
+  );
+
+function restoring(history) {
+  // Other names, so that the notes of namesakes need not fit together.
+  const opponents = history.opponents.map(rival => ({
+    ...rival,
+    name: rival.id,
+  }));
+  const backup = runToEnd(readBackup(JSON.stringify({...history, opponents})));
+  return () => restoreBackup(backup);
+}
+
+const someTime = random => HISTORY_END - random.below(200) * DAY;
+
+const deletingRival = keepMatches => (content, random) => {
+  const id = random.pick(content.matches)?.opponentId ?? 'nobody';
+  return commit(rivalDeleted({id, keepMatches}));
+};
+
+/** Each makes a thunk that resolves once the player is told it is saved. */
+export const ACTIONS = {
+  'add a match and its rival': (content, random) =>
+    saveMatch(
+      entryFor(
+        content.drafts[0]?.id ?? random.uuid(),
+        someTime(random),
+        random.uuid(),
+        {eventId: content.leagueEvents[0]?.id ?? null},
+      ),
+    ),
+  'edit a match': (content, random) => {
+    const match = random.pick(content.matches);
+    return saveMatch({
+      ...(match ? toEntry(match, 'Sam') : entryFor(random.uuid(), 0, 'Sam')),
+      playedAt: someTime(random),
+      notes: random.uuid(),
+    });
+  },
+  'delete a match': (content, random) =>
+    commit(matchDeleted(random.pick(content.matches)?.id ?? 'none')),
+  'edit a rival': (content, random) =>
+    saveRival({
+      id: random.pick(content.opponents)?.id ?? random.uuid(),
+      name: random.uuid(),
+      notes: '',
+    }),
+  'delete a rival and keep the matches': deletingRival(true),
+  'delete a rival and the matches': deletingRival(false),
+  'add a drill': (content, random) =>
+    commit(drillSaved({...newDrill(random.uuid(), content.drills), name: 'L'})),
+  'delete a session': (content, random) =>
+    commit(sessionDeleted(random.pick(content.drillSessions)?.id ?? 'none')),
+  'add an event': (_content, random) =>
+    saveEvent({...newEvent(random.uuid(), someTime(random)), title: 'Cup'}),
+  'change a draft': (_content, random) =>
+    commit(draftChanged(entryFor(random.uuid(), someTime(random), 'Kit'))),
+  'change a preference': ({preferences}) =>
+    commit(soloCountingSet(!preferences.countsSolo)),
+  'restore a small backup': restoring(smallHistory(21)),
+  'restore a bulky backup': restoring(bulkyHistory(22)),
+  'delete all data': () => deleteAllData(),
+};

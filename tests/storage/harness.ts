@@ -1,0 +1,106 @@
+import {setImmediate as afterPromises} from 'node:timers/promises';
+import {newEntry} from 'core/entry/matchEntry';
+import {habitsTally} from 'core/entry/habits';
+import {allItems} from 'core/paging';
+import {Phone} from '../support/phone';
+
+/** Runs fake timers until none is left. `isDone` is false if a kill stopped the work. */
+export async function drive(work) {
+  const outcome = {isDone: false, value: undefined};
+  const failures = [];
+  Promise.resolve(work).then(
+    value => Object.assign(outcome, {isDone: true, value}),
+    error => failures.push(error),
+  );
+  await afterPromises();
+  for (let turn = 0; jest.getTimerCount() > 0; turn++) {
+    if (turn > 10_000) {
+      throw new Error('The app never came to rest');
+    }
+    jest.advanceTimersToNextTimer();
+    await afterPromises();
+  }
+  if (failures.length > 0) {
+    throw failures[0];
+  }
+  return outcome;
+}
+
+export const finish = async work => (await drive(work)).value;
+
+export const listsOf = career =>
+  Object.fromEntries(
+    Object.entries(career).map(([list, pages]) => [list, allItems(pages)]),
+  );
+
+/** All that should outlive the app, without the cuts between pages. */
+export function contentOf(store) {
+  const {career, drafts, preferences, entitlement} = store.getState();
+  return {...listsOf(career), drafts, preferences, entitlement};
+}
+
+export function phoneHolding(values) {
+  const phone = new Phone().subscribed();
+  phone.disk.values = new Map(values);
+  return phone;
+}
+
+/** What a relaunch would find, without disturbing the phone. */
+export const reopened = async phone =>
+  contentOf(await finish(phoneHolding(phone.disk.values).openStore()));
+
+export async function phoneWith(backup) {
+  const phone = new Phone().subscribed();
+  await finish(phone.restore(backup));
+  return phone;
+}
+
+export const keysUnder = (phone, prefix) =>
+  [...phone.disk.values.keys()].filter(key => key.startsWith(prefix));
+
+/** Stored pages that the manifest does not name. */
+export function strayKeys(phone) {
+  const {lists} = JSON.parse(phone.disk.values.get('manifest'));
+  return [...phone.disk.values.keys()].filter(key => {
+    const [list, id, chunk] = key.split('/');
+    return lists[list]?.every(
+      entry => entry[0] !== Number(id) || entry[2] <= Number(chunk),
+    );
+  });
+}
+
+/** A filled-in form: 9-ball, won 5–3. */
+export const entryFor = (id, playedAt, rivalName, fields = {}) =>
+  newEntry(id, playedAt, habitsTally.start(), {
+    discipline: 'nine_ball',
+    opponent: {kind: 'rival', id: null, name: rivalName},
+    raceTo: '5',
+    myScore: '5',
+    oppScore: '3',
+    ...fields,
+  });
+
+/** Fills every note to its limit with one character. */
+export const withFullNotes = (history, character) => ({
+  ...history,
+  opponents: history.opponents.map(rival => ({
+    ...rival,
+    notes: character.repeat(2000),
+  })),
+  matches: history.matches.map(match => ({
+    ...match,
+    notes: character.repeat(1000),
+  })),
+  drills: history.drills.map(drill => ({
+    ...drill,
+    description: character.repeat(2000),
+  })),
+});
+
+export function runToEnd(work) {
+  let step = work.next();
+  while (!step.done) {
+    step = work.next();
+  }
+  return step.value;
+}

@@ -1,0 +1,212 @@
+import {isDeepStrictEqual} from 'node:util';
+import {openStore} from 'data/openStore';
+import {seeded} from '../support/history';
+import {ACTIONS, bulkyHistory, smallHistory} from './actions';
+import {
+  contentOf,
+  drive,
+  finish,
+  phoneHolding,
+  phoneWith,
+  reopened,
+  strayKeys,
+} from './harness';
+
+const RUNS = Number(process.env.FAULT_RUNS ?? 150);
+const FIRST_SEED = Number(process.env.FAULT_SEED ?? 1);
+const RUNS_PER_TEST = 50;
+
+const disks = {empty: new Map()};
+
+beforeAll(async () => {
+  jest.useFakeTimers();
+  disks.small = (await phoneWith(smallHistory(1))).disk.values;
+  disks.bulky = (await phoneWith(bulkyHistory(2))).disk.values;
+});
+
+const kill = disk => disk.kill();
+const fail = () => {
+  throw new Error('The storage failed');
+};
+const FAULTS = {
+  'a kill before': ['beforeCall', kill],
+  'a kill after': ['afterCall', kill],
+  'a failure of': ['beforeCall', fail],
+  'a false failure of': ['afterCall', fail],
+};
+
+/** Runs one action, with a fault at its storage call of that number. */
+async function attempt(history, action, fault, faultyCall) {
+  const phone = phoneHolding(disks[history]);
+  const {disk} = phone;
+  const store = await finish(phone.openStore());
+  const before = contentOf(store);
+  disk.calls = [];
+  if (fault) {
+    const [hook, strike] = FAULTS[fault];
+    disk[hook] = () => disk.calls.length === faultyCall && strike(disk);
+  }
+  let isConfirmed = false;
+  let diskAtConfirmation;
+  await drive(
+    store.dispatch(ACTIONS[action](before, seeded(5))).then(
+      () => {
+        isConfirmed = true;
+        diskAtConfirmation = phoneHolding(disk.values);
+      },
+      // Delete all data reports a failed clean-up, and the player tries again.
+      error => (action === 'delete all data' ? null : Promise.reject(error)),
+    ),
+  );
+  return {
+    before,
+    after: contentOf(store),
+    calls: disk.calls,
+    found: await reopened(phone),
+    foundAtConfirmation: isConfirmed && (await reopened(diskAtConfirmation)),
+  };
+}
+
+describe('a fault at every storage call', () => {
+  test.each([
+    ...Object.keys(ACTIONS).map(action => [action, 'small']),
+    ['add a match and its rival', 'empty'],
+    ['restore a bulky backup', 'empty'],
+    ['delete a rival and keep the matches', 'bulky'],
+    ['delete all data', 'bulky'],
+  ])('%s, %s history', async (action, history) => {
+    const {before, after, calls} = await attempt(history, action);
+    expect(after).not.toEqual(before);
+    const nameOf = content =>
+      Object.entries({before, after}).find(([, state]) =>
+        isDeepStrictEqual(content, state),
+      )?.[0] ?? 'a mix';
+
+    const afterKills = new Set();
+    for (const [fault, [, strike]] of Object.entries(FAULTS)) {
+      for (let call = 1; call <= calls.length; call++) {
+        const run = await attempt(history, action, fault, call);
+        const place = `${fault} call ${call}`;
+        const found = nameOf(run.found);
+        if (strike === kill) {
+          afterKills.add(found);
+        }
+        expect({
+          place,
+          found,
+          confirmed: nameOf(run.foundAtConfirmation || after),
+        }).toEqual({
+          place,
+          // An app that lives on retries until the change is stored.
+          found: strike === kill && found === 'before' ? 'before' : 'after',
+          confirmed: 'after',
+        });
+      }
+    }
+    expect([...afterKills].sort()).toEqual(['after', 'before']);
+  });
+
+  test.each([
+    ['restore a bulky backup', 'small'],
+    ['delete a rival and keep the matches', 'bulky'],
+  ])('%s takes several batches', async (action, history) => {
+    const {calls} = await attempt(history, action);
+    expect(calls.filter(call => call === 'setMany').length).toBeGreaterThan(1);
+  });
+});
+
+const pause = random =>
+  new Promise(resolve => setTimeout(resolve, random.below(50)));
+
+function misbehave(disk, random) {
+  const failShare = random.pick([0, 0.1, 0.3]);
+  let momentsLeft = 1 + random.below(50);
+  disk.beforeCall = disk.afterCall = async () => {
+    if (random.chance(0.3)) {
+      await pause(random);
+    }
+    if (--momentsLeft === 0) {
+      disk.kill();
+    }
+    if (random.chance(failShare)) {
+      fail();
+    }
+  };
+}
+
+/** Returns the states that the disk may hold: the last confirmed, and those since. */
+async function live(phone, random, stored) {
+  const {disk} = phone;
+  const bytes = new Map(disk.values);
+  misbehave(disk, random);
+  const {value: opening} = await drive(openStore(phone.services()));
+  expect(isDeepStrictEqual(disk.values, bytes)).toBe(true);
+  if (opening?.status !== 'open') {
+    expect([undefined, 'unreadable']).toContain(opening?.status);
+    return [stored];
+  }
+
+  const {store} = opening;
+  const states = [stored];
+  let confirmed = 0;
+  store.subscribe(() => states.push(contentOf(store)));
+  async function act(action) {
+    phone.now += 60_000;
+    const saving = store.dispatch(ACTIONS[action](contentOf(store), random));
+    // A restore makes its change a moment later, so it never overlaps here.
+    const applied = action.startsWith('restore') ? null : states.length - 1;
+    await saving.then(
+      () => (confirmed = Math.max(confirmed, applied ?? states.length - 1)),
+      error => (action === 'delete all data' ? null : Promise.reject(error)),
+    );
+  }
+  async function play() {
+    for (let left = 1 + random.below(4); left > 0; left--) {
+      const [first, second] = [0, 1].map(() =>
+        random.pick(Object.keys(ACTIONS)),
+      );
+      const overlaps = !/restore/.test(first + second) && random.chance(0.4);
+      await Promise.all([
+        act(first),
+        overlaps && pause(random).then(() => act(second)),
+      ]);
+    }
+  }
+  await drive(play());
+  return states.slice(confirmed);
+}
+
+async function simulate(seed) {
+  const random = seeded(seed);
+  const phone = phoneHolding(
+    disks[random.pick(['empty', 'small', 'small', 'small', 'bulky'])],
+  );
+  let stored = await reopened(phone);
+  for (let launch = 1; launch <= 3; launch++) {
+    const allowed = await live(phone, random, stored);
+    phone.disk.kill();
+    stored = await reopened(phone);
+    const isAllowed = allowed.some(state => isDeepStrictEqual(state, stored));
+    expect({launch, isAllowed}).toEqual({launch, isAllowed: true});
+  }
+
+  phone.disk.heal();
+  const store = await finish(phone.openStore());
+  await finish(store.dispatch(ACTIONS['change a preference'](stored)));
+  expect(strayKeys(phone)).toEqual([]);
+}
+
+describe('random actions, failures and kills', () => {
+  const groups = [];
+  for (let done = 0; done < RUNS; done += RUNS_PER_TEST) {
+    const last = Math.min(done + RUNS_PER_TEST, RUNS) - 1;
+    groups.push([FIRST_SEED + done, FIRST_SEED + last]);
+  }
+  test.each(groups)('seeds %i to %i', async (first, last) => {
+    for (let seed = first; seed <= last; seed++) {
+      await simulate(seed).catch(cause => {
+        throw new Error(`FAULT_SEED=${seed}: ${cause.message}`, {cause});
+      });
+    }
+  });
+});
