@@ -9,7 +9,7 @@ const KEYS_PER_STATEMENT = 999;
 export class Disk {
   values = new Map();
   calls = [];
-  /** Runs before each call, with its name; throw to fail it, or wait to slow it. */
+  /** Runs with each call’s name and argument; throw to fail it, or wait to slow it. */
   beforeCall = _name => {};
   /** Runs once a call has taken effect, and before the app hears of it. */
   afterCall = _name => {};
@@ -65,7 +65,7 @@ export class Disk {
       connection[name] = async argument => {
         await ifAlive();
         this.calls.push(name);
-        await this.beforeCall(name);
+        await this.beforeCall(name, argument);
         await ifAlive();
         const answer = act(argument);
         await this.afterCall(name);

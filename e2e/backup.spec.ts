@@ -1,0 +1,114 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {makeHistory} from '../tests/support/history';
+import {expect, playerOn, test} from './player';
+
+const {CAREERS_DIR} = process.env;
+const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
+const careers = CAREERS_DIR ? readJson(join(CAREERS_DIR, 'expected.json')) : {};
+
+for (const [file, figures] of Object.entries(careers)) {
+  test(`${file} shows its figures, also after a reload`, async ({
+    player,
+    page,
+  }) => {
+    await player.subscribe();
+    await player.tap('Settings');
+    await player.chooseBackup(join(CAREERS_DIR, file));
+    await expect(
+      page.getByText(`${figures.rivals} rivals, ${figures.matches} matches`),
+    ).toBeVisible();
+    await player.tap('Add to my data');
+    await expect(page.getByText('The backup was restored.')).toBeVisible();
+    await player.tap('Back');
+    for (let visit = 0; visit < 2; visit++) {
+      for (const [name, value] of Object.entries(figures)) {
+        if (/^[A-Z]/.test(name)) {
+          await player.sees(new RegExp(`^${name}: ${value}($|[, ])`));
+        }
+      }
+      await player.sees(
+        new RegExp(
+          `^Win rate: .* ${figures.wins} won, ${figures.matches - figures.wins} lost`,
+        ),
+      );
+      if (figures.frames) {
+        await player.tap('Records');
+        for (const length of [50, 100]) {
+          await player.sees(
+            `Breaks of ${length}+: ${figures[`frames with ${length}+`]} in ${figures.frames} frames`,
+          );
+        }
+      }
+      await page.reload();
+    }
+  });
+}
+
+test('a downloaded backup brings everything back, and a second tab takes over', async ({
+  player,
+  page,
+}) => {
+  const history = makeHistory({seed: 4, matches: 90, drills: 2, sessions: 5});
+  async function download(from) {
+    const started = from.page.waitForEvent('download');
+    await from.tap('Settings', 'Save backup');
+    return (await started).path();
+  }
+  await player.subscribe();
+  await player.restore(history);
+  const saved = await download(player);
+  await player.tap('Delete all data');
+  await player.type('Type DELETE to confirm', 'DELETE');
+  await player.tap('Delete everything');
+  await expect(page.getByText('All data was deleted.')).toBeVisible();
+  await player.tap('Back');
+  await player.restore(saved);
+
+  const second = playerOn(await page.context().newPage());
+  await second.page.goto('/');
+  await expect(page.getByText('open in another tab')).toBeVisible();
+  expect(readJson(await download(second)).matches).toEqual(history.matches);
+});
+
+const overwrite = (page, key, value) =>
+  page.evaluate(
+    entry =>
+      new Promise(resolve => {
+        indexedDB.open('billiards-stats').onsuccess = ({target}) => {
+          const change = target.result.transaction('entries', 'readwrite');
+          const entries = change.objectStore('entries');
+          entries.getKey(IDBKeyRange.lowerBound(entry.key)).onsuccess = found =>
+            entries.put(entry.value, found.target.result);
+          change.oncomplete = () => resolve();
+        };
+      }),
+    {key, value},
+  );
+
+test('damaged and newer data reach the recovery screen', async ({
+  player,
+  page,
+}, testInfo) => {
+  await player.subscribe();
+  await player.restore(makeHistory({seed: 4, matches: 90}));
+  await overwrite(page, 'matches/', '[[');
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('64 matches');
+  for (const [width, height] of [
+    [390, 844],
+    [320, 568],
+  ]) {
+    await page.setViewportSize({width, height});
+    await page.screenshot({path: testInfo.outputPath(`damaged-${width}.png`)});
+    await expect(player.button('Go on with what is readable')).toBeInViewport();
+  }
+  await player.tap('Go on with what is readable');
+  await player.tab('Matches');
+  await expect(page.getByText('26 matches')).toBeVisible();
+  // Away from the app, so that no commit replaces the manifest.
+  await page.goto('/elsewhere.html');
+  await overwrite(page, 'manifest', '{"version":2}');
+  await page.goto('/');
+  await expect(page.getByText('Update the app')).toBeVisible();
+});
