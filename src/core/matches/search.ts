@@ -1,5 +1,11 @@
 import {searchKey} from 'core/input/text';
-import {memoByReference, type Page, type Paged} from 'core/paging';
+import {
+  allItems,
+  countItems,
+  memoByReference,
+  type Page,
+  type Paged,
+} from 'core/paging';
 import type {Discipline} from './disciplines';
 import type {Match, Result} from './match';
 
@@ -9,48 +15,63 @@ export interface MatchFilter {
   query: string;
 }
 
+/** A name or venue, and whether it holds the current query. */
+interface Label {
+  key: string;
+  isHit: boolean;
+}
+
 /**
- * Filters matches, newest first. Each distinct name and venue gets a number,
- * so a keystroke compares text once per label instead of once per match.
+ * Filters matches, newest first. Matches share their labels, so a keystroke
+ * compares text once per label instead of once per match.
  */
 export function createMatchSearch(opponentLabel: (match: Match) => string) {
-  const numbers = new Map<string, number>();
-  const keys: string[] = [];
-  const numberOf = (label: string) => {
-    let number = numbers.get(label);
-    if (number === undefined) {
-      number = keys.push(searchKey(label)) - 1;
-      numbers.set(label, number);
+  const labels = new Map<string, Label>();
+  const labelOf = (text: string) => {
+    let label = labels.get(text);
+    if (label === undefined) {
+      label = {key: searchKey(text), isHit: false};
+      labels.set(text, label);
     }
-    return number;
+    return label;
   };
-  const labelsOf = memoByReference((page: Page<Match>) => ({
-    opponents: page.map(match => numberOf(opponentLabel(match))),
-    venues: page.map(match => numberOf(match.venue)),
-  }));
+  const labelPage = memoByReference((page: Page<Match>) =>
+    page.map(match => ({
+      match,
+      opponent: labelOf(opponentLabel(match)),
+      venue: labelOf(match.venue),
+    })),
+  );
 
-  return (pages: Paged<Match>, {discipline, result, query}: MatchFilter) => {
-    const wanted = searchKey(query);
-    const labels = wanted === '' ? null : pages.map(labelsOf);
-    const isHit = keys.map(key => key.includes(wanted));
-    const found: Match[] = [];
-    for (let pageIndex = pages.length - 1; pageIndex >= 0; pageIndex--) {
-      const page = pages[pageIndex]!;
-      const opponents = labels?.[pageIndex]?.opponents;
-      const venues = labels?.[pageIndex]?.venues;
-      for (let row = page.length - 1; row >= 0; row--) {
-        if (opponents && !isHit[opponents[row]!] && !isHit[venues![row]!]) {
-          continue;
-        }
-        const match = page[row]!;
-        if (
-          (discipline === null || match.discipline === discipline) &&
-          (result === null || match.result === result)
-        ) {
-          found.push(match);
+  function holding(pages: Paged<Match>, wanted: string) {
+    const labelled = pages.map(labelPage);
+    labels.forEach(label => (label.isHit = label.key.includes(wanted)));
+    // Sized once and trimmed after: growing it is slow on Hermes.
+    const found = new Array<Match>(countItems(pages));
+    let count = 0;
+    for (let pageIndex = labelled.length - 1; pageIndex >= 0; pageIndex--) {
+      const rows = labelled[pageIndex]!;
+      for (let index = rows.length - 1; index >= 0; index--) {
+        const row = rows[index]!;
+        if (row.opponent.isHit || row.venue.isHit) {
+          found[count++] = row.match;
         }
       }
     }
+    found.length = count;
     return found;
+  }
+
+  return (pages: Paged<Match>, {discipline, result, query}: MatchFilter) => {
+    const wanted = searchKey(query);
+    const found =
+      wanted === '' ? allItems(pages).reverse() : holding(pages, wanted);
+    return discipline === null && result === null
+      ? found
+      : found.filter(
+          match =>
+            (discipline === null || match.discipline === discipline) &&
+            (result === null || match.result === result),
+        );
   };
 }
