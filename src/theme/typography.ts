@@ -28,6 +28,7 @@ export const typography = {
   cell: face(16, '800', 1.4, tabular),
   title: face(18, '800', 1.5),
   figure: face(28, '900', 1.4, tabular),
+  tightScore: face(36, '900', 1, tabular),
   score: face(56, '900', 1, tabular),
   hero: face(72, '900', 1, tabular),
 };

@@ -4,6 +4,7 @@ import {layout} from 'theme/layout';
 import {RevealContext} from './useReveal';
 
 interface Props {
+  /** False for a panel that was there when the screen opened. */
   isWanted?: boolean;
   children: ReactNode;
 }

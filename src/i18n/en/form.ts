@@ -15,7 +15,6 @@ export const form = {
   bestOfSection: 'Match length',
   raceToOther: 'Other',
   framesToWin: '%{race}: the first to %{raceTo} wins',
-  handicapSet: 'Handicap: you need %{myTarget} and they need %{oppTarget}',
   bestOfOther: 'First to',
   lastHandicap: 'As last time: you to %{myTarget}, them to %{oppTarget}',
   racksScore: 'Racks won',

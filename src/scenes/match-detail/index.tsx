@@ -90,7 +90,7 @@ function MatchDetail({match}: {match: Match}) {
               isLeading={hasWon}
               label={`${player}: ${score} ${t(`form.${rules.scoreUnit}Score`).toLowerCase()}`}>
               <Text
-                face={score > 999 ? 'figure' : 'score'}
+                face={score > 999 ? 'tightScore' : 'score'}
                 color={hasWon ? 'text' : 'muted'}>
                 {score}
               </Text>

@@ -1,8 +1,9 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
+import {Revealed} from 'components/ScrollArea/Revealed';
 import {Section} from 'components/Section';
 import {chooseHandicap, chooseRace} from 'core/entry/changes';
 import {validTargets} from 'core/entry/readEntry';
@@ -13,6 +14,7 @@ import {raceText} from 'i18n/describeMatch';
 import {describeProblem} from 'i18n/describeProblem';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
+import {HandicapTargets} from './HandicapTargets';
 import {unlessChanged, type SectionProps} from './sectionProps';
 import {styles} from './styles';
 import {useOpponent} from './useOpponent';
@@ -25,6 +27,7 @@ export const RaceSection = memo(
     const {discipline, format} = values;
     const {races, raceStyle} = rulesOf(discipline);
     const {usualHandicap} = useOpponent(props);
+    const [firstFormat] = useState(format);
     const width = RACE_INPUT_WIDTH * useTextScale();
     const typed = format === 'race' ? values.raceTo : '';
     const raceTo = parseNumber(typed);
@@ -73,8 +76,10 @@ export const RaceSection = memo(
             })}
           />
         )}
-        {format === 'handicap' && targets && (
-          <Message tone="info" text={t('form.handicapSet', {...targets})} />
+        {format === 'handicap' && (
+          <Revealed isWanted={firstFormat !== format}>
+            <HandicapTargets form={props.form} />
+          </Revealed>
         )}
         {format === 'race' && usualHandicap && (
           <Chip

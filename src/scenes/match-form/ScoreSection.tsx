@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
@@ -22,16 +22,12 @@ import {unlessChanged, type SectionProps} from './sectionProps';
 import {styles} from './styles';
 import {useOpponent} from './useOpponent';
 
-// Below this width, two digits do not fit between the steppers.
-const ROOMY_WINDOW = 380;
-
 export const ScoreSection = memo(
   (props: SectionProps) => {
     const {form} = props;
     const {values, problems, onChange} = form;
     const {scoreUnit} = rulesOf(values.discipline);
     const opponent = useOpponent(props).name || t('form.opponent');
-    const inlineDigits = useWindowDimensions().width < ROOMY_WINDOW ? 1 : 2;
 
     const score = scoreOf(values);
     const result = resultOf(values);
@@ -41,7 +37,7 @@ export const ScoreSection = memo(
     const finals = targets && finalScores(targets);
     const isWide =
       scoreUnit === 'points' ||
-      Math.max(values.myScore.length, values.oppScore.length) > inlineDigits;
+      Math.max(values.myScore.length, values.oppScore.length) > 2;
     const isForfeit = values.format === 'forfeit';
     const problem =
       problems.myScore ??

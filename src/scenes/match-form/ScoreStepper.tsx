@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {ScorePanel} from 'components/ScorePanel';
@@ -7,6 +7,9 @@ import type {Score} from 'core/matches/match';
 import {t} from 'i18n';
 import type {SectionProps} from './sectionProps';
 import {styles} from './styles';
+
+// Below this width, two full-size digits do not fit between the steppers.
+const ROOMY_WINDOW = 380;
 
 interface Props {
   form: SectionProps['form'];
@@ -21,6 +24,8 @@ export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
   const {values, problems, onChange} = form;
   const isRaceFault =
     problems.result && problems.result.code !== 'winnerRequired';
+  const isRoomy = useWindowDimensions().width >= ROOMY_WINDOW;
+  const fullSizeDigits = isWide ? 3 : isRoomy ? 2 : 1;
   const stepper = (step: 1 | -1) => (
     <IconButton
       label={t(step > 0 ? `form.${side}Up` : `form.${side}Down`)}
@@ -38,7 +43,7 @@ export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
           {...NUMBER_INPUT}
           label={t(`form.${side}`)}
           placeholder="?"
-          face={values[side].length > 3 ? 'figure' : 'score'}
+          face={values[side].length > fullSizeDigits ? 'tightScore' : 'score'}
           value={values[side]}
           isInvalid={Boolean(problems[side] ?? isRaceFault)}
           onChangeText={text => onChange({[side]: text})}

@@ -25,6 +25,7 @@ export function MatchRow({match, ...touch}: Props) {
   const highlight = highlightText(match);
   const details = joinParts(
     disciplineName(match.discipline),
+    match.forfeit && t('match.forfeit'),
     formatDay(match.playedAt, now),
     match.venue,
   );
