@@ -1,6 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 
-export const NOW = new Date('2027-01-06T21:40:00Z');
+const NOW = new Date('2027-01-06T21:40:00Z');
 
 /** A name that ends in "…" matches any name that starts that way. */
 const named = name =>

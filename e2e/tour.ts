@@ -1,10 +1,9 @@
 import {makeHistory} from '../tests/support/history';
 import {expect} from './player';
 
-export const LONG_NAME =
-  'Maximiliana Featherstonehaugh-Wolfeschlegelstein the Third';
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein the Third';
 
-export function season() {
+function season() {
   const history = makeHistory({
     seed: 5,
     matches: 120,

@@ -43,7 +43,7 @@ export const glows = {
   halo: '0 0 16px rgba(255, 20, 20, 0.45)',
 } as const;
 
-export const radii = {sm: 8, md: 12, lg: 18, xl: 24, pill: 999} as const;
+export const radii = {md: 12, lg: 18, xl: 24, pill: 999} as const;
 
 export const spacing = {
   xxs: 4,

@@ -1,7 +1,7 @@
 import type {TextStyle} from 'react-native';
 import {textSize} from './textScale';
 
-export const MAX_TEXT_SCALE = 2;
+const MAX_TEXT_SCALE = 2;
 
 const face = (
   points: number,

@@ -28,7 +28,7 @@ export async function drive(work) {
 
 export const finish = async work => (await drive(work)).value;
 
-export const listsOf = career =>
+const listsOf = career =>
   Object.fromEntries(
     Object.entries(career).map(([list, pages]) => [list, allItems(pages)]),
   );

@@ -1,7 +1,7 @@
+import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {StyleSheet, View} from 'react-native';
 import {spacing} from 'theme';
 import {layout} from 'theme/layout';
 

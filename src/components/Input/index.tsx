@@ -53,19 +53,19 @@ export function Input({
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       style={[
-        inputStyles.input,
+        styles.input,
         typography[face].style,
-        rest.multiline && inputStyles.multiline,
+        rest.multiline && styles.multiline,
         style,
-        isFocused && inputStyles.focused,
-        isInvalid && inputStyles.invalid,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
       ]}
       {...rest}
     />
   );
 }
 
-export const inputStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   input: {
     minWidth: MIN_TARGET,
     minHeight: MIN_TARGET,

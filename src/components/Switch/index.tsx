@@ -1,8 +1,8 @@
+import {StyleSheet} from 'react-native';
 import {Icon} from 'components/Icon';
 import {cardStyles} from 'components/Card';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {StyleSheet} from 'react-native';
 import {layout} from 'theme/layout';
 
 interface Props {

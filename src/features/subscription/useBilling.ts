@@ -6,7 +6,7 @@ import {
   purchase,
   restorePurchase,
 } from 'data/subscription/thunks';
-import {t} from 'i18n';
+import {t, type TextKey} from 'i18n';
 
 const PURCHASE_NEWS = {
   active: null,
@@ -30,7 +30,7 @@ const MANAGE_NEWS = {
   failed: ['error', 'paywall.manageFailed'],
 } as const;
 
-type News = readonly [MessageProps['tone'], Parameters<typeof t>[0]] | null;
+type News = readonly [MessageProps['tone'], TextKey] | null;
 
 /** The store's calls, one at a time, each with what to tell the player. */
 export function useBilling() {

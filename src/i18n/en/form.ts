@@ -16,7 +16,7 @@ export const form = {
   raceToOther: 'Other',
   framesToWin: '%{race}: the first to %{raceTo} wins',
   bestOfOther: 'First to',
-  lastHandicap: 'As last time: you to %{myTarget}, them to %{oppTarget}',
+  lastHandicap: 'Last handicap: you to %{myTarget}, them to %{oppTarget}',
   racksScore: 'Racks won',
   framesScore: 'Frames won',
   pointsScore: 'Points',

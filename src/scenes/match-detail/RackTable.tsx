@@ -5,9 +5,10 @@ import {useGrowingCount} from 'components/List/useGrowingCount';
 import {Text} from 'components/Text';
 import type {DisciplineRules} from 'core/matches/disciplines';
 import type {Rack} from 'core/matches/match';
+import {totalRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
 import {rowCount, rowName, summariseRacks} from 'i18n/describeRacks';
-import {totalRacks} from 'core/matches/rackTotals';
+import {RackColumns} from 'scenes/shared/RackColumns';
 import type {RacksProps} from './RackFigures';
 import {styles} from './styles';
 
@@ -48,26 +49,13 @@ const RackLine = memo(({rack, index, rules}: LineProps) => {
 
 export function RackTable({racks, rules}: RacksProps) {
   const drawn = useGrowingCount(racks.length);
-  const columns = [
-    rules.rowUnit,
-    'breakAndRunColumn',
-    `${rules.runUnit}Column`,
-    'safetiesColumn',
-    'fouls',
-  ] as const;
   return (
     <Card title={rowCount(racks.length, rules)} style={styles.table}>
-      <View aria-hidden style={styles.tableRow}>
-        {columns.map(column => (
-          <Text
-            key={column}
-            face="gridLabel"
-            color="muted"
-            style={styles.column}>
-            {t(`racks.${column}`)}
-          </Text>
-        ))}
-      </View>
+      <RackColumns
+        rules={rules}
+        more={['racks.safetiesColumn', 'racks.fouls']}
+        style={styles.tableRow}
+      />
       {racks.slice(0, drawn).map((rack, index) => (
         <RackLine key={index} rack={rack} index={index} rules={rules} />
       ))}

@@ -14,7 +14,7 @@ import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {layout} from 'theme/layout';
 import {ResultChips} from './ResultChips';
-import {unlessChanged, type SectionProps} from './sectionProps';
+import {RACE_VALUES, unlessChanged, type SectionProps} from './sectionProps';
 import {useOpponent} from './useOpponent';
 
 /** The two ways that a match can end without a plain race. */
@@ -52,12 +52,5 @@ export const FormatSection = memo(
       </>
     );
   },
-  unlessChanged(
-    'discipline',
-    'opponent',
-    'format',
-    'myScore',
-    'oppScore',
-    'namedResult',
-  ),
+  unlessChanged(...RACE_VALUES, 'myScore', 'oppScore', 'namedResult'),
 );

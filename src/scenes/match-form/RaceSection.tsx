@@ -15,7 +15,7 @@ import {describeProblem} from 'i18n/describeProblem';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
 import {HandicapTargets} from './HandicapTargets';
-import {unlessChanged, type SectionProps} from './sectionProps';
+import {RACE_VALUES, unlessChanged, type SectionProps} from './sectionProps';
 import {styles} from './styles';
 import {useOpponent} from './useOpponent';
 
@@ -91,12 +91,5 @@ export const RaceSection = memo(
       </Section>
     );
   },
-  unlessChanged(
-    'discipline',
-    'opponent',
-    'format',
-    'raceTo',
-    'myTarget',
-    'oppTarget',
-  ),
+  unlessChanged(...RACE_VALUES),
 );

@@ -18,7 +18,7 @@ import {resultText, scoreText} from 'i18n/describeMatch';
 import {describeProblem, hintForProblem} from 'i18n/describeProblem';
 import {ResultChips} from './ResultChips';
 import {ScoreStepper} from './ScoreStepper';
-import {unlessChanged, type SectionProps} from './sectionProps';
+import {RACE_VALUES, unlessChanged, type SectionProps} from './sectionProps';
 import {styles} from './styles';
 import {useOpponent} from './useOpponent';
 
@@ -92,15 +92,5 @@ export const ScoreSection = memo(
       </Section>
     );
   },
-  unlessChanged(
-    'discipline',
-    'opponent',
-    'format',
-    'raceTo',
-    'myTarget',
-    'oppTarget',
-    'myScore',
-    'oppScore',
-    'namedResult',
-  ),
+  unlessChanged(...RACE_VALUES, 'myScore', 'oppScore', 'namedResult'),
 );

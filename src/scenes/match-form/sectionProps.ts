@@ -7,6 +7,16 @@ export interface SectionProps {
   habits: Habits;
 }
 
+/** The values that say what it takes to win. */
+export const RACE_VALUES = [
+  'discipline',
+  'opponent',
+  'format',
+  'raceTo',
+  'myTarget',
+  'oppTarget',
+] as const;
+
 /** Redraws a section only for its own values, so a rack tap redraws none. */
 export const unlessChanged =
   (...names: (keyof MatchEntry)[]) =>

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useStore} from 'react-redux';
 import {newEntry, toEntry, type MatchEntry} from 'core/entry/matchEntry';
 import {findById} from 'core/paging';
-import {selectHabits, selectRivalNames} from 'data/career/selectors';
+import {selectHabits} from 'data/career/selectors';
 import {saveMatch} from 'data/career/thunks';
 import {draftChanged, draftDiscarded} from 'data/drafts/slice';
 import {useAppDispatch} from 'data/hooks';
@@ -19,9 +19,7 @@ function openEntry(
   const draft = state.drafts.find(entry => entry.id === id);
   const match = id === undefined ? id : findById(state.career.matches, id);
   const habits = selectHabits(state);
-  const rivalName = match?.opponentId
-    ? selectRivalNames(state).get(match.opponentId)
-    : undefined;
+  const rival = match && findById(state.career.opponents, match.opponentId);
   return {
     habits,
     isEdit: match !== undefined,
@@ -29,7 +27,7 @@ function openEntry(
     initial:
       draft ??
       (match
-        ? toEntry(match, rivalName ?? '')
+        ? toEntry(match, rival?.name ?? '')
         : newEntry(fresh.id, fresh.now, habits, prefilled)),
   };
 }

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Field} from 'components/Field';
 import {NUMBER_INPUT} from 'components/Input';
+import {Text} from 'components/Text';
 import {
   checkSession,
   toSession,
@@ -18,7 +19,6 @@ import {EntryForm} from 'scenes/shared/EntryForm';
 import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
 import {useFreshStamp} from 'scenes/shared/useFreshStamp';
 import {WhenField} from 'scenes/shared/WhenField';
-import {Text} from 'components/Text';
 
 interface Props {
   drill: Drill;

@@ -29,6 +29,7 @@ const asPlainText = (text: string) =>
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
     : text;
 
+/** Notifee reads the clock itself; only the browser's twin needs `now`. */
 export function createReminders(
   _now: () => number,
   channelName: string,

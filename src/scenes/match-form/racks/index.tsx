@@ -5,7 +5,6 @@ import {Disclosure} from 'components/Disclosure';
 import {useGrowingCount} from 'components/List/useGrowingCount';
 import {Message} from 'components/Message';
 import {Revealed} from 'components/ScrollArea/Revealed';
-import {Text} from 'components/Text';
 import {isBlankRack} from 'core/entry/rackEntry';
 import {racksOf, scoreOf, shownRacks} from 'core/entry/readEntry';
 import {rulesOf} from 'core/matches/disciplines';
@@ -19,6 +18,7 @@ import {
   rowWord,
   summariseRacks,
 } from 'i18n/describeRacks';
+import {RackColumns} from 'scenes/shared/RackColumns';
 import {layout} from 'theme/layout';
 import type {SectionProps} from '../sectionProps';
 import {RackRow} from './RackRow';
@@ -41,14 +41,6 @@ export function RackSection({form}: Pick<SectionProps, 'form'>) {
     played !== null &&
     stored.length > played &&
     rows.slice(-1).every(isBlankRack);
-  const columns = [
-    rules.rowUnit,
-    'breakAndRunColumn',
-    `${rules.runUnit}Column`,
-    'safetyMadeColumn',
-    'safetyMissedColumn',
-    'foulColumn',
-  ] as const;
 
   return (
     <Card style={styles.card}>
@@ -66,17 +58,15 @@ export function RackSection({form}: Pick<SectionProps, 'form'>) {
       {isOpen && (
         <Revealed>
           <View style={styles.rows}>
-            <View aria-hidden style={styles.row}>
-              {columns.map(column => (
-                <Text
-                  key={column}
-                  face="gridLabel"
-                  color="muted"
-                  style={styles.column}>
-                  {t(`racks.${column}`)}
-                </Text>
-              ))}
-            </View>
+            <RackColumns
+              rules={rules}
+              more={[
+                'racks.safetyMadeColumn',
+                'racks.safetyMissedColumn',
+                'racks.foulColumn',
+              ]}
+              style={styles.row}
+            />
             {rows.slice(0, drawn).map((rack, index) => (
               <RackRow
                 key={index}

@@ -5,7 +5,6 @@ export const styles = StyleSheet.create({
   card: {gap: spacing.xxs, paddingHorizontal: 5, paddingVertical: spacing.xxs},
   rows: {gap: spacing.xxs, paddingBottom: spacing.xxs},
   row: {flexDirection: 'row', gap: spacing.xxs},
-  column: {flex: 1, textAlign: 'center'},
   number: {
     flex: 1,
     flexDirection: 'row',
