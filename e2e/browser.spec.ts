@@ -61,7 +61,7 @@ test('a dragged drill keeps its new place after a reload', async ({
   await player.subscribe();
   await player.restore(makeHistory({drills: 3}));
   await player.tab('Practice');
-  await player.drag(player.button('Drag to reorder Line-up 1'), 0, 150);
+  await player.drag(player.button('Drag to reorder Line-up 1'), 0, 150, 300);
   const dragged = [/^Long pots 2/, /^Stop shots 3/, /^Line-up 1/];
   await expect(order()).toHaveText(dragged);
   await page.waitForTimeout(300);

@@ -69,12 +69,12 @@ export function playerOn(page) {
       await expect(page.getByText('The backup was restored.')).toBeVisible();
       await player.tap('Back');
     },
-    async drag(locator, dx, dy) {
+    async drag(locator, dx, dy, holdMs = 0) {
       const box = await locator.boundingBox();
       const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
       await page.mouse.move(x, y);
       await page.mouse.down();
-      await page.waitForTimeout(300);
+      await page.waitForTimeout(holdMs);
       await page.mouse.move(x + dx, y + dy, {steps: 15});
       await page.waitForTimeout(100);
       await page.mouse.up();

@@ -16,3 +16,9 @@ body,
 #root {
   display: flex;
 }
+
+/* A covered screen keeps its layout: at zero height, a list draws every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

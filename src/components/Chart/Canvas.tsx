@@ -17,8 +17,7 @@ export function Canvas({description, height, draw}: Props) {
       accessible
       role="img"
       aria-label={description}
-      // A covered screen measures 0 in a browser; its chart need not redraw.
-      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
       style={{height}}>
       {width > 0 && (
         <Svg width={width} height={height}>

@@ -14,6 +14,7 @@ export interface Point {
 interface Props<Item> {
   title: string;
   items: readonly Item[];
+  unit: 'weeks' | 'months' | 'sessions';
   pointOf(item: Item): Point;
   /** The item's place on the axis, such as its date. */
   labelOf(item: Item): string;
@@ -49,6 +50,7 @@ function averaged(points: Point[], size: number) {
 export function LineChart<Item>({
   title,
   items,
+  unit,
   pointOf,
   labelOf,
   describe,
@@ -62,6 +64,7 @@ export function LineChart<Item>({
       Math.ceil(points.reduce((high, {value}) => Math.max(high, value), 1) / 2);
   const runSize = Math.ceil(points.length / MOST_DOTS);
   const [first, last] = [items[0], items[items.length - 1]];
+  const units = t(`common.${unit}`);
   const isSingle = items.length === 1;
 
   const draw = (width: number) => {
@@ -135,6 +138,7 @@ export function LineChart<Item>({
     items.length > MOST_SPOKEN ? 'common.chartLatest' : 'common.chart',
     {
       title,
+      units,
       total: items.length,
       values: items.slice(-MOST_SPOKEN).map(describe).join(', '),
     },
@@ -144,7 +148,11 @@ export function LineChart<Item>({
       <Canvas description={description} height={HEIGHT} draw={draw} />
       {runSize > 1 && (
         <Text face="caption" color="muted">
-          {t('common.chartAveraged', {size: runSize, total: items.length})}
+          {t('common.chartAveraged', {
+            size: runSize,
+            units,
+            total: items.length,
+          })}
         </Text>
       )}
     </>

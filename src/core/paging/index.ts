@@ -45,10 +45,23 @@ export function findLast<Item>(
   return undefined;
 }
 
-export const findById = <Item extends Identified>(
+const idsOf = memoByReference((page: Page<Identified>) =>
+  page.map(({id}) => id),
+);
+
+/** Every save looks for its id, and `indexOf` is far quicker than a callback. */
+export function findById<Item extends Identified>(
   pages: Paged<Item>,
   id: string | null,
-) => findLast(pages, item => item.id === id);
+): Item | undefined {
+  for (let index = pages.length - 1; index >= 0 && id !== null; index--) {
+    const row = idsOf(pages[index]!).indexOf(id);
+    if (row >= 0) {
+      return pages[index]![row];
+    }
+  }
+  return undefined;
+}
 
 /** Replaces each item, or drops it on null. Unchanged pages keep their identity. */
 export function revise<Item>(

@@ -40,7 +40,7 @@ export interface Records extends BreakAndRunRate {
   biggestWin: Match | null;
 }
 
-export const addRates = (first: BreakAndRunRate, second: BreakAndRunRate) => ({
+const addRates = (first: BreakAndRunRate, second: BreakAndRunRate) => ({
   breakAndRuns: first.breakAndRuns + second.breakAndRuns,
   racks: first.racks + second.racks,
 });

@@ -36,7 +36,7 @@ export const biggerWin = (best: Match | null, match: Match) =>
     ? match
     : best;
 
-export function countResult(results: ResultsByDiscipline, match: Match) {
+function countResult(results: ResultsByDiscipline, match: Match) {
   results[match.discipline] = withResult(
     results[match.discipline] ?? NO_RESULTS,
     match.result,

@@ -21,6 +21,9 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   chart: '%{title} chart: %{values}',
-  chartLatest: '%{title} chart of %{total} points, ending with %{values}',
-  chartAveraged: 'Each dot averages %{size} of the %{total} points.',
+  chartLatest: '%{title} chart of %{total} %{units}, ending with %{values}',
+  chartAveraged: 'Each dot averages %{size} of the %{total} %{units}.',
+  weeks: 'weeks played',
+  months: 'months played',
+  sessions: 'sessions',
 };

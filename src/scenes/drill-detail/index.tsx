@@ -52,6 +52,7 @@ export function DrillDetailScene(props: SceneProps<'DrillDetail'>) {
           <LineChart
             title={t('practice.scoreOverTime')}
             items={sessions}
+            unit="sessions"
             pointOf={({score}) => ({value: score, weight: 1})}
             labelOf={dayOf}
             describe={describe}

@@ -27,6 +27,7 @@ export function WeeklyTrend({weeks}: {weeks: readonly Week[]}) {
         <LineChart
           title={t('home.weekly')}
           items={plotted}
+          unit="weeks"
           pointOf={({results}) => ({
             value: winRate(results) ?? 0,
             weight: played(results),

@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {chooseScore} from 'core/entry/changes';
@@ -14,8 +13,8 @@ import {rulesOf} from 'core/matches/disciplines';
 import {RESULTS} from 'core/matches/match';
 import {finalScores, resultByScore} from 'core/matches/result';
 import {t} from 'i18n';
-import {resultText, scoreText} from 'i18n/describeMatch';
 import {describeProblem, hintForProblem} from 'i18n/describeProblem';
+import {FinalScores} from './FinalScores';
 import {ResultChips} from './ResultChips';
 import {ScoreStepper} from './ScoreStepper';
 import {RACE_VALUES, unlessChanged, type SectionProps} from './sectionProps';
@@ -68,22 +67,13 @@ export const ScoreSection = memo(
         />
         {finals?.win.length
           ? RESULTS.map(outcome => (
-              <View key={outcome} style={styles.finalScores}>
-                {finals[outcome].map(final => (
-                  <Chip
-                    key={scoreText(final)}
-                    label={resultText(outcome, final)}
-                    text={scoreText(final)}
-                    color={outcome === 'win' ? 'text' : 'muted'}
-                    fill={outcome === 'win' ? 'green' : 'red'}
-                    isSelected={
-                      score !== null && scoreText(score) === scoreText(final)
-                    }
-                    style={styles.finalScore}
-                    onPress={() => onChange(chooseScore(final))}
-                  />
-                ))}
-              </View>
+              <FinalScores
+                key={outcome}
+                result={outcome}
+                scores={finals[outcome]}
+                chosen={score}
+                onChoose={final => onChange(chooseScore(final))}
+              />
             ))
           : null}
         {canNameResult(values) && !isForfeit && !isLevel && (

@@ -30,7 +30,10 @@ export const SwipeableMatch = memo(({match, onAskDelete}: Props) => {
   // A browser reports the end of a drag as a click too.
   const isDragged = useRef(false);
   // The list recycles rows, and a row must not arrive half open.
-  useEffect(() => swipeable.current?.reset(), [match.id]);
+  useEffect(() => {
+    swipeable.current?.reset();
+    isDragged.current = false;
+  }, [match.id]);
 
   return (
     <Swipeable
@@ -38,6 +41,7 @@ export const SwipeableMatch = memo(({match, onAskDelete}: Props) => {
       overshootRight={false}
       renderRightActions={renderDelete}
       onSwipeableOpenStartDrag={() => (isDragged.current = true)}
+      onSwipeableClose={() => (isDragged.current = false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onAskDelete(match);
@@ -46,7 +50,6 @@ export const SwipeableMatch = memo(({match, onAskDelete}: Props) => {
         match={match}
         accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
         onAccessibilityAction={() => onAskDelete(match)}
-        onPressIn={() => (isDragged.current = false)}
         onPress={() => {
           if (!isDragged.current) {
             navigation.navigate('MatchDetail', {id: match.id});

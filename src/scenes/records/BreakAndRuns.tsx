@@ -64,6 +64,7 @@ export function BreakAndRunTrend({records, rules}: RecordsView) {
       <LineChart
         title={t('records.byMonth')}
         items={records.months}
+        unit="months"
         pointOf={month => ({value: rateOf(month), weight: month.racks})}
         labelOf={month => formatMonth(month.start)}
         describe={month =>

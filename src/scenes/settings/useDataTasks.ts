@@ -73,6 +73,8 @@ export function useDataTasks() {
       runBusy('backup.unreadable', async () => {
         setPreview(null);
         setProgress(1);
+        // The merge is one long step, so its spinner must be drawn first.
+        await new Promise(requestAnimationFrame);
         await dispatch(restoreBackup(backup));
         return 'backup.restored';
       }),

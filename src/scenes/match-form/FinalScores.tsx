@@ -1,0 +1,44 @@
+import {useWindowDimensions, View} from 'react-native';
+import {Chip} from 'components/Chip';
+import type {Result, Score} from 'core/matches/match';
+import {resultText, scoreText} from 'i18n/describeMatch';
+import {COLUMN_WIDTH, spacing} from 'theme';
+import {useTextScale} from 'theme/textScale';
+import {styles} from './styles';
+
+const CHIP_PITCH = 49;
+
+interface Props {
+  result: Result;
+  scores: Score[];
+  chosen: Score | null;
+  onChoose(score: Score): void;
+}
+
+/** One chip for each way to win, or to lose, in rows of even length. */
+export function FinalScores({result, scores, chosen, onChoose}: Props) {
+  const room =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * spacing.sm;
+  const fitting = Math.floor(
+    room / (CHIP_PITCH * Math.max(1, 0.7 * useTextScale())),
+  );
+  const columns = Math.ceil(scores.length / Math.ceil(scores.length / fitting));
+  // Just too wide for one more chip to join the row.
+  const flexBasis = room / (columns + 1);
+  return (
+    <View style={styles.finalScores}>
+      {scores.map(score => (
+        <Chip
+          key={scoreText(score)}
+          label={resultText(result, score)}
+          text={scoreText(score)}
+          color={result === 'win' ? 'text' : 'muted'}
+          fill={result === 'win' ? 'green' : 'red'}
+          isSelected={chosen !== null && scoreText(chosen) === scoreText(score)}
+          style={[styles.finalScore, {flexBasis}]}
+          onPress={() => onChoose(score)}
+        />
+      ))}
+    </View>
+  );
+}
