@@ -45,23 +45,10 @@ export function findLast<Item>(
   return undefined;
 }
 
-const idsOf = memoByReference((page: Page<Identified>) =>
-  page.map(({id}) => id),
-);
-
-/** Every save looks for its id, and `indexOf` is far quicker than a callback. */
-export function findById<Item extends Identified>(
+export const findById = <Item extends Identified>(
   pages: Paged<Item>,
   id: string | null,
-): Item | undefined {
-  for (let index = pages.length - 1; index >= 0 && id !== null; index--) {
-    const row = idsOf(pages[index]!).indexOf(id);
-    if (row >= 0) {
-      return pages[index]![row];
-    }
-  }
-  return undefined;
-}
+) => findLast(pages, item => item.id === id);
 
 /** Replaces each item, or drops it on null. Unchanged pages keep their identity. */
 export function revise<Item>(
