@@ -3,9 +3,10 @@ import {spacing} from '.';
 
 /** Arrangements that every screen uses. */
 export const layout = StyleSheet.create({
-  fill: {flex: 1},
+  // In a browser, text would otherwise stay as wide as its longest word.
+  fill: {flex: 1, minWidth: 0},
   grow: {flexGrow: 1},
-  shrink: {flexShrink: 1},
+  shrink: {flexShrink: 1, minWidth: 0},
   stack: {gap: spacing.xs},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   wrap: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},

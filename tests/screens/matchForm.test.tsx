@@ -281,7 +281,7 @@ describe('drafts', () => {
   test('the draft of an edit changes nothing until it is saved over its match', async () => {
     const phone = await launchWith(season());
     await tab('Matches');
-    await tap('Sam T. · 9-ball…', 'Edit', 'Lost 0–5');
+    await tap('Sam T. · 5–3 · 9-ball…', 'Edit', 'Lost 0–5');
     await launch(phone);
     expect(has('Current streak: W3…')).toBe(true);
     await tap('Resume', 'Save…', 'Done');

@@ -38,7 +38,7 @@ describe('Matches', () => {
   test('lists newest first, and filters by result and discipline', async () => {
     expect(listedDays()).toEqual([3, 2, 1]);
     expect(
-      has('Sam T. · 9-ball · 1 Dec 2026 · Café Carom · 5–3 · 1 B&R · Win'),
+      has('Sam T. · 5–3 · 9-ball · 1 Dec 2026 · Café Carom · 1 B&R · Win'),
     ).toBe(true);
     await tap('Wins');
     expect(listedDays()).toEqual([2, 1]);

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   },
   red: {backgroundColor: colors.red, borderColor: colors.red},
   green: {backgroundColor: colors.green, borderColor: colors.green},
-  text: {flexShrink: 1, textAlign: 'center'},
+  text: {flexShrink: 1, minWidth: 0, textAlign: 'center'},
 });

@@ -8,7 +8,10 @@ import {layout} from 'theme/layout';
 
 interface Props extends Omit<TouchableProps, 'label'> {
   title: string;
+  /** Ends the title's line, as `highlight` ends the subtitle's. */
+  value?: string;
   subtitle?: string;
+  highlight?: string | false;
   /** The accessible name, when the title and subtitle do not say it all. */
   label?: string;
   leading?: ReactNode;
@@ -19,7 +22,9 @@ interface Props extends Omit<TouchableProps, 'label'> {
 
 export function Row({
   title,
+  value,
   subtitle,
+  highlight,
   label = subtitle ? `${title}, ${subtitle}` : title,
   leading,
   trailing,
@@ -34,11 +39,23 @@ export function Row({
       {...rest}>
       {leading}
       <View style={layout.fill}>
-        <Text face="strong">{title}</Text>
-        {subtitle ? (
-          <Text face="caption" color="muted">
-            {subtitle}
+        <View style={layout.row}>
+          <Text face="strong" style={layout.fill}>
+            {title}
           </Text>
+          {value ? <Text face="title">{value}</Text> : null}
+        </View>
+        {subtitle ? (
+          <View style={layout.row}>
+            <Text face="caption" color="muted" style={layout.fill}>
+              {subtitle}
+            </Text>
+            {highlight ? (
+              <Text face="gridLabel" color="gold">
+                {highlight}
+              </Text>
+            ) : null}
+          </View>
         ) : null}
       </View>
       {trailing}

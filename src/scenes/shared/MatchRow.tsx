@@ -1,7 +1,5 @@
-import {StyleSheet, View} from 'react-native';
 import {ResultBadge} from 'components/ResultBadge';
 import {Row} from 'components/Row';
-import {Text} from 'components/Text';
 import type {TouchableProps} from 'components/Touchable';
 import type {Match} from 'core/matches/match';
 import {useNow} from 'data/hooks';
@@ -32,28 +30,18 @@ export function MatchRow({match, ...touch}: Props) {
   return (
     <Row
       title={opponent}
+      value={scoreText(match)}
       subtitle={details}
+      highlight={highlight}
       label={joinParts(
         opponent,
-        details,
         scoreText(match),
+        details,
         highlight,
         t(`match.${match.result}`),
       )}
       leading={<ResultBadge result={match.result} />}
-      trailing={
-        <View style={styles.score}>
-          <Text face="title">{scoreText(match)}</Text>
-          {highlight && (
-            <Text face="gridLabel" color="gold">
-              {highlight}
-            </Text>
-          )}
-        </View>
-      }
       {...touch}
     />
   );
 }
-
-const styles = StyleSheet.create({score: {alignItems: 'flex-end'}});
