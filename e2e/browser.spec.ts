@@ -69,3 +69,24 @@ test('a dragged drill keeps its new place after a reload', async ({
   await player.tab('Practice');
   await expect(order()).toHaveText(dragged);
 });
+
+test('the list survives filters that change faster than it draws', async ({
+  player,
+  page,
+}) => {
+  await player.subscribe();
+  await player.restore(makeHistory({seed: 5, matches: 250}));
+  await player.tab('Matches');
+  await page.mouse.move(195, 500);
+  for (let round = 0; round < 12; round++) {
+    await player.type('Search matches', round % 2 ? 'Nobody' : 'Omar');
+    await page.waitForTimeout(100);
+    await player.tap('Wins');
+    await player.type('Search matches', '');
+    await page.mouse.move(195, 500);
+    for (let turn = 0; turn < 4; turn++) {
+      await page.mouse.wheel(0, 300);
+    }
+  }
+  await expect(player.button(/(Win|Loss)$/).first()).toBeVisible();
+});

@@ -58,6 +58,24 @@ describe('Matches', () => {
     expect(listedDays()).toEqual(days);
   });
 
+  test('a search follows each letter, and a deletion', async () => {
+    const found = [];
+    for (const query of ['a', 'sa', 'sam', '', 'sam']) {
+      await type({'Search matches': query});
+      // Recycled rows keep their old places in the tree.
+      found.push(listedDays().sort().reverse());
+    }
+    expect(found).toEqual([
+      [3, 2, 1],
+      [3, 1],
+      [3, 1],
+      [3, 2, 1],
+      [3, 1],
+    ]);
+    await tap(/Loss$/, 'Delete', 'Delete match');
+    expect(listedDays()).toEqual([1]);
+  });
+
   test('a screen reader deletes through the row’s action, after confirming', async () => {
     const askToDelete = () =>
       fireEvent(button('Łukasz…'), 'accessibilityAction', {

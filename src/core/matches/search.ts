@@ -43,9 +43,20 @@ export function createMatchSearch(opponentLabel: (match: Match) => string) {
     })),
   );
 
+  let last: {pages: Paged<Match>; found: Match[]} | null = null;
+
   function holding(pages: Paged<Match>, wanted: string) {
     const labelled = pages.map(labelPage);
-    labels.forEach(label => (label.isHit = label.key.includes(wanted)));
+    labels.forEach(label => {
+      if (label.isHit !== label.key.includes(wanted)) {
+        label.isHit = !label.isHit;
+        last = null;
+      }
+    });
+    // The later letters of a name seldom change who is found, or redraw the list.
+    if (last?.pages === pages) {
+      return last.found;
+    }
     // Sized once and trimmed after: growing it is slow on Hermes.
     const found = new Array<Match>(countItems(pages));
     let count = 0;
@@ -59,6 +70,7 @@ export function createMatchSearch(opponentLabel: (match: Match) => string) {
       }
     }
     found.length = count;
+    last = {pages, found};
     return found;
   }
 

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {Match} from 'core/matches/match';
 import {createMatchSearch, type MatchFilter} from 'core/matches/search';
 import {selectMatches} from 'data/career/selectors';
@@ -15,11 +15,10 @@ export function useMatches() {
   const search = useAppSelector(selectSearch);
   const [filter, setFilter] = useState(NO_FILTER);
   const [deleting, setDeleting] = useState<Match | null>(null);
-  // The typed letter shows first, and the list follows.
-  const applied = useDeferredValue(filter);
   return {
     filter,
-    found: useMemo(() => search(pages, applied), [search, pages, applied]),
+    // Not deferred: FlashList keeps state from a render that React abandons.
+    found: useMemo(() => search(pages, filter), [search, pages, filter]),
     isEmpty: pages.length === 0,
     deleting,
     setDeleting,
