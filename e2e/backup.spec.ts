@@ -108,7 +108,7 @@ test('damaged and newer data reach the recovery screen', async ({
   await expect(page.getByText('26 matches')).toBeVisible();
   // Away from the app, so that no commit replaces the manifest.
   await page.goto('/elsewhere.html');
-  await overwrite(page, 'manifest', '{"version":2}');
+  await overwrite(page, 'manifest', '{"version":3}');
   await page.goto('/');
   await expect(page.getByText('Update the app')).toBeVisible();
 });

@@ -1,8 +1,13 @@
-import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {SceneBoundary} from 'components/SceneBoundary';
 import {tick} from 'data/device/thunks';
+import {discardedDraftForgotten} from 'data/drafts/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectIsUnlocked} from 'data/subscription/thunks';
 import {PaywallScene} from 'features/subscription/Paywall';
@@ -47,11 +52,20 @@ export function Navigator() {
   useLifecycle();
   const dispatch = useAppDispatch();
   const isUnlocked = useAppSelector(selectIsUnlocked);
+  const lastScreen = useRef<string>(undefined);
+  const onStateChange = (state: NavigationState | undefined) => {
+    dispatch(tick());
+    // The offer to undo a discard lasts for the screen that follows its form.
+    if (lastScreen.current !== 'MatchForm') {
+      dispatch(discardedDraftForgotten());
+    }
+    lastScreen.current = state?.routes[state.index]?.name;
+  };
   return (
     <NavigationContainer
       theme={THEME}
       documentTitle={{enabled: false}}
-      onStateChange={() => dispatch(tick())}>
+      onStateChange={onStateChange}>
       <Stack.Navigator
         screenOptions={{headerShown: false}}
         screenLayout={withBoundary}>

@@ -1,10 +1,9 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Message} from 'components/Message';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
-import {spacing} from 'theme';
 
 /** Stays above every screen until a write succeeds. */
 export function WriteAlert() {
@@ -16,15 +15,9 @@ export function WriteAlert() {
   }, [isFailing]);
   return (
     isFailing && (
-      <View style={styles.margin}>
-        <Banner tone="red">
-          <Message text={t('recovery.writeFailing')} />
-        </Banner>
-      </View>
+      <Banner tone="red" isAboveScreens>
+        <Message text={t('recovery.writeFailing')} />
+      </Banner>
     )
   );
 }
-
-const styles = StyleSheet.create({
-  margin: {marginHorizontal: spacing.sm, marginTop: spacing.xs},
-});

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {flushChanges, tick} from 'data/device/thunks';
+import {flushChanges} from 'data/commit';
+import {tick} from 'data/device/thunks';
 import {useAppDispatch} from 'data/hooks';
 import {reconcileReminders} from 'data/schedule/thunks';
 import {refreshEntitlement, watchEntitlement} from 'data/subscription/thunks';

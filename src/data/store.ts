@@ -1,37 +1,30 @@
 import {
-  combineReducers,
   configureStore,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type Storage} from 'redux-persist';
+import {FORMAT_VERSION} from 'core/career/migrations';
 import type {Services} from 'services';
-import {careerSlice} from './career/slice';
-import {deviceSlice, readClock, writeSettled} from './device/slice';
-import {draftsSlice} from './drafts/slice';
-import {preferencesSlice} from './preferences/slice';
-import {STORAGE_VERSION} from './storage/format';
+import {readClock, writeSettled} from './device/slice';
+import {rootReducer, type RootState} from './rootReducer';
 import type {Loaded} from './storage/load';
-import {PageWriter} from './storage/pageWriter';
 import {PERSISTED_KEYS, toLists, type Persisted} from './storage/persisted';
 import {WriteQueue} from './storage/writeQueue';
-import {entitlementSlice} from './subscription/slice';
-
-const rootReducer = combineReducers({
-  career: careerSlice.reducer,
-  drafts: draftsSlice.reducer,
-  preferences: preferencesSlice.reducer,
-  entitlement: entitlementSlice.reducer,
-  device: deviceSlice.reducer,
-});
 
 export interface ThunkTools extends Services {
+  /** Resolves once the loaded pages have passed their checksums. */
+  verified: Promise<void>;
   /** Resolves once the current state is stored, and not before. */
   stored(): Promise<void>;
+  /** Tries once to store what a change would make, without making it. */
+  tryToStore(change: UnknownAction): Promise<boolean>;
+  /** Says whether every page that is no longer used has left the disk. */
+  sweep(): Promise<boolean>;
 }
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type {RootState};
 export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
 export type AppThunk<Outcome = Promise<void>> = ThunkAction<
   Outcome,
@@ -39,11 +32,11 @@ export type AppThunk<Outcome = Promise<void>> = ThunkAction<
   ThunkTools,
   UnknownAction
 >;
-export type AppStore = Awaited<ReturnType<typeof createStore>>;
+export type AppStore = Awaited<ReturnType<typeof createStore>>['store'];
 
 /**
- * A store needs a finished load, so nothing can be written before one. `state`
- * is what the load found, and `isStored` is false if it has since been mended.
+ * Nothing is written until `start`. `state` is what the load found, and
+ * `isStored` is false if it has been migrated or mended since.
  */
 export async function createStore(
   services: Services,
@@ -51,8 +44,13 @@ export async function createStore(
   state: Persisted,
   isStored: boolean,
 ) {
+  let start = () => {};
+  const verified = new Promise<void>(resolve => (start = resolve));
   const queue = new WriteQueue(
-    new PageWriter(services.storage, loaded),
+    services.storage,
+    loaded,
+    toLists(state),
+    verified,
     hasFailed => store.dispatch(writeSettled({hasFailed})),
   );
   // Immer would otherwise walk the whole history to freeze it, during launch.
@@ -71,7 +69,7 @@ export async function createStore(
   };
   const config = {
     key: 'root',
-    version: STORAGE_VERSION,
+    version: FORMAT_VERSION,
     storage: engine,
     whitelist: PERSISTED_KEYS,
     serialize: false,
@@ -79,8 +77,19 @@ export async function createStore(
     timeout: 0,
   };
 
+  function reduceWithoutPersistence(change: UnknownAction): RootState {
+    // eslint-disable-next-line @typescript-eslint/no-unused-vars
+    const {_persist, ...current} = store.getState();
+    return rootReducer(current, change);
+  }
+
   const tools: ThunkTools = {
     ...services,
+    storage: queue.disk,
+    verified,
+    tryToStore: change =>
+      queue.tryToStore(toLists(reduceWithoutPersistence(change))),
+    sweep: () => queue.sweep(),
     async stored() {
       // This only hands the state over; the queue knows when it is safe.
       await persistor.flush();
@@ -102,5 +111,5 @@ export async function createStore(
   const persistor = persistStore(store, null, () => onRehydrated());
   await new Promise<void>(resolve => (onRehydrated = resolve));
   store.dispatch(readClock(services.clock));
-  return store;
+  return {store, start};
 }

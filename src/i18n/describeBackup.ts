@@ -1,72 +1,138 @@
 import {
-  BACKUP_LISTS,
-  MAX_BACKUP_MEGABYTES,
-  type BackupList,
-  type BackupFault,
+  BACKUP_LIMITS,
+  type FileFault,
+  type RecordFault,
   type RecordPlace,
 } from 'core/backup/format';
 import type {Merge} from 'core/backup/merge';
+import type {Reading} from 'core/backup/readRecords';
+import {CAREER_LISTS, type CareerList, type RecordOf} from 'core/career/lists';
 import {t} from '.';
+import {formatDate} from './dates';
+import {resultText} from './describeMatch';
 import {describeProblem} from './describeProblem';
+import {formatNumber} from './numbers';
 
 const LONGEST_QUOTE = 40;
+const MOST_NAMED = 5;
+
+const KNOWN_FORMS = [
+  'present',
+  'time',
+  'string',
+  'number',
+  'integer',
+  'boolean',
+  'array',
+  'object',
+] as const;
 
 const quoted = (text: string) =>
   text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
 
-const recordAt = ({list, position, id}: RecordPlace) =>
-  t(id === null ? 'backup.record' : 'backup.recordWithId', {
-    kind: t(`backup.${list}Kind`),
-    position,
-    id: quoted(id ?? ''),
-  });
-
-function cause(fault: BackupFault) {
+function fileCause(fault: FileFault) {
   switch (fault.code) {
     case 'missingList':
       return t('backup.missingList', {list: fault.list});
-    case 'notesTooLong':
-      return t('backup.notesTooLong', {name: fault.name});
-    case 'duplicateId':
-      return t('backup.duplicateId', {record: recordAt(fault.place)});
+    case 'pastLimit':
+      return t(`backup.${fault.limit}Limit`, {
+        max: formatNumber(BACKUP_LIMITS[fault.limit]),
+      });
+    default:
+      return t(`backup.${fault.code}`);
+  }
+}
+
+export const describeFileFault = (fault: FileFault) =>
+  `${fileCause(fault)} ${t('backup.nothingChanged')}`;
+
+const recordAt = ({list, position, id}: RecordPlace) =>
+  list === 'preferences'
+    ? t('backup.preferencesRecord')
+    : t(id === null ? 'backup.record' : 'backup.recordWithId', {
+        kind: t(`backup.${list}Kind`),
+        position,
+        id: quoted(id ?? ''),
+      });
+
+function formText(expected: string) {
+  const form = KNOWN_FORMS.find(known => known === expected);
+  return form
+    ? t(`backup.${form}Form`)
+    : t('backup.oneOfForm', {values: expected});
+}
+
+function recordCause(record: string, fault: RecordFault) {
+  switch (fault.code) {
     case 'missingRival':
     case 'missingDrill':
-      return t(`backup.${fault.code}`, {
-        record: recordAt(fault.place),
-        id: quoted(fault.id),
-      });
+      return t(`backup.${fault.code}`, {record, id: quoted(fault.id)});
     case 'wrongShape':
-      return t(fault.field ? 'backup.wrongField' : 'backup.notARecord', {
-        record: recordAt(fault.place),
+      return t(fault.field ? 'backup.invalid' : 'backup.notARecord', {
+        record,
         field: fault.field,
+        problem: formText(fault.expected),
       });
     case 'invalid':
       return t('backup.invalid', {
-        record: recordAt(fault.place),
+        record,
         field: fault.field,
         problem: describeProblem(fault.problem) ?? '',
       });
     default:
-      return t(`backup.${fault.code}`, {max: MAX_BACKUP_MEGABYTES});
+      return t(`backup.${fault.code}`, {record, max: BACKUP_LIMITS.id});
   }
 }
 
-export const describeBackupFault = (fault: BackupFault) =>
-  `${cause(fault)} ${t('backup.nothingChanged')}`;
+const withRest = (lines: string[], total: number) =>
+  total > lines.length
+    ? [...lines, t('backup.andMore', {count: total - lines.length})]
+    : lines;
+
+export const describeLeftOut = ({count, listed}: Reading['leftOut']) =>
+  withRest(
+    listed.map(({place, fault}) => recordCause(recordAt(place), fault)),
+    count,
+  ).join('\n');
 
 /** "241 matches, 93 rivals"; empty when every count is 0. */
-export const recordCounts = (countOf: (list: BackupList) => number) =>
-  BACKUP_LISTS.filter(list => countOf(list) > 0)
+export const recordCounts = (countOf: (list: CareerList) => number) =>
+  CAREER_LISTS.filter(list => countOf(list) > 0)
     .map(list => t(`backup.${list}`, {count: countOf(list)}))
     .join(', ');
 
-export function describeChanges(changes: Merge['changes']) {
-  const added = recordCounts(list => changes[list].added);
-  const updated = recordCounts(list => changes[list].updated);
+const NAMES: {[List in CareerList]: (record: RecordOf[List]) => string} = {
+  opponents: rival => rival.name,
+  matches: match =>
+    `${resultText(match.result, match)}, ${formatDate(match.playedAt)}`,
+  drills: drill => drill.name,
+  drillSessions: session => formatDate(session.performedAt),
+  leagueEvents: event => `${event.title}, ${formatDate(event.startsAt)}`,
+};
+
+export const describeReplaced = (replaced: Merge['replaced']) =>
+  CAREER_LISTS.flatMap(<List extends CareerList>(list: List) => {
+    const records: RecordOf[List][] = replaced[list];
+    const lines = records
+      .slice(0, MOST_NAMED)
+      .map(
+        record =>
+          `${t(`backup.${list as CareerList}Kind`)}: ${NAMES[list](record)}`,
+      );
+    return withRest(lines, records.length);
+  }).join('\n');
+
+/** Empty when the restore would change nothing. */
+export function describeChanges(
+  {added, replaced}: Pick<Merge, 'added' | 'replaced'>,
+  changesPreferences: boolean,
+) {
+  const adding = recordCounts(list => added[list]);
+  const updating = recordCounts(list => replaced[list].length);
   return [
-    added && t('backup.willAdd', {records: added}),
-    updated && t('backup.willUpdate', {records: updated}),
-    t('backup.keepsAll'),
+    adding && t('backup.willAdd', {records: adding}),
+    updating && t('backup.willUpdate', {records: updating}),
+    changesPreferences && t('backup.willSetPreferences'),
   ]
     .filter(Boolean)
     .join(' ');

@@ -1,15 +1,19 @@
-import {alerts, has, launchWith, shows, stored, tab, tap} from '../support/app';
-import {at, backup, match, rival} from '../support/records';
+import {DAY} from 'core/time';
+import {
+  alerts,
+  has,
+  launch,
+  launchWith,
+  pickDate,
+  shows,
+  stored,
+  tab,
+  tap,
+  type,
+} from '../support/app';
+import {at, backup, drill, event, match, rival} from '../support/records';
 
-const LINE_UP = {
-  id: 'd',
-  name: 'Line-up',
-  description: '',
-  unit: 'balls',
-  maxScore: 15,
-  sortOrder: 0,
-  archived: false,
-};
+const LINE_UP = drill('Line-up', {id: 'd', maxScore: 15});
 const session = (id, score) => ({
   id,
   drillId: 'd',
@@ -20,11 +24,13 @@ const session = (id, score) => ({
 async function restore(phone, file) {
   phone.files.choose(file);
   await tap('Settings', 'Restore backup');
-  const refusals = alerts();
-  if (refusals.length === 0) {
-    await tap('Add to my data');
-  }
-  return refusals;
+  await tap('Add to my data', 'Back');
+}
+
+async function backUp(phone) {
+  await tab('Home');
+  await tap('Settings', 'Save backup', 'Back');
+  return phone.files.shared.pop().text;
 }
 
 test('an oversized file is refused by its size, without being read', async () => {
@@ -49,24 +55,136 @@ test('cancelling the picker or the preview changes nothing', async () => {
   expect(await stored('matches')).toEqual([]);
 });
 
-test('a session whose drill is missing is refused by its place', async () => {
+test('a file with faulty records lists them, and restores the rest', async () => {
   const phone = await launchWith(backup());
-  expect(
-    await restore(phone, backup({drillSessions: [session('s', 3)]})),
-  ).toEqual([
-    'Drill session 1 (id “s”) names a drill (“d”) that is missing from the file. Nothing was changed.',
+  const matches = [match('win', at(2026, 12, 1))];
+  phone.files.choose(backup({matches, drillSessions: [session('s', 3)]}));
+  await tap('Settings', 'Restore backup');
+  const cause =
+    'Drill session 1 (id “s”) names a drill (“d”) that is missing from the file, or faulty.';
+  expect(alerts()).toEqual([
+    `1 faulty record is left out. The rest can be restored. / ${cause}`,
+  ]);
+  await tap('Add to my data', 'Restore backup');
+  expect(await stored('matches')).toHaveLength(1);
+  expect([alerts(), has('Add to my data')]).toEqual([
+    [expect.stringContaining(cause)],
+    false,
   ]);
 });
 
-test('notes that are too long to join are refused, not cut', async () => {
-  const noted = (id, letter) =>
-    backup({opponents: [rival('Sam T.', {id, notes: letter.repeat(1500)})]});
-  const phone = await launchWith(noted('mine', 'a'));
-  const [refusal] = await restore(phone, noted('theirs', 'b'));
-  expect(refusal).toMatch(
-    /^Your notes on Sam T\. and the backup’s are too long/,
+const noted = (notes, fields) =>
+  backup({opponents: [rival('Sam T.', {notes, ...fields})]});
+
+test.each([
+  ['Keep mine', 'a'],
+  ['Use the backup’s', 'b'],
+])(
+  'notes that are too long to join are the player’s choice: %s',
+  async (choice, letter) => {
+    const phone = await launchWith(noted('a'.repeat(1500)));
+    phone.files.choose(noted('b'.repeat(1500), {id: 'theirs'}));
+    await tap('Settings', 'Restore backup', choice, 'Add to my data');
+    expect(await stored('opponents')).toMatchObject([
+      {notes: letter.repeat(1500)},
+    ]);
+  },
+);
+
+test.each([
+  ['Soft break', 'Rushes', 'Soft break\n\nRushes'],
+  ['Soft', 'Soft break', 'Soft break'],
+  ['Soft break', '', 'Soft break'],
+])('a rival’s notes %j and %j become %j', async (own, incoming, notes) => {
+  const phone = await launchWith(noted(own));
+  await restore(phone, noted(incoming, {updatedAt: at(2026, 1, 1)}));
+  expect(await stored('opponents')).toMatchObject([{notes}]);
+});
+
+test('a moved event and a renamed drill reach the other phone, whose preview names them', async () => {
+  const shared = backup({
+    drills: [LINE_UP],
+    leagueEvents: [event('Cup', at(2027, 1, 9, 19))],
+  });
+  const phone = await launchWith(shared);
+  await tab('Practice');
+  await tap('Line-up…', 'Edit');
+  await type({Name: 'The line'});
+  await tap('Save', 'Back');
+  await tab('Schedule');
+  await tap('Cup…');
+  await pickDate(new Date(2027, 0, 16, 19));
+  await tap('Save');
+  const file = await backUp(phone);
+
+  (await launchWith(shared)).files.choose(file);
+  await tap('Settings', 'Restore backup');
+  expect(shows('Drill: Line-up Event: Cup, Sat 9 Jan 2027')).toBe(true);
+  await tap('Add to my data');
+  expect([await stored('drills'), await stored('leagueEvents')]).toMatchObject([
+    [{name: 'The line'}],
+    [{startsAt: Date.parse(at(2027, 1, 16, 19))}],
+  ]);
+});
+
+test('an edit outlives an older backup, even with the clock set back', async () => {
+  const phone = await launch();
+  await tap(
+    'Log match',
+    '9-ball',
+    'Solo',
+    'Race to 5',
+    'Won 5–3',
+    'Save…',
+    'Done',
   );
-  expect(await stored('opponents')).toMatchObject([{notes: 'a'.repeat(1500)}]);
+  phone.files.choose(await backUp(phone));
+  phone.now -= DAY;
+  await tab('Matches');
+  await tap('Ghost…', 'Edit', 'Lost 1–5', 'Save…', 'Done');
+  await tab('Home');
+  await tap('Settings', 'Restore backup');
+  expect(shows('Everything in this backup is already here.')).toBe(true);
+  expect(await stored('matches')).toMatchObject([{result: 'loss'}]);
+});
+
+test('a new phone shows the same Home, and a later choice outlives the backup', async () => {
+  const solo = match('loss', at(2026, 12, 2), {isSolo: true, opponentId: null});
+  const old = await launchWith(
+    backup({matches: [match('win', at(2026, 12, 1)), solo]}),
+  );
+  await tap('Count solo entries');
+  const file = await backUp(old);
+  const phone = await launch();
+  await restore(phone, file);
+  expect(has('Win rate: 100%…')).toBe(true);
+  await tap('Count solo entries', 'Settings', 'Restore backup');
+  expect(shows('Everything in this backup is already here.')).toBe(true);
+});
+
+test('drills of one name and unit are joined, with their sessions and descriptions', async () => {
+  const phone = await launchWith(
+    backup({
+      drills: [{...LINE_UP, description: 'Mine'}],
+      drillSessions: [session('s', 3)],
+    }),
+  );
+  await restore(
+    phone,
+    backup({
+      drills: [
+        drill('line-up', {description: 'Theirs'}),
+        drill('LINE-UP', {unit: 'percent'}),
+      ],
+      drillSessions: [{...session('t', 9), drillId: 'line-up'}],
+    }),
+  );
+  expect([await stored('drills'), await stored('drillSessions')]).toMatchObject(
+    [
+      [{unit: 'percent'}, {id: 'd', description: 'Mine\n\nTheirs'}],
+      [{drillId: 'd'}, {drillId: 'd'}],
+    ],
+  );
 });
 
 test('a drill takes the backup’s limit when its own has no room for the sessions', async () => {
@@ -86,16 +204,8 @@ test('a deleted rival returns to their kept matches, and an event to its result'
   const [won, lost] = ['win', 'loss'].map((result, day) =>
     match(result, at(2026, 12, day + 1)),
   );
-  const event = {
-    id: 'e',
-    startsAt: lost.playedAt,
-    title: 'Cup',
-    venue: '',
-    discipline: null,
-    reminderMinutes: 60,
-    loggedMatchId: lost.id,
-  };
-  const file = backup({matches: [won, lost], leagueEvents: [event]});
+  const cup = event('Cup', lost.playedAt, {loggedMatchId: lost.id});
+  const file = backup({matches: [won, lost], leagueEvents: [cup]});
   const phone = await launchWith(file);
   await tab('Matches');
   await tap(/Loss$/, 'Delete', 'Delete match');

@@ -16,8 +16,8 @@ import {
 } from 'data/career/selectors';
 import {matchDeleted} from 'data/career/slice';
 import {saveMatch} from 'data/career/thunks';
-import {commit} from 'data/device/thunks';
-import {soloCountingSet} from 'data/preferences/slice';
+import {commit} from 'data/commit';
+import {saveChoices} from 'data/preferences/thunks';
 import {HISTORY_END, makeHistory, makeMatch, seeded} from '../support/history';
 import {Phone} from '../support/phone';
 import {inOrder, recountBests, recountHome, recountRecords} from './recount';
@@ -109,13 +109,13 @@ async function compareAfterChanges(seed, size, changes) {
 
   for (const change of changes) {
     const target = random.pick(model);
-    // Whole days and a slow clock, so that the tie-breaks get their turn.
+    // Whole days, so that the tie-breaks get their turn.
     const playedAt =
       HISTORY_END - (change === 'add' ? 0 : random.below(days) * DAY);
-    phone.now += random.below(2);
+    phone.now += 1;
     if (change === 'solo') {
       countsSolo = !countsSolo;
-      await store.dispatch(commit(soloCountingSet(countsSolo)));
+      await store.dispatch(saveChoices({countsSolo}));
     } else if (change === 'delete') {
       model = model.filter(match => match !== target);
       await store.dispatch(commit(matchDeleted(target?.id)));

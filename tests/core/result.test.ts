@@ -8,7 +8,7 @@ import {describeProblem} from 'i18n/describeProblem';
 
 const RACE = "Scores don't match the race";
 const TIE = "Ties aren't allowed";
-const STAMPS = {opponentId: null, createdAt: 0, updatedAt: 0};
+
 const upTo = last => Array.from({length: last + 1}, (_, n) => n);
 
 const entry = fields =>
@@ -22,7 +22,7 @@ const entry = fields =>
 
 const firstMessage = typed =>
   describeProblem(Object.values(checkEntry(typed))[0]);
-const outcomeOf = typed => firstMessage(typed) ?? toMatch(typed, STAMPS).result;
+const outcomeOf = typed => firstMessage(typed) ?? toMatch(typed, null).result;
 
 /** Plays racks one by one until someone gets there, and notes each ending. */
 function endings(myTarget, oppTarget, mine = 0, theirs = 0, found = {}) {
@@ -53,9 +53,9 @@ function forEveryScore(fields, expected) {
           expected(mine, theirs, namedResult),
         ]);
         if (outcome === 'win' || outcome === 'loss') {
-          const match = toMatch(typed, STAMPS);
+          const match = toMatch(typed, null);
           expect(checkMatch(match)).toEqual({});
-          expect(toMatch(toEntry(match, ''), STAMPS)).toEqual(match);
+          expect(toMatch(toEntry(match, ''), null)).toEqual(match);
         }
       }
     }
@@ -146,7 +146,7 @@ test.each([
 });
 
 test('a match holds 999 racks and no more', () => {
-  const match = toMatch(entry({}), STAMPS);
+  const match = toMatch(entry({}), null);
   const rack = {
     breakAndRun: false,
     highRun: 9999,

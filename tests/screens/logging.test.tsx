@@ -148,7 +148,7 @@ const CASES = {
     },
     heading: '10-ball · No race',
     figures: ['Ghost: 0 racks won'],
-    edit: () => tap('Add one for me', 'Racks…', 'Add rack', 'Rack 2 foul'),
+    edit: () => tap('Add one for me', 'Racks…', 'Rack 2 foul'),
     edited: {myScore: 2, racks: [cleared(10), rack({fouls: 1})]},
   },
   'a 0–0 forfeit': {

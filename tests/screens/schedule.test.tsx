@@ -14,18 +14,8 @@ import {
   tap,
   type,
 } from '../support/app';
-import {at, backup, rival} from '../support/records';
+import {at, backup, event, rival} from '../support/records';
 
-const event = (title, startsAt, fields = {}) => ({
-  id: title,
-  title,
-  startsAt,
-  venue: '',
-  discipline: null,
-  reminderMinutes: 60,
-  loggedMatchId: null,
-  ...fields,
-});
 const pendingTimes = phone =>
   [...phone.reminders.pending.values()].map(({at: time}) =>
     new Date(time).toISOString(),

@@ -1,22 +1,18 @@
-import {readBackup} from 'core/backup/read';
 import {newDrill} from 'core/drills/drill';
 import {toEntry} from 'core/entry/matchEntry';
+import {newRival} from 'core/rivals/opponent';
 import {newEvent} from 'core/schedule/event';
 import {DAY} from 'core/time';
-import {
-  drillSaved,
-  matchDeleted,
-  rivalDeleted,
-  sessionDeleted,
-} from 'data/career/slice';
-import {deleteAllData, saveMatch, saveRival} from 'data/career/thunks';
-import {commit} from 'data/device/thunks';
+import {matchDeleted, rivalDeleted, sessionDeleted} from 'data/career/slice';
+import {saveMatch, saveTo} from 'data/career/thunks';
+import {deleteAllData} from 'data/deleteAllData';
+import {commit} from 'data/commit';
 import {draftChanged} from 'data/drafts/slice';
-import {soloCountingSet} from 'data/preferences/slice';
+import {saveChoices} from 'data/preferences/thunks';
 import {saveEvent} from 'data/schedule/thunks';
 import {restoreBackup} from 'data/transfer/thunks';
 import {HISTORY_END, makeHistory} from '../support/history';
-import {entryFor, runToEnd, withFullNotes} from './harness';
+import {entryFor, read, withFullNotes} from './harness';
 
 const LISTS = {drills: 3, sessions: 70, events: 4};
 
@@ -29,15 +25,10 @@ export const bulkyHistory = seed =>
     '\u0001',
   );
 
-function restoring(history) {
-  // Other names, so that the notes of namesakes need not fit together.
-  const opponents = history.opponents.map(rival => ({
-    ...rival,
-    name: rival.id,
-  }));
-  const backup = runToEnd(readBackup(JSON.stringify({...history, opponents})));
-  return () => restoreBackup(backup);
-}
+export const BACKUPS = {
+  'restore a small backup': read(smallHistory(21)).backup,
+  'restore a bulky backup': read(bulkyHistory(22)).backup,
+};
 
 const someTime = random => HISTORY_END - random.below(200) * DAY;
 
@@ -68,15 +59,17 @@ export const ACTIONS = {
   'delete a match': (content, random) =>
     commit(matchDeleted(random.pick(content.matches)?.id ?? 'none')),
   'edit a rival': (content, random) =>
-    saveRival({
-      id: random.pick(content.opponents)?.id ?? random.uuid(),
-      name: random.uuid(),
-      notes: '',
-    }),
+    saveTo(
+      'opponents',
+      newRival(
+        random.pick(content.opponents)?.id ?? random.uuid(),
+        random.uuid(),
+      ),
+    ),
   'delete a rival and keep the matches': deletingRival(true),
   'delete a rival and the matches': deletingRival(false),
   'add a drill': (content, random) =>
-    commit(drillSaved({...newDrill(random.uuid(), content.drills), name: 'L'})),
+    saveTo('drills', {...newDrill(random.uuid(), content.drills), name: 'L'}),
   'delete a session': (content, random) =>
     commit(sessionDeleted(random.pick(content.drillSessions)?.id ?? 'none')),
   'add an event': (_content, random) =>
@@ -84,8 +77,12 @@ export const ACTIONS = {
   'change a draft': (_content, random) =>
     commit(draftChanged(entryFor(random.uuid(), someTime(random), 'Kit'))),
   'change a preference': ({preferences}) =>
-    commit(soloCountingSet(!preferences.countsSolo)),
-  'restore a small backup': restoring(smallHistory(21)),
-  'restore a bulky backup': restoring(bulkyHistory(22)),
+    saveChoices({countsSolo: !preferences.countsSolo}),
+  ...Object.fromEntries(
+    Object.entries(BACKUPS).map(([name, backup]) => [
+      name,
+      () => restoreBackup(backup),
+    ]),
+  ),
   'delete all data': () => deleteAllData(),
 };

@@ -1,5 +1,7 @@
+import {fireEvent} from '@testing-library/react-native';
 import {
   alerts,
+  all,
   has,
   launch,
   launchWith,
@@ -9,6 +11,7 @@ import {
   type,
   wait,
 } from '../support/app';
+import {never} from '../support/disk';
 import {makeHistory} from '../support/history';
 import {keysUnder} from './harness';
 
@@ -27,32 +30,41 @@ async function launchAfter(harm) {
   return phone;
 }
 
+const refuse = () => Promise.reject(new Error('I/O'));
+
 const cutShort = (disk, key) =>
   disk.values.set(key, disk.values.get(key).slice(0, 40));
 
-test('a read that takes over 5 seconds is waited for', async () => {
+test('a slow read is reported, and still waited for', async () => {
   const {disk} = await launchAfter(slow => {
     slow.beforeCall = () => new Promise(resolve => setTimeout(resolve, 8000));
   });
+  expect(shows('Your history could not be opened')).toBe(true);
   disk.heal();
   await wait(3000);
   expect(has('Log match')).toBe(true);
   expect(await stored('matches')).toHaveLength(100);
 });
 
-test('a failed read changes nothing, and Try again opens everything', async () => {
-  const {disk} = await launchAfter(broken => {
-    broken.beforeCall = () => Promise.reject(new Error('I/O'));
-  });
-  expect(shows('Your history could not be opened')).toBe(true);
-  disk.heal();
-  await tap('Try again');
-  expect(has('Log match')).toBe(true);
-  expect(await stored('matches')).toHaveLength(100);
-});
+test.each([
+  ['fails', refuse],
+  ['hangs', never],
+])(
+  'a read that %s changes nothing, and Try again opens everything',
+  async (_kind, fault) => {
+    const {disk} = await launchAfter(broken => {
+      broken.beforeCall = fault;
+    });
+    expect(shows('Your history could not be opened')).toBe(true);
+    disk.heal();
+    await tap('Try again');
+    expect(has('Log match')).toBe(true);
+    expect(await stored('matches')).toHaveLength(100);
+  },
+);
 
 test('newer data asks for an update and is left alone', async () => {
-  await launchAfter(disk => disk.values.set('manifest', '{"version":2}'));
+  await launchAfter(disk => disk.values.set('manifest', '{"version":3}'));
   expect([shows('Update the app'), has(GO_ON)]).toEqual([true, false]);
 });
 
@@ -63,6 +75,7 @@ test('a damaged page is kept aside until Delete all data', async () => {
   const damaged = phone.disk.values.get(keysUnder(phone, 'matches/')[0]);
   expect(alerts()).toEqual(['Cannot be read: 64 matches.']);
   await tap(GO_ON);
+  await wait();
   await launch(phone);
   expect(await stored('matches')).toHaveLength(36);
   expect(
@@ -86,7 +99,7 @@ test.each([
   );
 });
 
-test('a backup names the stand-ins of lost rivals and drills again', async () => {
+test('a backup names the placeholders of lost rivals and drills again', async () => {
   const phone = await launchAfter((disk, own) =>
     ['opponents/', 'drills/'].forEach(list =>
       cutShort(disk, keysUnder(own, list)[0]),
@@ -101,19 +114,33 @@ test('a backup names the stand-ins of lost rivals and drills again', async () =>
   }
 });
 
-test('on a full disk the match stays on screen, and one copy is stored later', async () => {
-  const {disk} = await launch();
-  await tap(...LOG);
-  disk.failWrites();
-  await tap('Save…');
-  await wait(7000);
-  expect(alerts().join()).toContain('could not be saved yet');
-  expect([has('Save · Won 5–3'), has('Done')]).toEqual([true, false]);
-  disk.heal();
-  await wait(3000);
-  expect([alerts(), has('Done')]).toEqual([[], true]);
-  expect(await stored('matches')).toMatchObject([{myScore: 5, oppScore: 3}]);
+test('a changed letter reaches the recovery screen', async () => {
+  await launchAfter(({values}, own) => {
+    const [key] = keysUnder(own, 'matches/');
+    values.set(key, values.get(key).replace('Corner', 'Corker'));
+  });
+  expect(alerts()).toEqual(['Cannot be read: 64 matches.']);
 });
+
+test.each([
+  ['is full', disk => disk.failWrites()],
+  ['hangs', disk => (disk.beforeCall = never)],
+])(
+  'when the disk %s the match stays on screen, and one copy is stored later',
+  async (_kind, harm) => {
+    const {disk} = await launch();
+    await tap(...LOG);
+    harm(disk);
+    await tap('Save…');
+    await wait(5000);
+    expect(alerts().join()).toContain('could not be saved yet');
+    expect([has('Save · Won 5–3'), has('Done')]).toEqual([true, false]);
+    disk.heal();
+    await wait(8000);
+    expect([alerts(), has('Done')]).toEqual([[], true]);
+    expect(await stored('matches')).toMatchObject([{myScore: 5, oppScore: 3}]);
+  },
+);
 
 test('Save waits for a slow write, so a kill just after it loses nothing', async () => {
   const phone = await launch();
@@ -128,6 +155,59 @@ test('Save waits for a slow write, so a kill just after it loses nothing', async
   await launch(phone);
   expect(await stored('matches')).toHaveLength(1);
 });
+
+test('a restore that the disk cannot hold says that it was undone', async () => {
+  const phone = await launch();
+  phone.disk.capacity = 5000;
+  phone.files.choose(history);
+  await tap('Settings', 'Restore backup', 'Add to my data');
+  expect(alerts().join()).toContain('the restore was undone');
+  await tap('Back');
+  expect(shows('No matches yet')).toBe(true);
+});
+
+test.each([
+  [
+    'pages',
+    'could not be removed',
+    ({disk}) => (disk.beforeCall = name => name === 'removeMany' && refuse()),
+  ],
+  [
+    'exports',
+    'could not be removed',
+    ({files}) =>
+      jest.spyOn(files, 'clearCopies').mockImplementationOnce(refuse),
+  ],
+  [
+    'reminders',
+    'could not be cancelled',
+    ({reminders}) =>
+      jest.spyOn(reminders, 'cancel').mockImplementationOnce(refuse),
+  ],
+])(
+  'Delete all data tells of %s that remain, and can be tried again',
+  async (_kind, text, harm) => {
+    const phone = await launchWith(makeHistory({matches: 3, events: 4}));
+    await phone.reminders.requestAccess();
+    await launch(phone);
+    harm(phone);
+    await tap('Settings', 'Delete all data');
+    await type({'Type DELETE to confirm': 'DELETE'});
+    await tap('Delete everything');
+    expect([alerts().join(), shows('All data was deleted.')]).toEqual([
+      expect.stringContaining(text),
+      false,
+    ]);
+    phone.disk.heal();
+    fireEvent.press(all('Try again')[0]);
+    await wait();
+    expect(shows('All data was deleted.')).toBe(true);
+    expect([
+      keysUnder(phone, 'matches/'),
+      phone.reminders.pending.size,
+    ]).toEqual([[], 0]);
+  },
+);
 
 test('restoring the CSV export changes nothing', async () => {
   const phone = await launchWith(history);

@@ -1,11 +1,13 @@
 import {setImmediate as afterPromises} from 'node:timers/promises';
+import {readBackup} from 'core/backup/read';
 import {newEntry} from 'core/entry/matchEntry';
 import {habitsTally} from 'core/entry/habits';
 import {allItems} from 'core/paging';
+import {openStore} from 'data/openStore';
 import {Phone} from '../support/phone';
 
-/** Runs fake timers until none is left. `isDone` is false if a kill stopped the work. */
-export async function drive(work) {
+/** Runs fake timers until none is left, or `disk` is killed. `isDone` is false if a kill stopped the work. */
+export async function drive(work, disk) {
   const outcome = {isDone: false, value: undefined};
   const failures = [];
   Promise.resolve(work).then(
@@ -14,6 +16,10 @@ export async function drive(work) {
   );
   await afterPromises();
   for (let turn = 0; jest.getTimerCount() > 0; turn++) {
+    if (disk?.connection === null) {
+      jest.clearAllTimers();
+      break;
+    }
     if (turn > 10_000) {
       throw new Error('The app never came to rest');
     }
@@ -53,6 +59,36 @@ export async function phoneWith(backup) {
   const phone = new Phone().subscribed();
   await finish(phone.restore(backup));
   return phone;
+}
+
+/** What a launch would put on the recovery screen; null if nothing. */
+export async function faultOf(phone) {
+  const opening = await finish(openStore(phone.services()));
+  return opening.status === 'open' ? finish(opening.verify()) : opening;
+}
+
+/** Answers a damaged opening with "Go on", and returns the store. */
+export async function goOn(fault) {
+  const names = {rival: number => `R${number}`, drill: number => `D${number}`};
+  const {store, verify} = await finish(fault.openReadable(names));
+  await finish(verify());
+  return store;
+}
+
+/** Changes one digit of a page or the manifest, and returns its key. */
+export function damageOneDigit({values}, random) {
+  const key = random.pick(
+    [...values.keys()].filter(
+      own => !own.startsWith('damaged/') && /\d/.test(values.get(own)),
+    ),
+  );
+  const text = values.get(key);
+  const from = random.below(text.length);
+  const offset = text.slice(from).search(/\d/);
+  const index = offset < 0 ? text.search(/\d/) : from + offset;
+  const digit = (Number(text[index]) + 1 + random.below(9)) % 10;
+  values.set(key, text.slice(0, index) + digit + text.slice(index + 1));
+  return key;
 }
 
 export const keysUnder = (phone, prefix) =>
@@ -96,6 +132,11 @@ export const withFullNotes = (history, character) => ({
     description: character.repeat(2000),
   })),
 });
+
+export const read = file => {
+  const text = typeof file === 'string' ? file : JSON.stringify(file);
+  return runToEnd(readBackup(text, Buffer.byteLength(text)));
+};
 
 export function runToEnd(work) {
   let step = work.next();

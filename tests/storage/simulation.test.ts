@@ -1,11 +1,18 @@
 import {isDeepStrictEqual} from 'node:util';
+import {mergeBackup} from 'core/backup/merge';
+import {backupMerged} from 'data/career/slice';
+import {rootReducer} from 'data/rootReducer';
 import {openStore} from 'data/openStore';
+import {never} from '../support/disk';
 import {seeded} from '../support/history';
-import {ACTIONS, bulkyHistory, smallHistory} from './actions';
+import {ACTIONS, BACKUPS, bulkyHistory, smallHistory} from './actions';
 import {
   contentOf,
+  damageOneDigit,
   drive,
+  faultOf,
   finish,
+  goOn,
   phoneHolding,
   phoneWith,
   reopened,
@@ -33,6 +40,8 @@ const FAULTS = {
   'a kill after': ['afterCall', kill],
   'a failure of': ['beforeCall', fail],
   'a false failure of': ['afterCall', fail],
+  'a hang of': ['beforeCall', never],
+  'a lost answer to': ['afterCall', never],
 };
 
 /** Runs one action, with a fault at its storage call of that number. */
@@ -46,24 +55,24 @@ async function attempt(history, action, fault, faultyCall) {
     const [hook, strike] = FAULTS[fault];
     disk[hook] = () => disk.calls.length === faultyCall && strike(disk);
   }
-  let isConfirmed = false;
+  let isRefused = false;
   let diskAtConfirmation;
   await drive(
-    store.dispatch(ACTIONS[action](before, seeded(5))).then(
-      () => {
-        isConfirmed = true;
-        diskAtConfirmation = phoneHolding(disk.values);
-      },
-      // Delete all data reports a failed clean-up, and the player tries again.
-      error => (action === 'delete all data' ? null : Promise.reject(error)),
-    ),
+    store.dispatch(ACTIONS[action](before, seeded(5))).then(outcome => {
+      // Only a restore gives up, and it says so.
+      isRefused = outcome === false;
+      diskAtConfirmation = !isRefused && phoneHolding(disk.values);
+    }),
+    disk,
   );
   return {
+    isRefused,
     before,
     after: contentOf(store),
     calls: disk.calls,
     found: await reopened(phone),
-    foundAtConfirmation: isConfirmed && (await reopened(diskAtConfirmation)),
+    foundAtConfirmation:
+      diskAtConfirmation && (await reopened(diskAtConfirmation)),
   };
 }
 
@@ -98,7 +107,10 @@ describe('a fault at every storage call', () => {
         }).toEqual({
           place,
           // An app that lives on retries until the change is stored.
-          found: strike === kill && found === 'before' ? 'before' : 'after',
+          found:
+            run.isRefused || (strike === kill && found === 'before')
+              ? 'before'
+              : 'after',
           confirmed: 'after',
         });
       }
@@ -120,6 +132,7 @@ const pause = random =>
 
 function misbehave(disk, random) {
   const failShare = random.pick([0, 0.1, 0.3]);
+  const hangShare = random.pick([0, 0, 0.1]);
   let momentsLeft = 1 + random.below(50);
   disk.beforeCall = disk.afterCall = async () => {
     if (random.chance(0.3)) {
@@ -127,6 +140,9 @@ function misbehave(disk, random) {
     }
     if (--momentsLeft === 0) {
       disk.kill();
+    }
+    if (random.chance(hangShare)) {
+      await never();
     }
     if (random.chance(failShare)) {
       fail();
@@ -139,7 +155,7 @@ async function live(phone, random, stored) {
   const {disk} = phone;
   const bytes = new Map(disk.values);
   misbehave(disk, random);
-  const {value: opening} = await drive(openStore(phone.services()));
+  const {value: opening} = await drive(openStore(phone.services()), disk);
   expect(isDeepStrictEqual(disk.values, bytes)).toBe(true);
   if (opening?.status !== 'open') {
     expect([undefined, 'unreadable']).toContain(opening?.status);
@@ -147,18 +163,28 @@ async function live(phone, random, stored) {
   }
 
   const {store} = opening;
+  opening.verify();
   const states = [stored];
   let confirmed = 0;
+  const restored = [];
   store.subscribe(() => states.push(contentOf(store)));
   async function act(action) {
     phone.now += 60_000;
-    const saving = store.dispatch(ACTIONS[action](contentOf(store), random));
-    // A restore makes its change a moment later, so it never overlaps here.
-    const applied = action.startsWith('restore') ? null : states.length - 1;
-    await saving.then(
-      () => (confirmed = Math.max(confirmed, applied ?? states.length - 1)),
-      error => (action === 'delete all data' ? null : Promise.reject(error)),
-    );
+    const change = ACTIONS[action](contentOf(store), random);
+    const isRestore = action.startsWith('restore');
+    if (isRestore) {
+      // The disk takes a restore before the app does.
+      const state = store.getState();
+      const merge = backupMerged(mergeBackup(state, BACKUPS[action]));
+      restored.push(contentOf({getState: () => rootReducer(state, merge)}));
+    }
+    const saving = store.dispatch(change);
+    const applied = states.length - 1;
+    const isStored = (await saving) !== false;
+    if (isStored) {
+      confirmed = Math.max(confirmed, isRestore ? states.length - 1 : applied);
+      restored.length = 0;
+    }
   }
   async function play() {
     for (let left = 1 + random.below(4); left > 0; left--) {
@@ -172,8 +198,27 @@ async function live(phone, random, stored) {
       ]);
     }
   }
-  await drive(play());
-  return states.slice(confirmed);
+  await drive(play(), disk);
+  return [...states.slice(confirmed), ...restored];
+}
+
+/** Damage is noticed, costs at most its own page, and is kept aside. */
+async function recoverFromDamage(phone, random, before) {
+  phone.disk.heal();
+  await finish(phone.openStore());
+  const key = damageOneDigit(phone.disk, random);
+  const damaged = phone.disk.values.get(key);
+  await goOn(await faultOf(phone));
+  expect([...phone.disk.values.values()]).toContain(damaged);
+  const after = await reopened(phone);
+  const [list] = key.split('/');
+  const found = new Map(after.matches.map(match => [match.id, match]));
+  const lost = before.matches.filter(
+    match => !isDeepStrictEqual(found.get(match.id), match),
+  );
+  expect(lost.length).toBeLessThan(list === 'matches' ? 128 : 1);
+  expect(found.size).toBe(before.matches.length - lost.length);
+  return after;
 }
 
 async function simulate(seed) {
@@ -188,6 +233,9 @@ async function simulate(seed) {
     stored = await reopened(phone);
     const isAllowed = allowed.some(state => isDeepStrictEqual(state, stored));
     expect({launch, isAllowed}).toEqual({launch, isAllowed: true});
+    if (phone.disk.values.size > 0 && random.chance(0.15)) {
+      stored = await recoverFromDamage(phone, random, stored);
+    }
   }
 
   phone.disk.heal();
@@ -196,7 +244,7 @@ async function simulate(seed) {
   expect(strayKeys(phone)).toEqual([]);
 }
 
-describe('random actions, failures and kills', () => {
+describe('random actions, failures, hangs, damage and kills', () => {
   const groups = [];
   for (let done = 0; done < RUNS; done += RUNS_PER_TEST) {
     const last = Math.min(done + RUNS_PER_TEST, RUNS) - 1;

@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 import {App} from 'app/App';
 import {createLauncher} from 'app/launcher';
 import {allItems} from 'core/paging';
+import {openStore} from 'data/openStore';
 import {Phone} from './phone';
 
 let running = null;
@@ -131,6 +132,6 @@ export async function newRival(name) {
 export async function stored(list) {
   const copy = new Phone();
   copy.disk.values = new Map(running.phone.disk.values);
-  const store = await copy.openStore();
+  const {store} = await openStore(copy.services());
   return allItems(store.getState().career[list]);
 }

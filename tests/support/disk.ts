@@ -2,6 +2,11 @@
 const READ_LIMIT = 2 * 1024 * 1024;
 const KEYS_PER_STATEMENT = 999;
 
+const sizeOf = values =>
+  [...values.values()].reduce((size, value) => size + value.length, 0);
+
+export const never = () => new Promise(() => {});
+
 /**
  * A phone's storage. It outlives launches, and each launch takes its own
  * connection. Values pass through UTF-8, as they do on a phone.
@@ -14,6 +19,12 @@ export class Disk {
   /** Runs once a call has taken effect, and before the app hears of it. */
   afterCall = _name => {};
   connection = null;
+  /** How many characters it can hold. A write past that stores nothing. */
+  capacity = Infinity;
+
+  get size() {
+    return sizeOf(this.values);
+  }
 
   failWrites() {
     this.beforeCall = name => {
@@ -51,16 +62,23 @@ export class Disk {
       getMany: keys =>
         Object.fromEntries(limited(keys).map(key => [key, read(key)])),
       getAllKeys: () => [...this.values.keys()],
-      setMany: entries =>
-        Object.entries(entries).forEach(([key, value]) =>
+      setMany: entries => {
+        const added = Object.entries(entries);
+        if (
+          this.capacity < Infinity &&
+          sizeOf(new Map([...this.values, ...added])) > this.capacity
+        ) {
+          throw new Error('The disk is full');
+        }
+        added.forEach(([key, value]) =>
           this.values.set(key, Buffer.from(value).toString()),
-        ),
+        );
+      },
       removeMany: keys => limited(keys).forEach(key => this.values.delete(key)),
     };
 
     const connection = {};
-    const ifAlive = () =>
-      this.connection === connection || new Promise(() => {});
+    const ifAlive = () => this.connection === connection || never();
     for (const [name, act] of Object.entries(actions)) {
       connection[name] = async argument => {
         await ifAlive();

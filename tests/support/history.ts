@@ -51,6 +51,7 @@ function makeRack(random, longestRun, canClear) {
     safetiesAttempted: attempted,
     safetiesSuccessful: random.below(attempted + 1),
     fouls: !breakAndRun && random.chance(0.25) ? 1 + random.below(2) : 0,
+    winner: null,
   };
 }
 
@@ -82,6 +83,9 @@ export function makeMatch(random, playedAt, opponents, winShare = 0.58) {
     raceTo: format === 'race' ? myTarget : null,
     handicap: format === 'handicap' ? {myTarget, oppTarget} : null,
     forfeit: !isPlayed,
+    inPoints: false,
+    breaks: null,
+    innings: null,
     myScore,
     oppScore,
     result: hasWon !== isOverridden ? 'win' : 'loss',
@@ -138,7 +142,7 @@ export function makeHistory({
 
   return {
     format: 'billiards-stats-backup',
-    version: 1,
+    version: 2,
     exportedAt: iso(HISTORY_END),
     opponents,
     matches: played,

@@ -16,11 +16,11 @@ class LocalFiles {
   nextPick = null;
 
   choose(content) {
-    const text =
-      typeof content === 'string' ? content : JSON.stringify(content);
+    const isObject = content.constructor === Object;
+    const bytes = Buffer.from(isObject ? JSON.stringify(content) : content);
     this.nextPick = {
-      bytes: Buffer.byteLength(text),
-      readText: async () => text,
+      bytes: bytes.length,
+      readText: async () => bytes.toString(),
     };
   }
 
@@ -77,18 +77,19 @@ export class Phone {
   /** The real store, without screens. */
   async openStore() {
     const opening = await openStore(this.services());
-    if (opening.status !== 'open') {
-      throw new Error(`The store is ${opening.status}`);
+    const fault = opening.status === 'open' ? await opening.verify() : opening;
+    if (fault) {
+      throw new Error(`The store is ${fault.status}`);
     }
     return opening.store;
   }
 
   /** Restores a backup, as text or an object, and returns the store. */
-  async restore(backup, store) {
+  async restore(backup, store, choices) {
     store ??= await this.openStore();
     this.files.choose(backup);
     const preview = await store.dispatch(previewRestore(() => {}));
-    await store.dispatch(restoreBackup(preview.backup));
+    await store.dispatch(restoreBackup(preview.backup, choices));
     return store;
   }
 }

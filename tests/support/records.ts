@@ -18,6 +18,7 @@ export const rack = (fields = {}) => ({
   safetiesAttempted: 0,
   safetiesSuccessful: 0,
   fouls: 0,
+  winner: null,
   ...fields,
 });
 
@@ -45,9 +46,31 @@ export const match = (result, playedAt, fields = {}) => ({
   ...fields,
 });
 
+export const drill = (name, fields = {}) => ({
+  id: name,
+  name,
+  description: '',
+  unit: 'balls',
+  maxScore: null,
+  sortOrder: 0,
+  archived: false,
+  ...fields,
+});
+
+export const event = (title, startsAt, fields = {}) => ({
+  id: title,
+  title,
+  startsAt,
+  venue: '',
+  discipline: null,
+  reminderMinutes: 60,
+  loggedMatchId: null,
+  ...fields,
+});
+
 export const backup = (lists = {}) => ({
   format: 'billiards-stats-backup',
-  version: 1,
+  version: 2,
   exportedAt: at(2027, 1, 1),
   opponents: [rival('Sam T.')],
   matches: [],

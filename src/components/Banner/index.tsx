@@ -4,11 +4,17 @@ import {colors, radii, spacing} from 'theme';
 
 interface Props {
   tone?: 'gold' | 'red';
+  isAboveScreens?: boolean;
   children: ReactNode;
 }
 
-export function Banner({tone = 'gold', children}: Props) {
-  return <View style={[styles.banner, styles[tone]]}>{children}</View>;
+export function Banner({tone = 'gold', isAboveScreens, children}: Props) {
+  return (
+    <View
+      style={[styles.banner, styles[tone], isAboveScreens && styles.margins]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -18,6 +24,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     borderWidth: 1,
   },
+  margins: {marginHorizontal: spacing.sm, marginTop: spacing.xs},
   gold: {borderColor: colors.goldLine, backgroundColor: colors.goldWash},
   red: {borderColor: colors.redText, backgroundColor: colors.card},
 });

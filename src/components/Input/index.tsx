@@ -7,11 +7,14 @@ import {typography, type Typeface} from 'theme/typography';
 export interface InputProps extends TextInputProps {
   /** The accessible name. */
   label: string;
+  /** The most characters that make a valid value. It takes a few more, so that the error can show. */
+  limit: number;
   isInvalid?: boolean;
   face?: Typeface;
 }
 
 export const NUMBER_INPUT = {
+  limit: 10,
   inputMode: 'numeric',
   returnKeyType: 'done',
   selectTextOnFocus: true,
@@ -23,8 +26,12 @@ export const NAME_INPUT = {
   returnKeyType: 'done',
 } as const;
 
+const SLACK = 20;
+
 export function Input({
   label,
+  limit,
+  onChangeText,
   isInvalid,
   face = 'prose',
   style,
@@ -40,8 +47,15 @@ export function Input({
     }
   }, [isFocused, revealer]);
 
+  const most = limit + SLACK;
+  // `maxLength` counts an emoji as two, so it only keeps a huge paste out.
+  const onType = (text: string) =>
+    onChangeText?.([...text.slice(0, 2 * most)].slice(0, most).join(''));
+
   return (
     <TextInput
+      maxLength={2 * most}
+      onChangeText={onType}
       ref={ref}
       aria-label={label}
       aria-invalid={isInvalid || undefined}

@@ -1,132 +1,81 @@
-import * as v from 'valibot';
-import {DRILL_UNITS} from 'core/drills/drill';
+import {instant} from 'core/career/fields';
+import {
+  SCHEMAS,
+  type Career,
+  type CareerList,
+  type RecordOf,
+} from 'core/career/lists';
 import type {Problem} from 'core/input/problems';
-import {cleanLine} from 'core/input/text';
-import {DISCIPLINES} from 'core/matches/disciplines';
-import {RESULTS} from 'core/matches/match';
-import {REMINDER_LEADS} from 'core/schedule/event';
+import type {Preferences} from 'core/preferences';
 
 export const BACKUP_FORMAT = 'billiards-stats-backup';
-export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_MEGABYTES = 100;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
-export type BackupList = keyof typeof RECORD_SHAPES;
+/** Each is well above what the app writes into a file of the largest size. */
+export const BACKUP_LIMITS = {
+  megabytes: 100,
+  depth: 10,
+  records: 2_000_000,
+  values: 10_000_000,
+  text: 100_000,
+  id: 200,
+};
 
-/** Where in the file a fault is; `position` counts from 1. */
-export interface RecordPlace {
-  list: BackupList;
-  position: number;
-  id: string | null;
+export const MAX_BACKUP_BYTES = BACKUP_LIMITS.megabytes * 1024 * 1024;
+
+/** What a backup is made from, and a restore changes. */
+export interface BackedUp {
+  career: Career;
+  preferences: Preferences;
 }
 
-export type BackupFault =
-  | {code: 'empty' | 'notBackup' | 'cutShort' | 'newer' | 'tooLarge'}
-  | {code: 'missingList'; list: BackupList}
-  | {code: 'notesTooLong'; name: string}
-  | {code: 'duplicateId'; place: RecordPlace}
-  | {code: 'missingRival' | 'missingDrill'; place: RecordPlace; id: string}
-  | {code: 'wrongShape'; place: RecordPlace; field: string}
-  | {code: 'invalid'; place: RecordPlace; field: string; problem: Problem};
+export type Backup = {[List in CareerList]: RecordOf[List][]} & {
+  preferences: Preferences;
+};
+
+/** Why a whole file is refused. */
+export type FileFault =
+  | {
+      code:
+        | 'empty'
+        | 'notBackup'
+        | 'notUtf8'
+        | 'cutShort'
+        | 'newer'
+        | 'wrongVersion';
+    }
+  | {code: 'pastLimit'; limit: Exclude<keyof typeof BACKUP_LIMITS, 'id'>}
+  | {code: 'missingList'; list: CareerList};
 
 export class BackupError extends Error {
-  constructor(readonly fault: BackupFault) {
+  constructor(readonly fault: FileFault) {
     super(`Backup: ${fault.code}`);
   }
 }
 
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+/** Where in the file a record is; `position` counts from 1. */
+export interface RecordPlace {
+  list: CareerList | 'preferences';
+  position: number;
+  id: string | null;
+}
 
-// Date.parse would quietly turn 30 February into March.
-const isRealDay = (text: string) =>
-  Number(text.slice(8, 10)) <= 28 ||
-  new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+/** Why one record is left out. `expected` is a type's name, or a list of values. */
+export type RecordFault =
+  | {code: 'duplicateId' | 'longId'}
+  | {code: 'missingRival' | 'missingDrill'; id: string}
+  | {code: 'wrongShape'; field: string; expected: string}
+  | {code: 'invalid'; field: string; problem: Problem};
 
-const time = v.pipe(
-  v.string(),
-  v.transform(text =>
-    ISO_TIME.test(text) && isRealDay(text) ? Date.parse(text) : NaN,
-  ),
-  v.number(),
-  // Outside these years, a time could not be written back in this form.
-  v.minValue(Date.parse('0000-01-01T00:00:00.000Z')),
-  v.maxValue(Date.parse('9999-12-31T23:59:59.999Z')),
-);
-const id = v.string();
-const line = v.pipe(v.string(), v.transform(cleanLine));
-const discipline = v.picklist(DISCIPLINES);
+/** A reminder's id means nothing on another phone. */
+export const fieldsOf = (list: CareerList) =>
+  Object.keys(SCHEMAS[list].entries).filter(
+    field => field !== 'notificationId',
+  );
 
-/** Types only. Whether a value makes sense is for the forms' validators. */
-export const RECORD_SHAPES = {
-  opponents: v.object({
-    id,
-    name: line,
-    notes: v.string(),
-    createdAt: time,
-    updatedAt: time,
-  }),
-  matches: v.object({
-    id,
-    discipline,
-    playedAt: time,
-    opponentId: v.nullable(id),
-    isSolo: v.boolean(),
-    venue: line,
-    raceTo: v.nullable(v.number()),
-    handicap: v.nullable(
-      v.object({myTarget: v.number(), oppTarget: v.number()}),
-    ),
-    forfeit: v.boolean(),
-    myScore: v.number(),
-    oppScore: v.number(),
-    result: v.picklist(RESULTS),
-    isLeague: v.boolean(),
-    notes: v.string(),
-    createdAt: time,
-    updatedAt: time,
-    racks: v.array(
-      v.object({
-        breakAndRun: v.boolean(),
-        highRun: v.number(),
-        safetiesAttempted: v.number(),
-        safetiesSuccessful: v.number(),
-        fouls: v.number(),
-      }),
-    ),
-  }),
-  drills: v.object({
-    id,
-    name: line,
-    description: v.string(),
-    unit: v.picklist(DRILL_UNITS),
-    maxScore: v.nullable(v.number()),
-    sortOrder: v.pipe(v.number(), v.integer()),
-    archived: v.boolean(),
-  }),
-  drillSessions: v.object({
-    id,
-    drillId: id,
-    score: v.number(),
-    performedAt: time,
-  }),
-  leagueEvents: v.pipe(
-    v.object({
-      id,
-      startsAt: time,
-      title: line,
-      venue: line,
-      discipline: v.nullable(discipline),
-      reminderMinutes: v.picklist(REMINDER_LEADS),
-      loggedMatchId: v.nullable(id),
-    }),
-    v.transform(event => ({...event, notificationId: null})),
-  ),
-};
-
-export const BACKUP_LISTS = Object.keys(RECORD_SHAPES) as BackupList[];
-
-export type BackupRecord<List extends BackupList> = v.InferOutput<
-  (typeof RECORD_SHAPES)[List]
->;
-
-export type Backup = {[List in BackupList]: BackupRecord<List>[]};
+export const timeFieldsOf = (list: CareerList) =>
+  Object.entries(SCHEMAS[list].entries)
+    .filter(
+      ([, schema]) =>
+        ('wrapped' in schema ? schema.wrapped : schema) === instant,
+    )
+    .map(([field]) => field);

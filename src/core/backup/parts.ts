@@ -1,10 +1,11 @@
-import {BackupError, type BackupList} from './format';
+import type {CareerList} from 'core/career/lists';
+import {BackupError} from './format';
 
 /** Each list's pages, as they go into a file. */
-export type PageTexts = Record<BackupList, string[]>;
+export type PageTexts = Record<CareerList, string[]>;
 
 // Upper bounds, in bytes, for the text around the pages and between two of them.
-const ENVELOPE = 256;
+const ENVELOPE = 1024;
 const SEPARATOR = 2;
 
 /** Quick, and enough to clear nearly every history. */
@@ -36,7 +37,7 @@ export function splitToFit(texts: PageTexts, maxBytes: number): PageTexts[] {
     texts[list].map(text => ({list, text, size: closeSize(text)})),
   );
   if (pages.reduce((most, {size}) => Math.max(most, size), 0) > room) {
-    throw new BackupError({code: 'tooLarge'});
+    throw new BackupError({code: 'pastLimit', limit: 'megabytes'});
   }
   let used = 0;
   for (const {list, text, size} of pages) {

@@ -1,44 +1,24 @@
 import * as v from 'valibot';
-import {checkDrill, checkSession} from 'core/drills/drill';
-import {collectProblems, type Problems} from 'core/input/problems';
-import {checkMatch} from 'core/matches/validate';
-import type {Progressing} from 'core/paging/progress';
-import {checkRival} from 'core/rivals/opponent';
-import {checkEvent} from 'core/schedule/event';
-import {
-  BACKUP_FORMAT,
-  BACKUP_LISTS,
-  BACKUP_VERSION,
-  BackupError,
-  MAX_BACKUP_BYTES,
-  RECORD_SHAPES,
-  type Backup,
-  type BackupList,
-  type BackupRecord,
-  type RecordPlace,
-} from './format';
+import {CAREER_LISTS} from 'core/career/lists';
+import {FORMAT_VERSION} from 'core/career/migrations';
+import {asPart, type Progressing} from 'core/paging/progress';
+import {BACKUP_FORMAT, BackupError} from './format';
+import {checkJsonLimits} from './limits';
+import {readRecords, type BackupFile, type Reading} from './readRecords';
 
-const RECORDS_PER_STEP = 32;
+const SHARE_OF_LIMITS = 0.2;
 
-const Envelope = v.looseObject({
-  format: v.literal(BACKUP_FORMAT),
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
-});
-const HasId = v.object({id: v.string()});
+const Envelope = v.looseObject({format: v.literal(BACKUP_FORMAT)});
+const Version = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-/** Called before the file is read, so that a huge one is refused at once. */
-export function checkBackupSize(bytes: number) {
-  if (bytes > MAX_BACKUP_BYTES) {
-    throw new BackupError({code: 'tooLarge'});
-  }
-}
+// Hermes has it, but React Native's types leave it out.
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
 
-function parseJson(text: string): unknown {
-  // Trimming also drops a byte-order mark.
-  const json = text.trim();
-  if (json === '') {
-    throw new BackupError({code: 'empty'});
-  }
+/** Bytes that are not UTF-8 each become U+FFFD, which is longer than they were. */
+const wasGarbled = (text: string, bytes: number) =>
+  text.includes('\uFFFD') && new TextEncoder().encode(text).length > bytes;
+
+function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
@@ -48,98 +28,36 @@ function parseJson(text: string): unknown {
   }
 }
 
-function readLists(text: string) {
-  const file = parseJson(text);
+function openEnvelope(file: unknown) {
   if (!v.is(Envelope, file)) {
     throw new BackupError({code: 'notBackup'});
   }
-  if (file.version > BACKUP_VERSION) {
+  if (!v.is(Version, file.version)) {
+    throw new BackupError({code: 'wrongVersion'});
+  }
+  if (file.version > FORMAT_VERSION) {
     throw new BackupError({code: 'newer'});
   }
-  const missing = BACKUP_LISTS.find(list => !Array.isArray(file[list]));
+  const missing = CAREER_LISTS.find(list => !Array.isArray(file[list]));
   if (missing) {
     throw new BackupError({code: 'missingList', list: missing});
   }
-  return file as unknown as Record<BackupList, unknown[]>;
+  return file as unknown as BackupFile;
 }
 
-function readShape<List extends BackupList>(
-  list: List,
-  raw: unknown,
-  position: number,
-): BackupRecord<List> {
-  const parsed = v.safeParse(RECORD_SHAPES[list], raw, {abortEarly: true});
-  if (parsed.success) {
-    return parsed.output;
+/** Reads the text of a file of that size. A `BackupError` refuses all of it. */
+export function* readBackup(text: string, bytes: number): Progressing<Reading> {
+  // Trimming also drops a byte-order mark.
+  const json = text.trim();
+  if (json === '') {
+    throw new BackupError({code: 'empty'});
   }
-  const path: readonly v.IssuePathItem[] = parsed.issues[0].path ?? [];
-  throw new BackupError({
-    code: 'wrongShape',
-    place: {list, position, id: v.is(HasId, raw) ? raw.id : null},
-    field: path
-      .map(({key}) => (typeof key === 'number' ? key + 1 : key))
-      .join('/'),
-  });
-}
-
-/** The file's records, or a `BackupError` that names its first fault. */
-export function* readBackup(text: string): Progressing<Backup> {
-  const lists = readLists(text);
-  const total = BACKUP_LISTS.reduce((sum, list) => sum + lists[list].length, 0);
-  let done = 0;
-
-  function* readList<List extends BackupList>(
-    list: List,
-    check: (record: BackupRecord<List>, place: RecordPlace) => Problems,
-  ): Progressing<Map<string, BackupRecord<List>>> {
-    const records = new Map<string, BackupRecord<List>>();
-    for (const raw of lists[list]) {
-      if (done++ % RECORDS_PER_STEP === 0) {
-        yield done / total;
-      }
-      const position = records.size + 1;
-      const record = readShape(list, raw, position);
-      const place = {list, position, id: record.id};
-      if (records.has(record.id)) {
-        throw new BackupError({code: 'duplicateId', place});
-      }
-      const [field, problem] = Object.entries(check(record, place))[0] ?? [];
-      if (field && problem) {
-        throw new BackupError({code: 'invalid', place, field, problem});
-      }
-      records.set(record.id, record);
-    }
-    return records;
+  if (wasGarbled(text, bytes)) {
+    // A photo is no more UTF-8 than a re-saved backup. UTF-16 pads each letter.
+    const looksLikeOne = /^[\uFFFD\0\s]*\{/.test(json);
+    throw new BackupError({code: looksLikeOne ? 'notUtf8' : 'notBackup'});
   }
-
-  // Namesakes are no fault here: the merge joins them.
-  const opponents = yield* readList('opponents', rival =>
-    checkRival(rival, []),
-  );
-  const matches = yield* readList('matches', (match, place) => {
-    const id = match.opponentId;
-    if (id !== null && !opponents.has(id)) {
-      throw new BackupError({code: 'missingRival', place, id});
-    }
-    return match.isSolo && id !== null
-      ? collectProblems({isSolo: {code: 'soloWithRival'}})
-      : checkMatch(match);
-  });
-  const drills = yield* readList('drills', drill => checkDrill(drill));
-  const sessions = yield* readList('drillSessions', (session, place) => {
-    const drill = drills.get(session.drillId);
-    if (!drill) {
-      throw new BackupError({code: 'missingDrill', place, id: session.drillId});
-    }
-    return checkSession(session, drill);
-  });
-  const events = yield* readList('leagueEvents', checkEvent);
-
-  return {
-    opponents: [...opponents.values()],
-    matches: [...matches.values()],
-    drills: [...drills.values()],
-    drillSessions: [...sessions.values()],
-    leagueEvents: [...events.values()],
-  };
+  yield* asPart(checkJsonLimits(json), 0, SHARE_OF_LIMITS);
+  const file = openEnvelope(parseJson(json));
+  return yield* asPart(readRecords(file), SHARE_OF_LIMITS, 1);
 }

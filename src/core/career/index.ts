@@ -1,37 +1,16 @@
-import type {Drill, DrillSession} from 'core/drills/drill';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {toMatch} from 'core/entry/readEntry';
-import {inPlayOrder, type Match} from 'core/matches/match';
+import type {Match} from 'core/matches/match';
+import {findById, removeById, revise, type Paged} from 'core/paging';
 import {
-  byId,
-  findById,
-  insert,
-  removeById,
-  revise,
-  type Paged,
-} from 'core/paging';
-import {findByName, toOpponent, type Opponent} from 'core/rivals/opponent';
-import type {LeagueEvent} from 'core/schedule/event';
-
-/** Everything that a player has logged. */
-export interface Career {
-  /** In play order. */
-  matches: Paged<Match>;
-  /** By id, as are drills. */
-  opponents: Paged<Opponent>;
-  drills: Paged<Drill>;
-  /** In time order, as are events. */
-  drillSessions: Paged<DrillSession>;
-  leagueEvents: Paged<LeagueEvent>;
-}
-
-export const EMPTY_CAREER: Career = {
-  matches: [],
-  opponents: [],
-  drills: [],
-  drillSessions: [],
-  leagueEvents: [],
-};
+  cleanRival,
+  findByName,
+  newRival,
+  type Opponent,
+} from 'core/rivals/opponent';
+import {withoutLostResults} from 'core/schedule/event';
+import type {Career} from './lists';
+import {saveRecord} from './saveRecord';
 
 export interface Saving {
   entry: MatchEntry;
@@ -52,26 +31,17 @@ export function saveMatch(
   career: Career,
   {entry, now, newRivalId}: Saving,
 ): Career {
-  let {opponents} = career;
-  let rival = chosenRival(opponents, entry.opponent);
-  if (!rival && entry.opponent?.kind === 'rival') {
-    const {name} = entry.opponent;
-    rival = toOpponent({id: newRivalId, name, notes: ''}, undefined, now);
-    opponents = insert(opponents, rival, byId);
+  let opponentId = chosenRival(career.opponents, entry.opponent)?.id ?? null;
+  let saved = career;
+  if (opponentId === null && entry.opponent?.kind === 'rival') {
+    opponentId = newRivalId;
+    const rival = cleanRival(newRival(opponentId, entry.opponent.name));
+    saved = saveRecord(saved, 'opponents', rival, now);
   }
-  const before = findById(career.matches, entry.id);
-  const match = toMatch(entry, {
-    opponentId: rival?.id ?? null,
-    createdAt: before?.createdAt ?? now,
-    updatedAt: now,
-  });
-  const others = before ? removeById(career.matches, match.id) : career.matches;
   return {
-    ...career,
-    opponents,
-    matches: insert(others, match, inPlayOrder),
+    ...saveRecord(saved, 'matches', toMatch(entry, opponentId), now),
     leagueEvents: revise(career.leagueEvents, event =>
-      event.id === entry.eventId ? {...event, loggedMatchId: match.id} : event,
+      event.id === entry.eventId ? {...event, loggedMatchId: entry.id} : event,
     ),
   };
 }
@@ -80,7 +50,7 @@ function deleteMatches(
   career: Career,
   isDeleted: (match: Match) => boolean,
 ): Career {
-  const deletedIds = new Set<string | null>();
+  const deletedIds = new Set<string>();
   const matches = revise(career.matches, match => {
     if (!isDeleted(match)) {
       return match;
@@ -88,15 +58,11 @@ function deleteMatches(
     deletedIds.add(match.id);
     return null;
   });
-  return {
-    ...career,
-    matches,
-    leagueEvents: revise(career.leagueEvents, event =>
-      deletedIds.has(event.loggedMatchId)
-        ? {...event, loggedMatchId: null}
-        : event,
-    ),
-  };
+  const leagueEvents = revise(
+    career.leagueEvents,
+    withoutLostResults(id => deletedIds.has(id)),
+  );
+  return {...career, matches, leagueEvents};
 }
 
 export const deleteMatch = (career: Career, id: string) =>

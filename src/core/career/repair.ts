@@ -1,19 +1,18 @@
-import {newDrill, type Drill} from 'core/drills/drill';
+import {newDrill} from 'core/drills/drill';
 import {allItems, byId, insert, revise} from 'core/paging';
-import {findByName} from 'core/rivals/opponent';
-import type {Career} from '.';
+import {findByName, newRival} from 'core/rivals/opponent';
+import {withoutLostResults} from 'core/schedule/event';
+import type {Career} from './lists';
 
-export interface StandInNames {
+export interface PlaceholderNames {
   rival(number: number): string;
   drill(number: number): string;
 }
 
-/** A drill has no `updatedAt` to tell a stand-in by, so it carries this mark. */
-type MarkedDrill = Drill & {standInName?: string};
+/** Before every real stamp, so that any backup's version replaces a placeholder. */
+export const PLACEHOLDER_TIME = -1;
 
-/** True until the player makes the drill their own. */
-export const isStandIn = (drill: MarkedDrill) =>
-  drill.name === drill.standInName && drill.description === '';
+const STAMPS = {createdAt: PLACEHOLDER_TIME, updatedAt: PLACEHOLDER_TIME};
 
 /** Gives numbered names, skipping those that an earlier repair left in use. */
 function namer(
@@ -30,10 +29,10 @@ function namer(
 }
 
 /**
- * After damage, gives matches and sessions a stand-in for each lost rival and
+ * After damage, gives matches and sessions a placeholder for each lost rival and
  * drill. Their ids are kept, so a restored backup can name them again.
  */
-export function repairCareer(career: Career, names: StandInNames): Career {
+export function repairCareer(career: Career, names: PlaceholderNames): Career {
   let {opponents, drills} = career;
   const matches = allItems(career.matches);
 
@@ -42,10 +41,10 @@ export function repairCareer(career: Career, names: StandInNames): Career {
     names.rival,
     name => findByName(career.opponents, name) !== undefined,
   );
-  for (const {opponentId: id, createdAt} of matches) {
+  for (const {opponentId: id} of matches) {
     if (id !== null && !rivalIds.has(id)) {
       rivalIds.add(id);
-      const rival = {id, name: rivalName(), notes: '', createdAt, updatedAt: 0};
+      const rival = {...newRival(id, rivalName()), ...STAMPS};
       opponents = insert(opponents, rival, byId);
     }
   }
@@ -58,18 +57,16 @@ export function repairCareer(career: Career, names: StandInNames): Career {
   for (const {drillId: id} of allItems(career.drillSessions)) {
     if (!drillIds.has(id)) {
       drillIds.add(id);
-      const name = drillName();
       const blank = newDrill(id, allItems(drills));
-      const drill: MarkedDrill = {...blank, name, standInName: name};
+      const drill = {...blank, name: drillName(), ...STAMPS};
       drills = insert(drills, drill, byId);
     }
   }
 
   const matchIds = new Set(matches.map(({id}) => id));
-  const leagueEvents = revise(career.leagueEvents, event =>
-    event.loggedMatchId === null || matchIds.has(event.loggedMatchId)
-      ? event
-      : {...event, loggedMatchId: null},
+  const leagueEvents = revise(
+    career.leagueEvents,
+    withoutLostResults(id => !matchIds.has(id)),
   );
   return {...career, opponents, drills, leagueEvents};
 }

@@ -1,3 +1,11 @@
+import * as v from 'valibot';
+import {
+  instant,
+  line,
+  mergedIds,
+  optionalStamps,
+  type Unstamped,
+} from 'core/career/fields';
 import {
   checkDate,
   checkLength,
@@ -11,44 +19,58 @@ import {byId, type Order} from 'core/paging';
 
 export const DRILL_UNITS = ['balls', 'points', 'percent'] as const;
 
-export interface Drill {
-  id: string;
-  name: string;
-  description: string;
-  unit: (typeof DRILL_UNITS)[number];
-  maxScore: number | null;
-  sortOrder: number;
-  archived: boolean;
-}
+export const DrillSchema = v.object({
+  id: v.string(),
+  name: line,
+  description: v.string(),
+  unit: v.picklist(DRILL_UNITS),
+  maxScore: v.nullable(v.number()),
+  sortOrder: v.pipe(v.number(), v.integer()),
+  archived: v.boolean(),
+  mergedIds,
+  ...optionalStamps,
+});
 
-export interface DrillSession {
-  id: string;
-  drillId: string;
-  score: number;
-  performedAt: number;
-}
+export const SessionSchema = v.object({
+  id: v.string(),
+  drillId: v.string(),
+  score: v.number(),
+  performedAt: instant,
+  ...optionalStamps,
+});
 
-export type DrillEntry = Omit<Drill, 'maxScore'> & {maxScore: string};
-export type SessionEntry = Omit<DrillSession, 'score'> & {score: string};
+export type Drill = v.InferOutput<typeof DrillSchema>;
+export type DrillSession = v.InferOutput<typeof SessionSchema>;
 
-const MAX_DESCRIPTION = 2000;
+type DrillFields = Unstamped<Drill>;
+type SessionFields = Unstamped<DrillSession>;
+
+export type DrillEntry = Omit<DrillFields, 'maxScore'> & {maxScore: string};
+export type SessionEntry = Omit<SessionFields, 'score'> & {score: string};
+
+export const MAX_DESCRIPTION = 2000;
 
 const ceilingOfUnit = (unit: Drill['unit']) =>
   unit === 'percent' ? 100 : 9999;
 
-export const highestScore = ({unit, maxScore}: Drill) =>
+export const highestScore = ({unit, maxScore}: DrillFields) =>
   maxScore ?? ceilingOfUnit(unit);
 
 export const inRoutineOrder: Order<Drill> = (first, second) =>
   first.sortOrder - second.sortOrder || byId(first, second);
 
 export const inSessionOrder: Order<DrillSession> = (first, second) =>
-  first.performedAt - second.performedAt || byId(first, second);
+  first.performedAt - second.performedAt ||
+  first.createdAt - second.createdAt ||
+  byId(first, second);
 
 export const nextSortOrder = (drills: readonly Drill[]) =>
   drills.reduce((next, drill) => Math.max(next, drill.sortOrder + 1), 0);
 
-export const newDrill = (id: string, drills: readonly Drill[]): Drill => ({
+export const newDrill = (
+  id: string,
+  drills: readonly Drill[],
+): DrillFields => ({
   id,
   name: '',
   description: '',
@@ -56,21 +78,22 @@ export const newDrill = (id: string, drills: readonly Drill[]): Drill => ({
   maxScore: null,
   sortOrder: nextSortOrder(drills),
   archived: false,
+  mergedIds: [],
 });
 
-export const toDrillEntry = (drill: Drill): DrillEntry => ({
+export const toDrillEntry = (drill: DrillFields): DrillEntry => ({
   ...drill,
   maxScore: numberText(drill.maxScore),
 });
 
-export const toDrill = (entry: DrillEntry): Drill => ({
+export const toDrill = (entry: DrillEntry): DrillFields => ({
   ...entry,
   name: cleanLine(entry.name),
   maxScore: parseNumber(entry.maxScore),
 });
 
 /** A drill's limit may not fall below a score that it already holds. */
-export function checkDrill(drill: Drill, bestScore = 0): Problems {
+export function checkDrill(drill: DrillFields, bestScore = 0): Problems {
   const {maxScore, unit} = drill;
   const limitProblem =
     maxScore !== null && checkWholeNumber(maxScore, 1, ceilingOfUnit(unit));
@@ -86,12 +109,12 @@ export function checkDrill(drill: Drill, bestScore = 0): Problems {
   });
 }
 
-export const toSession = (entry: SessionEntry): DrillSession => ({
+export const toSession = (entry: SessionEntry): SessionFields => ({
   ...entry,
   score: parseNumber(entry.score) ?? NaN,
 });
 
-export const checkSession = (session: DrillSession, drill: Drill): Problems =>
+export const checkSession = (session: SessionFields, drill: Drill): Problems =>
   collectProblems({
     score: checkNumber(session.score, 0, highestScore(drill)),
     performedAt: checkDate(session.performedAt),

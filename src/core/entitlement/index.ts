@@ -1,14 +1,19 @@
+import * as v from 'valibot';
 import {DAY} from 'core/time';
 
-export interface Entitlement {
-  active: boolean;
-  productId: string | null;
-  expiresAt: number | null;
-}
+export const EntitlementCacheSchema = v.object({
+  active: v.boolean(),
+  productId: v.nullable(v.string()),
+  expiresAt: v.nullable(v.number()),
+  checkedAt: v.number(),
+});
 
-export interface EntitlementCache extends Entitlement {
-  checkedAt: number;
-}
+export type EntitlementCache = v.InferOutput<typeof EntitlementCacheSchema>;
+
+export type Entitlement = Pick<
+  EntitlementCache,
+  'active' | 'productId' | 'expiresAt'
+>;
 
 export const NO_ENTITLEMENT: Entitlement = {
   active: false,

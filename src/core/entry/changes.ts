@@ -9,14 +9,8 @@ import type {Result, Score, Targets} from 'core/matches/match';
 import {resultByScore} from 'core/matches/result';
 import type {Habits} from './habits';
 import {usualRace, type MatchEntry} from './matchEntry';
-import {
-  BLANK_RACK,
-  isBlankRack,
-  stepCount,
-  withImpliedRun,
-  type RackEntry,
-} from './rackEntry';
-import {scoreOf, shownRacks} from './readEntry';
+import {BLANK_RACK, inDiscipline, stepCount, type RackEntry} from './rackEntry';
+import {playedIn, scoreOf, shownRacks} from './readEntry';
 
 /** What one tap does to the form. */
 export type Change = (entry: MatchEntry) => Partial<MatchEntry>;
@@ -27,7 +21,7 @@ export const chooseDiscipline =
     discipline,
     raceTo: entry.isRaceChosen ? entry.raceTo : usualRace(habits, discipline),
     racks: entry.racks.map(rack =>
-      rack.breakAndRun ? withImpliedRun(rack, RULES[discipline]) : rack,
+      inDiscipline(rack, rulesOf(entry.discipline), RULES[discipline]),
     ),
   });
 
@@ -57,28 +51,37 @@ export const chooseForfeit: Change = entry => ({
 
 export const backToRace: Change = entry => switchFormat(entry, 'race');
 
-export const chooseScore =
-  ({myScore, oppScore}: Score): Change =>
-  () => ({myScore: String(myScore), oppScore: String(oppScore)});
+/** Agreeing with the score is no override, so the result follows the score again. */
+function overrideOf(entry: MatchEntry) {
+  const score = scoreOf(entry);
+  const agrees =
+    entry.format === 'race' &&
+    score !== null &&
+    score.myScore !== score.oppScore &&
+    resultByScore(score) === entry.namedResult;
+  return agrees ? null : entry.namedResult;
+}
+
+export const typeScore =
+  (typed: Partial<Pick<MatchEntry, keyof Score>>): Change =>
+  entry => ({...typed, namedResult: overrideOf({...entry, ...typed})});
+
+export const chooseScore = ({myScore, oppScore}: Score) =>
+  typeScore({myScore: String(myScore), oppScore: String(oppScore)});
 
 /** Counting along starts the other side at 0. */
 export const stepScore =
   (side: keyof Score, step: number): Change =>
-  entry => ({
-    myScore: entry.myScore || '0',
-    oppScore: entry.oppScore || '0',
-    [side]: stepCount(entry[side], step),
-  });
+  entry =>
+    typeScore({
+      myScore: entry.myScore || '0',
+      oppScore: entry.oppScore || '0',
+      [side]: stepCount(entry[side], step),
+    })(entry);
 
-/** Agreeing with the score is no override, so the result keeps following it. */
 export const nameResult =
-  (result: Result): Change =>
-  entry => {
-    const score = scoreOf(entry);
-    const followsScore =
-      entry.format === 'race' && score && resultByScore(score) === result;
-    return {namedResult: followsScore ? null : result};
-  };
+  (namedResult: Result): Change =>
+  entry => ({namedResult: overrideOf({...entry, namedResult})});
 
 /** Touching one row keeps every row that is shown. */
 export const changeRack =
@@ -94,22 +97,14 @@ export const changeRack =
 
 export const addRack: Change = entry => ({
   racks: [...shownRacks(entry), BLANK_RACK],
+  rowsHeldAt: playedIn(entry),
 });
 
 export const removeRack =
   (index: number): Change =>
   entry => ({
     racks: shownRacks(entry).filter((_, other) => other !== index),
-    racksFollowScore: false,
+    rowsHeldAt: playedIn(entry),
   });
 
-/** Drops the blank rows past the last rack played or filled in. */
-export const trimRacks =
-  (played: number): Change =>
-  ({racks}) => {
-    let kept = racks.length;
-    while (kept > played && isBlankRack(racks[kept - 1]!)) {
-      kept--;
-    }
-    return {racks: racks.slice(0, kept)};
-  };
+export const fitRowsToScore: Change = () => ({rowsHeldAt: null});

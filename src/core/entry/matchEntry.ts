@@ -1,14 +1,25 @@
+import * as v from 'valibot';
+import {listOf, orNull} from 'core/career/fields';
 import {numberText} from 'core/input/text';
-import type {Discipline} from 'core/matches/disciplines';
-import type {Match, Result} from 'core/matches/match';
+import {DISCIPLINES, RULES, type Discipline} from 'core/matches/disciplines';
+import {BREAK_ORDERS, RESULTS, SIDES, type Match} from 'core/matches/match';
 import {resultByScore, targetsOf} from 'core/matches/result';
+import {racksPlayed} from 'core/matches/warnings';
 import type {Opponent} from 'core/rivals/opponent';
 import type {Habits} from './habits';
-import {toRackEntry, type RackEntry} from './rackEntry';
+import {RackEntrySchema, toRackEntry} from './rackEntry';
 
 /** A rival with no id is created when the match saves. */
-export type OpponentChoice =
-  {kind: 'rival'; id: string | null; name: string} | {kind: 'solo' | 'unknown'};
+const OpponentChoiceSchema = v.union([
+  v.object({
+    kind: v.literal('rival'),
+    id: v.nullable(v.string()),
+    name: v.string(),
+  }),
+  v.object({kind: v.picklist(['solo', 'unknown'])}),
+]);
+
+export type OpponentChoice = v.InferOutput<typeof OpponentChoiceSchema>;
 
 export const rivalChoice = ({id, name}: Opponent): OpponentChoice => ({
   kind: 'rival',
@@ -17,33 +28,40 @@ export const rivalChoice = ({id, name}: Opponent): OpponentChoice => ({
 });
 
 /** The match form as typed, right or wrong. A stored one is a draft. */
-export interface MatchEntry {
+export const MatchEntrySchema = v.object({
   /** The match's id from the start, so that saving twice makes one match. */
-  id: string;
+  id: v.string(),
   /** The league event that this match is the result of. */
-  eventId: string | null;
-  discipline: Discipline | null;
-  opponent: OpponentChoice | null;
-  format: 'race' | 'handicap' | 'forfeit';
+  eventId: v.nullable(v.string()),
+  discipline: v.nullable(v.picklist(DISCIPLINES)),
+  opponent: v.nullable(OpponentChoiceSchema),
+  format: v.picklist(['race', 'handicap', 'forfeit']),
   /** Empty for no race. */
-  raceTo: string;
+  raceTo: v.string(),
   /** A race that the player chose outlives a change of discipline. */
-  isRaceChosen: boolean;
-  myTarget: string;
-  oppTarget: string;
-  myScore: string;
-  oppScore: string;
+  isRaceChosen: v.boolean(),
+  myTarget: v.string(),
+  oppTarget: v.string(),
+  inPoints: v.optional(v.boolean(), false),
+  myScore: v.string(),
+  oppScore: v.string(),
   /** The winner of a forfeit, or an override where there is no race. */
-  namedResult: Result | null;
-  /** Empty until the section is touched. */
-  racks: readonly RackEntry[];
-  /** Blank rows make up the racks played, until the player removes one. */
-  racksFollowScore: boolean;
-  playedAt: number;
-  venue: string;
-  isLeague: boolean;
-  notes: string;
-}
+  namedResult: v.nullable(v.picklist(RESULTS)),
+  breakOrder: v.optional(v.picklist(BREAK_ORDERS), 'alternate'),
+  firstBreaker: orNull(v.picklist(SIDES)),
+  innings: v.optional(v.string(), ''),
+  racks: listOf(RackEntrySchema),
+  /** Stores the rows even if all are blank. */
+  keepsRacks: v.boolean(),
+  /** While this many racks are played, the rows stay as the player left them. */
+  rowsHeldAt: v.nullable(v.number()),
+  playedAt: v.number(),
+  venue: v.string(),
+  isLeague: v.boolean(),
+  notes: v.string(),
+});
+
+export type MatchEntry = v.InferOutput<typeof MatchEntrySchema>;
 
 export const usualRace = (habits: Habits, discipline: Discipline | null) =>
   numberText(discipline && habits.lastRaced[discipline]?.raceTo);
@@ -67,8 +85,13 @@ export function newEntry(
     myScore: '',
     oppScore: '',
     namedResult: null,
+    inPoints: false,
+    breakOrder: 'alternate',
+    firstBreaker: null,
+    innings: '',
     racks: [],
-    racksFollowScore: true,
+    keepsRacks: false,
+    rowsHeldAt: null,
     playedAt: now,
     venue: habits.last?.venue ?? '',
     isLeague: false,
@@ -89,6 +112,7 @@ export const carriedOver = (match: Match): Partial<MatchEntry> => ({
 
 export function toEntry(match: Match, rivalName: string): MatchEntry {
   const {opponentId: id, handicap, forfeit} = match;
+  const hasRacks = match.racks.length > 0;
   const isOverridden =
     !targetsOf(match) && match.result !== resultByScore(match);
   return {
@@ -108,7 +132,12 @@ export function toEntry(match: Match, rivalName: string): MatchEntry {
     oppScore: numberText(match.oppScore),
     namedResult: forfeit || isOverridden ? match.result : null,
     racks: match.racks.map(toRackEntry),
-    racksFollowScore: match.racks.length === 0,
+    keepsRacks: hasRacks,
+    rowsHeldAt: hasRacks ? racksPlayed(match, RULES[match.discipline]) : null,
+    inPoints: match.inPoints,
+    breakOrder: match.breaks?.order ?? 'alternate',
+    firstBreaker: match.breaks?.first ?? null,
+    innings: numberText(match.innings),
     playedAt: match.playedAt,
     venue: match.venue,
     isLeague: match.isLeague,

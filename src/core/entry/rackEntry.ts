@@ -1,6 +1,8 @@
-import {parseNumber} from 'core/input/text';
+import * as v from 'valibot';
+import {orNull} from 'core/career/fields';
+import {numberText, parseNumber} from 'core/input/text';
 import type {DisciplineRules} from 'core/matches/disciplines';
-import type {Rack} from 'core/matches/match';
+import {SIDES, type Rack} from 'core/matches/match';
 import {memoByReference} from 'core/paging';
 
 export const RACK_FIELDS = [
@@ -13,11 +15,13 @@ export const RACK_FIELDS = [
 export type RackField = (typeof RACK_FIELDS)[number];
 
 /** A rack as typed. An empty field counts as 0. */
-export interface RackEntry extends Record<RackField, string> {
-  breakAndRun: boolean;
-  /** The run came from the break-and-run, and leaves with it. */
-  isRunImplied: boolean;
-}
+export const RackEntrySchema = v.object({
+  ...v.entriesFromList(RACK_FIELDS, v.string()),
+  breakAndRun: v.boolean(),
+  winner: orNull(v.picklist(SIDES)),
+});
+
+export type RackEntry = v.InferOutput<typeof RackEntrySchema>;
 
 export type RackTap = 'breakAndRun' | 'safetyMade' | 'safetyMissed' | 'foul';
 
@@ -25,7 +29,7 @@ const countText = (count: number) => (count === 0 ? '' : String(count));
 
 export const toRackEntry = (rack: Rack): RackEntry => ({
   breakAndRun: rack.breakAndRun,
-  isRunImplied: false,
+  winner: rack.winner,
   highRun: countText(rack.highRun),
   safetiesAttempted: countText(rack.safetiesAttempted),
   safetiesSuccessful: countText(rack.safetiesSuccessful),
@@ -34,7 +38,7 @@ export const toRackEntry = (rack: Rack): RackEntry => ({
 
 export const BLANK_RACK: RackEntry = {
   breakAndRun: false,
-  isRunImplied: false,
+  winner: null,
   highRun: '',
   safetiesAttempted: '',
   safetiesSuccessful: '',
@@ -47,35 +51,39 @@ export const readRack = memoByReference((entry: RackEntry): Rack => ({
   safetiesAttempted: parseNumber(entry.safetiesAttempted) ?? 0,
   safetiesSuccessful: parseNumber(entry.safetiesSuccessful) ?? 0,
   fouls: parseNumber(entry.fouls) ?? 0,
+  winner: entry.winner,
 }));
 
 export const isBlankRack = (entry: RackEntry) =>
   !entry.breakAndRun &&
+  entry.winner === null &&
   RACK_FIELDS.every(field => readRack(entry)[field] === 0);
 
 export const stepCount = (text: string, step: number) =>
   String(Math.max(0, (parseNumber(text) || 0) + step));
 
-export const typeIntoRack = (
-  entry: RackEntry,
-  field: RackField,
-  text: string,
-): RackEntry => ({
-  ...entry,
-  [field]: text,
-  isRunImplied: entry.isRunImplied && field !== 'highRun',
-});
+/** A break-and-run's run is implied when it is the discipline's clearance. */
+const hasImpliedRun = (entry: RackEntry, {clearance}: DisciplineRules) =>
+  entry.breakAndRun && readRack(entry).highRun === clearance;
 
-/** Brings an implied run in line with the break-and-run and the discipline. */
-export function withImpliedRun(
+/** An implied run follows a change of discipline. An empty run stays empty. */
+export const inDiscipline = (
   entry: RackEntry,
-  {clearance}: DisciplineRules,
-): RackEntry {
-  if (!entry.isRunImplied && readRack(entry).highRun !== 0) {
-    return entry;
+  from: DisciplineRules,
+  to: DisciplineRules,
+): RackEntry =>
+  hasImpliedRun(entry, from)
+    ? {...entry, highRun: numberText(to.clearance)}
+    : entry;
+
+function toggleStar(entry: RackEntry, rules: DisciplineRules): RackEntry {
+  if (entry.breakAndRun) {
+    const highRun = hasImpliedRun(entry, rules) ? '' : entry.highRun;
+    return {...entry, breakAndRun: false, highRun};
   }
-  const isRunImplied = entry.breakAndRun && clearance !== null;
-  return {...entry, isRunImplied, highRun: isRunImplied ? `${clearance}` : ''};
+  const isEmpty = readRack(entry).highRun === 0;
+  const highRun = isEmpty ? numberText(rules.clearance) : entry.highRun;
+  return {...entry, breakAndRun: true, highRun};
 }
 
 export function tapRack(
@@ -86,7 +94,7 @@ export function tapRack(
   const safetiesAttempted = stepCount(entry.safetiesAttempted, 1);
   switch (tap) {
     case 'breakAndRun':
-      return withImpliedRun({...entry, breakAndRun: !entry.breakAndRun}, rules);
+      return toggleStar(entry, rules);
     case 'safetyMade':
       return {
         ...entry,

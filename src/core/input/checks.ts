@@ -38,7 +38,7 @@ export const checkDate = (instant: number): Problem | null =>
     ? null
     : {code: 'dateOutOfRange', values: YEARS};
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 
 export const checkName = (name: string): Problem | null =>
   name === '' ? {code: 'nameRequired'} : checkLength(name, MAX_NAME_LENGTH);

@@ -16,7 +16,18 @@ import {decideResult} from './result';
 
 /** What a player says about a match; a form may not have all of it yet. */
 export interface MatchFacts
-  extends Scoreline, Pick<Match, 'playedAt' | 'venue' | 'notes' | 'racks'> {
+  extends
+    Scoreline,
+    Pick<
+      Match,
+      | 'playedAt'
+      | 'venue'
+      | 'notes'
+      | 'racks'
+      | 'inPoints'
+      | 'innings'
+      | 'breaks'
+    > {
   discipline: Discipline | null;
   result: Result | null;
 }
@@ -87,6 +98,9 @@ export function checkMatch(facts: MatchFacts): Problems {
       code: 'tooManyRacks',
       values: {max: MATCH_LIMITS.racks},
     },
+    innings:
+      facts.innings !== null &&
+      checkWholeNumber(facts.innings, 1, MATCH_LIMITS.innings),
     playedAt: checkDate(facts.playedAt),
     venue: checkVenue(facts.venue),
     notes: checkLength(facts.notes, MATCH_LIMITS.notes),

@@ -94,12 +94,6 @@ export function insert<Item>(
   return result;
 }
 
-export const upsert = <Item extends Identified>(
-  pages: Paged<Item>,
-  item: Item,
-  order: Order<Item>,
-) => insert(removeById(pages, item.id), item, order);
-
 /** Remembers a result for as long as its argument lives. */
 export function memoByReference<Key extends object, Result extends {}>(
   compute: (key: Key) => Result,

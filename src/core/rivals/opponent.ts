@@ -1,17 +1,28 @@
+import * as v from 'valibot';
+import {line, mergedIds, stamps, type Unstamped} from 'core/career/fields';
 import {checkLength, checkName} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, nameKey} from 'core/input/text';
 import {findLast, memoByReference, type Paged} from 'core/paging';
 
-export interface Opponent {
-  id: string;
-  name: string;
-  notes: string;
-  createdAt: number;
-  updatedAt: number;
-}
+export const OpponentSchema = v.object({
+  id: v.string(),
+  name: line,
+  notes: v.string(),
+  mergedIds,
+  ...stamps,
+});
 
-export type RivalEntry = Pick<Opponent, 'id' | 'name' | 'notes'>;
+export type Opponent = v.InferOutput<typeof OpponentSchema>;
+
+export type RivalEntry = Unstamped<Opponent>;
+
+export const newRival = (id: string, name = ''): RivalEntry => ({
+  id,
+  name,
+  notes: '',
+  mergedIds: [],
+});
 
 export const MAX_RIVAL_NOTES = 2000;
 
@@ -39,14 +50,7 @@ export function checkRival(
   });
 }
 
-export const toOpponent = (
-  {id, name, notes}: RivalEntry,
-  existing: Opponent | undefined,
-  now: number,
-): Opponent => ({
-  id,
-  name: cleanLine(name),
-  notes,
-  createdAt: existing?.createdAt ?? now,
-  updatedAt: now,
+export const cleanRival = (entry: RivalEntry): RivalEntry => ({
+  ...entry,
+  name: cleanLine(entry.name),
 });

@@ -1,8 +1,16 @@
+import * as v from 'valibot';
+import {
+  instant,
+  line,
+  optionalStamps,
+  orNull,
+  type Unstamped,
+} from 'core/career/fields';
 import {rivalChoice, type MatchEntry} from 'core/entry/matchEntry';
 import {checkDate, checkLength} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, searchKey} from 'core/input/text';
-import type {Discipline} from 'core/matches/disciplines';
+import {DISCIPLINES} from 'core/matches/disciplines';
 import {checkVenue} from 'core/matches/validate';
 import {allItems, byId, type Order, type Paged} from 'core/paging';
 import {findByName, type Opponent} from 'core/rivals/opponent';
@@ -10,23 +18,28 @@ import {nextEvening} from 'core/time';
 
 export const REMINDER_LEADS = [0, 30, 60, 120, 1440] as const;
 
-export interface LeagueEvent {
-  id: string;
-  startsAt: number;
-  title: string;
-  venue: string;
-  discipline: Discipline | null;
-  reminderMinutes: (typeof REMINDER_LEADS)[number];
-  notificationId: string | null;
-  loggedMatchId: string | null;
-}
+export const EventSchema = v.object({
+  id: v.string(),
+  startsAt: instant,
+  title: line,
+  venue: line,
+  discipline: v.nullable(v.picklist(DISCIPLINES)),
+  reminderMinutes: v.picklist(REMINDER_LEADS),
+  notificationId: orNull(v.string()),
+  loggedMatchId: v.nullable(v.string()),
+  ...optionalStamps,
+});
 
-const MAX_TITLE = 120;
+export type LeagueEvent = v.InferOutput<typeof EventSchema>;
+
+export type EventEntry = Unstamped<LeagueEvent>;
+
+export const MAX_TITLE = 120;
 
 export const inStartOrder: Order<LeagueEvent> = (first, second) =>
   first.startsAt - second.startsAt || byId(first, second);
 
-export const newEvent = (id: string, now: number): LeagueEvent => ({
+export const newEvent = (id: string, now: number): EventEntry => ({
   id,
   startsAt: nextEvening(now),
   title: '',
@@ -37,20 +50,28 @@ export const newEvent = (id: string, now: number): LeagueEvent => ({
   loggedMatchId: null,
 });
 
-export const cleanEvent = (event: LeagueEvent): LeagueEvent => ({
+export const cleanEvent = (event: EventEntry): EventEntry => ({
   ...event,
   title: cleanLine(event.title),
   venue: cleanLine(event.venue),
 });
 
-export const checkEvent = ({title, venue, startsAt}: LeagueEvent): Problems =>
+export const checkEvent = ({title, venue, startsAt}: EventEntry): Problems =>
   collectProblems({
     title: title === '' ? {code: 'required'} : checkLength(title, MAX_TITLE),
     startsAt: checkDate(startsAt),
     venue: checkVenue(venue),
   });
 
-export const isUpcoming = (event: LeagueEvent, now: number) =>
+/** An event whose match is gone awaits its result again. */
+export const withoutLostResults =
+  (isLost: (matchId: string) => boolean) =>
+  (event: LeagueEvent): LeagueEvent =>
+    event.loggedMatchId !== null && isLost(event.loggedMatchId)
+      ? {...event, loggedMatchId: null}
+      : event;
+
+export const isUpcoming = (event: EventEntry, now: number) =>
   event.startsAt > now;
 
 /** Each half starts with the event nearest to now. */

@@ -1,17 +1,17 @@
 import {allItems, type Paged} from 'core/paging';
 import {MINUTE} from 'core/time';
-import {isUpcoming, type LeagueEvent} from './event';
+import {isUpcoming, type EventEntry, type LeagueEvent} from './event';
 
 // Android keeps 50 pending triggers and iOS about 64.
 const MAX_PENDING_REMINDERS = 45;
 
-export const reminderTime = (event: LeagueEvent) =>
+export const reminderTime = (event: EventEntry) =>
   event.startsAt - event.reminderMinutes * MINUTE;
 
 /** Scheduling an id again replaces its reminder, so an event never has two. */
 export const reminderId = (event: LeagueEvent) => `event-${event.id}`;
 
-export const isTooLateToRemind = (event: LeagueEvent, now: number) =>
+export const isTooLateToRemind = (event: EventEntry, now: number) =>
   isUpcoming(event, now) && reminderTime(event) <= now;
 
 /** The events whose reminders should be pending now, soonest first. */

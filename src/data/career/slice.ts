@@ -4,17 +4,10 @@ import {
   type Draft,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import {
-  deleteMatch,
-  deleteRival,
-  EMPTY_CAREER,
-  saveMatch,
-  type Career,
-} from 'core/career';
-import {inSessionOrder, type Drill, type DrillSession} from 'core/drills/drill';
-import {byId, removeById, revise, upsert} from 'core/paging';
-import type {Opponent} from 'core/rivals/opponent';
-import {inStartOrder, type LeagueEvent} from 'core/schedule/event';
+import type {BackedUp} from 'core/backup/format';
+import {deleteMatch, deleteRival, saveMatch} from 'core/career';
+import {EMPTY_CAREER, type Career} from 'core/career/lists';
+import {removeById, revise} from 'core/paging';
 
 /**
  * Runs a pure change on the plain state. Freezing the top of the result stops
@@ -38,13 +31,8 @@ export const careerSlice = createSlice({
   reducers: {
     matchSaved: change(saveMatch),
     matchDeleted: change(deleteMatch),
-    rivalSaved: change(({opponents}, rival: Opponent) => ({
-      opponents: upsert(opponents, rival, byId),
-    })),
+    recordSaved: change((_career, saved: Career) => saved),
     rivalDeleted: change(deleteRival),
-    drillSaved: change(({drills}, drill: Drill) => ({
-      drills: upsert(drills, drill, byId),
-    })),
     drillsReordered: change(({drills}, ids: string[]) => ({
       drills: revise(drills, drill =>
         ids.includes(drill.id)
@@ -52,14 +40,8 @@ export const careerSlice = createSlice({
           : drill,
       ),
     })),
-    sessionSaved: change(({drillSessions}, session: DrillSession) => ({
-      drillSessions: upsert(drillSessions, session, inSessionOrder),
-    })),
     sessionDeleted: change(({drillSessions}, id: string) => ({
       drillSessions: removeById(drillSessions, id),
-    })),
-    eventSaved: change(({leagueEvents}, event: LeagueEvent) => ({
-      leagueEvents: upsert(leagueEvents, event, inStartOrder),
     })),
     eventDeleted: change(({leagueEvents}, id: string) => ({
       leagueEvents: removeById(leagueEvents, id),
@@ -73,7 +55,7 @@ export const careerSlice = createSlice({
           : {...event, notificationId};
       }),
     })),
-    backupMerged: change((_career, merged: Career) => merged),
+    backupMerged: change((_career, merged: BackedUp) => merged.career),
     everythingDeleted: change<void>(() => EMPTY_CAREER),
   },
 });
@@ -81,13 +63,10 @@ export const careerSlice = createSlice({
 export const {
   matchSaved,
   matchDeleted,
-  rivalSaved,
+  recordSaved,
   rivalDeleted,
-  drillSaved,
   drillsReordered,
-  sessionSaved,
   sessionDeleted,
-  eventSaved,
   eventDeleted,
   remindersLinked,
   backupMerged,

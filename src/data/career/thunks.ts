@@ -1,11 +1,10 @@
+import type {Unstamped} from 'core/career/fields';
+import type {CareerList, RecordOf} from 'core/career/lists';
+import {saveRecord} from 'core/career/saveRecord';
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {findById} from 'core/paging';
-import {toOpponent, type RivalEntry} from 'core/rivals/opponent';
-import {commit} from 'data/device/thunks';
-import {reconcileReminders} from 'data/schedule/thunks';
-import {discardSetAside} from 'data/storage/setAside';
+import {commit} from 'data/commit';
 import type {AppThunk} from 'data/store';
-import {everythingDeleted, matchSaved, rivalSaved} from './slice';
+import {matchSaved, recordSaved} from './slice';
 
 export const saveMatch =
   (entry: MatchEntry): AppThunk =>
@@ -14,23 +13,14 @@ export const saveMatch =
       commit(matchSaved({entry, now: clock.now(), newRivalId: newId()})),
     );
 
-export const saveRival =
-  (entry: RivalEntry): AppThunk =>
-  (dispatch, getState, {clock}) => {
-    const existing = findById(getState().career.opponents, entry.id);
-    return dispatch(
-      commit(rivalSaved(toOpponent(entry, existing, clock.now()))),
+export const saveTo =
+  <List extends Exclude<CareerList, 'matches'>>(
+    list: List,
+    fields: Unstamped<RecordOf[List]> & {id: string},
+  ): AppThunk =>
+  (dispatch, getState, {clock}) =>
+    dispatch(
+      commit(
+        recordSaved(saveRecord(getState().career, list, fields, clock.now())),
+      ),
     );
-  };
-
-/** Keeps only the entitlement. Rejects if some copy could not be removed. */
-export const deleteAllData =
-  (): AppThunk =>
-  async (dispatch, _getState, {files, storage}) => {
-    await Promise.all([
-      dispatch(commit(everythingDeleted())),
-      dispatch(reconcileReminders()),
-      files.clearCopies(),
-      discardSetAside(storage),
-    ]);
-  };

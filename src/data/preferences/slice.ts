@@ -1,22 +1,18 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {everythingDeleted} from 'data/career/slice';
-
-export interface Preferences {
-  countsSolo: boolean;
-}
-
-export const DEFAULT_PREFERENCES: Preferences = {countsSolo: true};
+import {DEFAULT_PREFERENCES, type Preferences} from 'core/preferences';
+import {backupMerged, everythingDeleted} from 'data/career/slice';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: DEFAULT_PREFERENCES,
   reducers: {
-    soloCountingSet(preferences, {payload}: PayloadAction<boolean>) {
-      preferences.countsSolo = payload;
-    },
+    preferencesSet: (_earlier, {payload}: PayloadAction<Preferences>) =>
+      payload,
   },
   extraReducers: builder =>
-    builder.addCase(everythingDeleted, () => DEFAULT_PREFERENCES),
+    builder
+      .addCase(backupMerged, (_earlier, {payload}) => payload.preferences)
+      .addCase(everythingDeleted, () => DEFAULT_PREFERENCES),
 });
 
-export const {soloCountingSet} = preferencesSlice.actions;
+export const {preferencesSet} = preferencesSlice.actions;

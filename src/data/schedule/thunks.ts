@@ -1,13 +1,15 @@
-import {allItems} from 'core/paging';
-import {cleanEvent, isUpcoming, type LeagueEvent} from 'core/schedule/event';
+import {allItems, findById} from 'core/paging';
+import {cleanEvent, type EventEntry} from 'core/schedule/event';
 import {
   eventsToRemind,
+  isTooLateToRemind,
   reminderId,
   reminderTime,
 } from 'core/schedule/reminders';
-import {eventDeleted, eventSaved, remindersLinked} from 'data/career/slice';
+import {eventDeleted, remindersLinked} from 'data/career/slice';
+import {saveTo} from 'data/career/thunks';
+import {commit} from 'data/commit';
 import {reminderAccessRead, schedulingSettled} from 'data/device/slice';
-import {commit} from 'data/device/thunks';
 import type {AppThunk} from 'data/store';
 import type {ReminderScheduler} from 'services/reminders/contract';
 
@@ -24,8 +26,7 @@ const matchRemindersToEvents =
     // Android may still deliver a reminder that is a little overdue.
     const overdue = allItems(events).filter(
       event =>
-        isUpcoming(event, now) &&
-        reminderTime(event) <= now &&
+        isTooLateToRemind(event, now) &&
         pending.some(id => id === event.notificationId),
     );
 
@@ -71,10 +72,14 @@ const askForNotifications =
   };
 
 export const saveEvent =
-  (entry: LeagueEvent): AppThunk =>
-  async (dispatch, _getState, {clock}) => {
-    const event = {...cleanEvent(entry), notificationId: null};
-    await dispatch(commit(eventSaved(event)));
+  (entry: EventEntry): AppThunk =>
+  async (dispatch, getState, {clock}) => {
+    const before = findById(getState().career.leagueEvents, entry.id);
+    const keepsReminder =
+      before && reminderTime(before) === reminderTime(entry);
+    const notificationId = keepsReminder ? before.notificationId : null;
+    const event = {...cleanEvent(entry), notificationId};
+    await dispatch(saveTo('leagueEvents', event));
     await dispatch(
       reminderTime(event) > clock.now()
         ? askForNotifications()

@@ -1,38 +1,35 @@
+import {str as crc32} from 'crc-32';
 import * as v from 'valibot';
-import type {Career} from 'core/career';
-import type {Page, Paged} from 'core/paging';
-import {packMatch, unpackMatch} from './matchRows';
+import {CAREER_LISTS} from 'core/career/lists';
+import {
+  FORMAT_VERSION,
+  STORED_SCHEMAS,
+  type StoredList,
+} from 'core/career/migrations';
+import type {Paged} from 'core/paging';
 
-export const STORAGE_VERSION = 1;
 export const MANIFEST_KEY = 'manifest';
 /** Damaged values move under this prefix, where only the player deletes them. */
 export const SET_ASIDE_PREFIX = 'damaged/';
 
-// At 3 bytes to a UTF-16 unit, a chunk stays below 256 KB.
-const CHUNK_LENGTH = 80_000;
+export const LIST_NAMES = Object.keys(STORED_SCHEMAS) as StoredList[];
 
-export const LIST_NAMES = [
-  'matches',
-  'opponents',
-  'drills',
-  'drillSessions',
-  'leagueEvents',
-  'drafts',
-  'preferences',
-  'entitlement',
-] as const;
+export const isCareerList = (list: StoredList) =>
+  CAREER_LISTS.some(own => own === list);
 
-export type ListName = (typeof LIST_NAMES)[number];
-export type Lists = Record<ListName, Paged<object>>;
+export type Lists = Record<StoredList, Paged<object>>;
 
-export const mapLists = <Value>(valueOf: (list: ListName) => Value) =>
+export const mapLists = <Value>(valueOf: (list: StoredList) => Value) =>
   Object.fromEntries(LIST_NAMES.map(list => [list, valueOf(list)])) as Record<
-    ListName,
+    StoredList,
     Value
   >;
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const PageEntry = v.tuple([count, count, count, count]);
+export class NewerStorageError extends Error {}
+
+/** Seeded with the version, so that a damaged version is noticed too. */
+export const checksumOf = (version: number, json: string) =>
+  crc32(json, version);
 
 export type PageEntry = [
   id: number,
@@ -41,57 +38,67 @@ export type PageEntry = [
   length: number,
 ];
 
-export const Versioned = v.object({version: v.number()});
-export const Manifest = v.object({
-  version: v.literal(STORAGE_VERSION),
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const contents = {
   nextId: count,
-  lists: v.object(mapLists(() => v.array(PageEntry))),
+  lists: v.object(
+    mapLists(() => v.array(v.tuple([count, count, count, count]))),
+  ),
+};
+const Versioned = v.looseObject({version: v.number()});
+const FirstManifest = v.strictObject({version: v.literal(1), ...contents});
+const CheckedManifest = v.object({
+  version: v.number(),
+  checksum: v.number(),
+  ...contents,
 });
-export type Manifest = v.InferOutput<typeof Manifest>;
 
-export const chunkKeys = (list: ListName, [id, , chunks]: PageEntry) =>
+export type Manifest = Omit<v.InferOutput<typeof CheckedManifest>, 'checksum'>;
+
+const contentsText = ({nextId, lists}: Omit<Manifest, 'version'>) =>
+  JSON.stringify({nextId, lists});
+
+export function writeManifest(manifest: Omit<Manifest, 'version'>) {
+  const text = contentsText(manifest);
+  const checksum = checksumOf(FORMAT_VERSION, text);
+  return `{"version":${FORMAT_VERSION},"checksum":${checksum},${text.slice(1)}`;
+}
+
+/** Null when it is missing or damaged. */
+export function readManifest(text: string | null): Manifest | null {
+  let parsed: unknown;
+  try {
+    parsed = JSON.parse(text ?? '');
+  } catch {
+    return null;
+  }
+  if (v.is(FirstManifest, parsed)) {
+    return parsed;
+  }
+  const checked = v.is(CheckedManifest, parsed) ? parsed : null;
+  const isFrom = (version: number) =>
+    checked !== null &&
+    checked.checksum === checksumOf(version, contentsText(checked));
+  if (
+    v.is(Versioned, parsed) &&
+    parsed.version > FORMAT_VERSION &&
+    !isFrom(FORMAT_VERSION)
+  ) {
+    throw new NewerStorageError();
+  }
+  return checked && isFrom(checked.version) ? checked : null;
+}
+
+export const chunkKeys = (list: StoredList, [id, , chunks]: PageEntry) =>
   Array.from({length: chunks}, (_, chunk) => `${list}/${id}/${chunk}`);
+
+export const keysNamedBy = (lists: Manifest['lists']) =>
+  LIST_NAMES.flatMap(list =>
+    lists[list].flatMap(entry => chunkKeys(list, entry)),
+  );
 
 export function parseChunkKey(key: string) {
   const [, name, id, chunk] = /^(\w+)\/(\d+)\/(\d+)$/.exec(key) ?? [];
   const list = LIST_NAMES.find(known => known === name);
   return list ? {list, id: Number(id), chunk: Number(chunk)} : null;
-}
-
-export function toChunks(text: string) {
-  const chunks = [];
-  for (let start = 0; start < text.length;) {
-    let end = start + CHUNK_LENGTH;
-    // Half an emoji would not survive the store's UTF-8.
-    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) {
-      end--;
-    }
-    chunks.push(text.slice(start, end));
-    start = end;
-  }
-  return chunks;
-}
-
-export const writePage = (list: ListName, page: Page<object>) =>
-  JSON.stringify(
-    list === 'matches' ? (page as Career['matches'][0]).map(packMatch) : page,
-  );
-
-const isRecord = (row: unknown): row is object =>
-  typeof row === 'object' && row !== null;
-
-/** Null when the text is not a page of that list. */
-export function readPage(list: ListName, text: string): Page<object> | null {
-  try {
-    const rows: unknown = JSON.parse(text);
-    if (!Array.isArray(rows) || rows.length === 0) {
-      return null;
-    }
-    if (list === 'matches') {
-      return rows.map(unpackMatch);
-    }
-    return rows.every(isRecord) ? rows : null;
-  } catch {
-    return null;
-  }
 }

@@ -1,109 +1,121 @@
-import * as v from 'valibot';
+import {FORMAT_VERSION, type StoredList} from 'core/career/migrations';
 import type {Page} from 'core/paging';
+import type {Progressing} from 'core/paging/progress';
 import type {KeyValueStore} from 'services';
 import {inBatches} from './batches';
 import {
   chunkKeys,
+  keysNamedBy,
   LIST_NAMES,
-  Manifest,
   MANIFEST_KEY,
   mapLists,
+  NewerStorageError,
   parseChunkKey,
-  readPage,
-  STORAGE_VERSION,
-  Versioned,
-  type ListName,
+  readManifest,
+  type Manifest,
   type PageEntry,
 } from './format';
+import {readPage, splitPage} from './pageText';
 
-/** Each list's pages in order, with where they are stored. */
-export type Shelves = Record<ListName, Map<Page<object>, PageEntry>>;
-
-export interface Loaded {
-  shelves: Shelves;
-  nextId: number;
-  hasManifest: boolean;
+/** What the disk holds, as text. */
+export interface Stored {
+  /** Null on a fresh phone, and where it is damaged. */
+  manifest: Manifest | null;
   /** The manifest was damaged, so pages were found by their keys, in any order. */
   isSalvaged: boolean;
-  /** How many records each list's damaged pages held; 0 when salvage cannot tell. */
-  lostRows: Partial<Record<ListName, number>>;
-  damagedValues: Record<string, string>;
+  pages: {list: StoredList; entry: PageEntry; text: string}[];
 }
 
-export class NewerStorageError extends Error {}
+/** Each list's pages in order, with where they are stored. */
+export type PlacedPages = Record<StoredList, Map<Page<object>, PageEntry>>;
 
-function parseManifest(text: string | null) {
-  let parsed: unknown;
-  try {
-    parsed = JSON.parse(text ?? '');
-  } catch {
-    return null;
-  }
-  if (v.is(Versioned, parsed) && parsed.version > STORAGE_VERSION) {
-    throw new NewerStorageError();
-  }
-  return v.is(Manifest, parsed) ? parsed : null;
+export interface Loaded extends Omit<Stored, 'pages'> {
+  placed: PlacedPages;
+  nextId: number;
+  /** How many records each list's damaged pages held; 0 when salvage cannot tell. */
+  lostRows: Partial<Record<StoredList, number>>;
 }
 
 /** Every stored page, oldest first. Their rows and lengths are unknown. */
-function manifestFromKeys(keys: string[]) {
+function listsFromKeys(keys: string[]) {
   const chunkCounts = mapLists(() => new Map<number, number>());
   const found = keys.flatMap(key => parseChunkKey(key) ?? []);
   for (const {list, id, chunk} of found) {
-    // Counting past a missing chunk lets the later ones be set aside too.
     const counts = chunkCounts[list];
     counts.set(id, Math.max(counts.get(id) ?? 0, chunk + 1));
   }
-  const lists = mapLists(list =>
+  return mapLists(list =>
     [...chunkCounts[list]]
       .sort(([first], [second]) => first - second)
       .map(([id, chunks]): PageEntry => [id, 0, chunks, 0]),
   );
-  return {nextId: 0, lists};
 }
 
 /** Reads everything and writes nothing. It rejects if any read fails. */
-export async function loadStorage(storage: KeyValueStore): Promise<Loaded> {
+export async function readStorage(storage: KeyValueStore): Promise<Stored> {
   const manifestText = await storage.getItem(MANIFEST_KEY);
-  const manifest = parseManifest(manifestText);
-  const {lists, nextId} =
-    manifest ?? manifestFromKeys(await storage.getAllKeys());
-  const keys = LIST_NAMES.flatMap(list =>
-    lists[list].flatMap(entry => chunkKeys(list, entry)),
-  );
-  const isSalvaged = !manifest && (manifestText !== null || keys.length > 0);
+  const manifest = readManifest(manifestText);
+  const lists = manifest?.lists ?? listsFromKeys(await storage.getAllKeys());
+  const keys = keysNamedBy(lists);
   const values: Record<string, string | null> = Object.assign(
     {},
     ...(await Promise.all(inBatches(keys).map(some => storage.getMany(some)))),
   );
-
-  const loaded: Loaded = {
-    shelves: mapLists(() => new Map()),
-    nextId,
-    hasManifest: manifest !== null,
-    isSalvaged,
-    lostRows: {},
-    damagedValues:
-      isSalvaged && manifestText ? {[MANIFEST_KEY]: manifestText} : {},
+  return {
+    manifest,
+    isSalvaged: !manifest && (manifestText !== null || keys.length > 0),
+    pages: LIST_NAMES.flatMap(list =>
+      lists[list].map(entry => ({
+        list,
+        entry,
+        text: chunkKeys(list, entry)
+          .map(key => values[key] ?? '')
+          .join(''),
+      })),
+    ),
   };
-  for (const list of LIST_NAMES) {
-    for (const entry of lists[list]) {
-      const [id, rows, , length] = entry;
-      // Whatever the manifest says, a new page must not land on a stored one.
-      loaded.nextId = Math.max(loaded.nextId, id + 1);
-      const pageKeys = chunkKeys(list, entry);
-      const text = pageKeys.map(key => values[key] ?? '').join('');
-      const page =
-        (isSalvaged || text.length === length) && readPage(list, text);
-      if (page) {
-        loaded.shelves[list].set(page, entry);
-        continue;
-      }
-      loaded.lostRows[list] = (loaded.lostRows[list] ?? 0) + rows;
-      for (const key of pageKeys) {
-        loaded.damagedValues[key] = values[key] ?? '';
-      }
+}
+
+/** Checksums take as long as the rest of a launch, so they can be left to `areIntact`. */
+export function loadPages(
+  {manifest, isSalvaged, pages}: Stored,
+  checksums: 'checked' | 'trusted',
+): Loaded {
+  const placed: PlacedPages = mapLists(() => new Map());
+  const lostRows: Loaded['lostRows'] = {};
+  let nextId = manifest?.nextId ?? 0;
+  for (const {list, entry, text} of pages) {
+    const [id, rows, , length] = entry;
+    // Whatever the manifest says, a new page must not land on a stored one.
+    nextId = Math.max(nextId, id + 1);
+    const {version, json, isIntact} = splitPage(text);
+    if (isSalvaged && version > FORMAT_VERSION && isIntact()) {
+      throw new NewerStorageError();
+    }
+    const isAsNamed =
+      !manifest || (text.length === length && version === manifest.version);
+    const page =
+      isAsNamed &&
+      (checksums === 'trusted' || isIntact()) &&
+      readPage(list, version, json);
+    if (page) {
+      placed[list].set(page, entry);
+    } else {
+      lostRows[list] = (lostRows[list] ?? 0) + rows;
     }
   }
-  return loaded;
+  return {manifest, isSalvaged, placed, nextId, lostRows};
+}
+
+export const isDamaged = ({isSalvaged, lostRows}: Loaded) =>
+  isSalvaged || Object.keys(lostRows).length > 0;
+
+export function* areIntact({pages}: Stored): Progressing<boolean> {
+  for (const [index, {text}] of pages.entries()) {
+    yield index / pages.length;
+    if (!splitPage(text).isIntact()) {
+      return false;
+    }
+  }
+  return true;
 }

@@ -1,70 +1,93 @@
-import type {KeyValueStore} from 'services';
+import {FORMAT_VERSION} from 'core/career/migrations';
 import {inBatches} from './batches';
 import {
   chunkKeys,
+  keysNamedBy,
   LIST_NAMES,
   MANIFEST_KEY,
   mapLists,
   parseChunkKey,
-  STORAGE_VERSION,
-  toChunks,
-  writePage,
+  readManifest,
+  writeManifest,
   type Lists,
-  type Manifest,
   type PageEntry,
 } from './format';
-import type {Loaded, Shelves} from './load';
+import type {Loaded, PlacedPages} from './load';
+import {toChunks, writePage} from './pageText';
+import type {WatchedDisk} from './watchedDisk';
 
 const BATCH_LENGTH = 500_000;
 
-const emptyShelves = (): Shelves => mapLists(() => new Map());
+const nonePlaced = (): PlacedPages => mapLists(() => new Map());
+
+const entriesOf = (placed: PlacedPages) =>
+  mapLists(list => Array.from(placed[list].values()));
 
 /**
  * Commits a state whole or not at all. Changed pages go under new keys, the
- * manifest switches to them, and only then are the old keys removed.
+ * manifest switches to them, and only then are the old keys removed. Its calls
+ * must not overlap.
  */
 export class PageWriter {
-  /** The pages known to be stored, whether or not the manifest names them yet. */
-  private shelves: Shelves;
+  /** The pages of the last commit. */
+  private committed: PlacedPages;
+  /** Pages that a failed commit wrote. Fresh copies would eat the space that is freed. */
+  private written = nonePlaced();
+  private replacedKeys: string[] = [];
   private nextId: number;
   private hasManifest: boolean;
   /** A kill or a failed call may have left pages that no manifest names. */
   private mayHaveStrays = true;
+  /** The disk's manifest may name pages that this writer does not track. */
+  private isUnsure = true;
 
   constructor(
-    private readonly storage: KeyValueStore,
-    loaded: Loaded,
+    private readonly disk: WatchedDisk,
+    {manifest, isSalvaged, placed, nextId}: Loaded,
   ) {
-    this.shelves = loaded.isSalvaged ? emptyShelves() : loaded.shelves;
-    this.nextId = loaded.nextId;
-    // Salvaged pages must stay findable until the commit that replaces them.
-    this.hasManifest = loaded.hasManifest || loaded.isSalvaged;
+    // Older and salvaged pages are all written anew, and stay until that commit.
+    this.committed =
+      manifest?.version === FORMAT_VERSION ? placed : nonePlaced();
+    this.nextId = nextId;
+    this.hasManifest = manifest !== null || isSalvaged;
   }
 
-  /** Resolves with the clean-up, which a save need not wait for. */
   async commit(lists: Lists) {
-    const before = this.shelves;
-    try {
-      this.shelves = await this.write(lists);
-    } catch (error) {
-      this.mayHaveStrays = true;
-      throw error;
+    const hadStrays = this.mayHaveStrays || this.isUnsure;
+    this.mayHaveStrays = this.isUnsure = true;
+    const placed = await this.write(lists);
+    this.mayHaveStrays = hadStrays;
+    this.isUnsure = false;
+    for (const list of LIST_NAMES) {
+      this.committed[list].forEach((entry, page) => {
+        if (!placed[list].has(page)) {
+          this.replacedKeys.push(...chunkKeys(list, entry));
+        }
+      });
     }
-    return () => this.sweep(before);
+    this.committed = placed;
+    this.abandonWritten();
+  }
+
+  /** Leaves the pages of an unfinished commit to the next sweep. */
+  abandonWritten() {
+    this.mayHaveStrays ||= LIST_NAMES.some(list => this.written[list].size > 0);
+    this.written = nonePlaced();
   }
 
   private async write(lists: Lists) {
     if (!this.hasManifest) {
       // Pages without a manifest would look like damage after a kill.
-      await this.storage.setMany(this.manifestOf(emptyShelves()));
+      await this.disk.setMany(this.manifestOf(nonePlaced()));
       this.hasManifest = true;
     }
-    const shelves = emptyShelves();
+    const placed = nonePlaced();
     let batch: Record<string, string> = {};
     let batchLength = 0;
     for (const list of LIST_NAMES) {
       for (const page of lists[list]) {
-        let entry: PageEntry | undefined = this.shelves[list].get(page);
+        let entry: PageEntry | undefined =
+          this.committed[list].get(page) ?? this.written[list].get(page);
         if (!entry) {
           const text = writePage(list, page);
           const chunks = toChunks(text);
@@ -74,73 +97,64 @@ export class PageWriter {
           });
           batchLength += text.length;
         }
-        shelves[list].set(page, entry);
+        placed[list].set(page, entry);
         if (batchLength > BATCH_LENGTH) {
-          await this.storage.setMany(batch);
-          this.keep(shelves);
+          await this.disk.setMany(batch);
+          this.written = mapLists(
+            own => new Map([...this.written[own], ...placed[own]]),
+          );
           batch = {};
           batchLength = 0;
         }
       }
     }
-    await this.storage.setMany({...batch, ...this.manifestOf(shelves)});
-    return shelves;
+    await this.disk.setMany({...batch, ...this.manifestOf(placed)});
+    return placed;
   }
 
-  /** A retry goes on from here; fresh copies would eat the space that was freed. */
-  private keep(written: Shelves) {
-    for (const list of LIST_NAMES) {
-      written[list].forEach((entry, page) =>
-        this.shelves[list].set(page, entry),
-      );
-    }
-  }
-
-  private manifestOf(shelves: Shelves) {
-    const manifest: Manifest = {
-      version: STORAGE_VERSION,
-      nextId: this.nextId,
-      lists: mapLists(list => Array.from(shelves[list].values())),
+  private manifestOf(placed: PlacedPages) {
+    return {
+      [MANIFEST_KEY]: writeManifest({
+        nextId: this.nextId,
+        lists: entriesOf(placed),
+      }),
     };
-    return {[MANIFEST_KEY]: JSON.stringify(manifest)};
   }
 
-  /** Never rejects: what it misses is only clutter, and the next one takes it. */
-  private async sweep(before: Shelves) {
+  /** Removes unused pages, and says whether all are gone. The next sweep takes what is left. */
+  async sweep() {
+    const replaced = this.replacedKeys.splice(0);
+    const hadStrays = this.mayHaveStrays;
+    this.mayHaveStrays = true;
+    if (this.disk.hasUnansweredWrites()) {
+      return false;
+    }
     try {
-      const unused = this.mayHaveStrays
-        ? await this.strayKeys()
-        : this.replacedKeys(before);
+      const unused = hadStrays ? await this.strayKeys() : replaced;
       for (const keys of inBatches(unused)) {
-        await this.storage.removeMany(keys);
+        await this.disk.removeMany(keys);
       }
-      this.mayHaveStrays = false;
     } catch {
-      this.mayHaveStrays = true;
+      return false;
     }
+    this.mayHaveStrays = false;
+    return true;
   }
 
-  private replacedKeys(before: Shelves) {
-    const keys: string[] = [];
-    for (const list of LIST_NAMES) {
-      before[list].forEach((entry, page) => {
-        if (!this.shelves[list].has(page)) {
-          keys.push(...chunkKeys(list, entry));
-        }
-      });
-    }
-    return keys;
-  }
-
+  /** A commit that reported failure may have landed, so the disk's own manifest counts too. */
   private async strayKeys() {
+    const manifest = readManifest(await this.disk.getItem(MANIFEST_KEY));
+    if (!manifest) {
+      return [];
+    }
     const used = new Set(
-      LIST_NAMES.flatMap(list =>
-        [...this.shelves[list].values()].flatMap(entry =>
-          chunkKeys(list, entry),
-        ),
-      ),
+      [
+        manifest.lists,
+        entriesOf(this.committed),
+        entriesOf(this.written),
+      ].flatMap(keysNamedBy),
     );
-    const keys = await this.storage.getAllKeys();
+    const keys = await this.disk.getAllKeys();
     return keys.filter(key => parseChunkKey(key) && !used.has(key));
   }
 }

@@ -1,19 +1,20 @@
-import type {Career} from 'core/career';
-import {inSessionOrder} from 'core/drills/drill';
+import {
+  buildCareer,
+  ORDERS,
+  type Career,
+  type CareerList,
+  type RecordOf,
+} from 'core/career/lists';
 import type {EntitlementCache} from 'core/entitlement';
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {inPlayOrder} from 'core/matches/match';
 import {
   allItems,
-  byId,
   memoByReference,
   paginate,
   type Identified,
-  type Order,
   type Paged,
 } from 'core/paging';
-import {inStartOrder} from 'core/schedule/event';
-import {DEFAULT_PREFERENCES, type Preferences} from 'data/preferences/slice';
+import {DEFAULT_PREFERENCES, type Preferences} from 'core/preferences';
 import {mapLists, type Lists} from './format';
 import type {Loaded} from './load';
 
@@ -41,9 +42,9 @@ export const toLists = (state: Persisted): Lists => ({
   entitlement: state.entitlement ? [ownPage(state.entitlement)] : [],
 });
 
-export function fromLoaded({shelves, isSalvaged}: Loaded): Persisted {
+export function fromLoaded({placed, isSalvaged}: Loaded): Persisted {
   // The pages were these types when they were written.
-  const lists = mapLists(list => [...shelves[list].keys()]) as Career & {
+  const lists = mapLists(list => [...placed[list].keys()]) as Career & {
     drafts: Paged<MatchEntry>;
     preferences: Paged<Preferences>;
     entitlement: Paged<EntitlementCache>;
@@ -52,19 +53,13 @@ export function fromLoaded({shelves, isSalvaged}: Loaded): Persisted {
   const newest = <Item extends Identified>(pages: Paged<Item>) => [
     ...new Map(allItems(pages).map(item => [item.id, item])).values(),
   ];
-  const ordered = <Item extends Identified>(
-    pages: Paged<Item>,
-    order: Order<Item>,
-  ) => (isSalvaged ? paginate(newest(pages).sort(order)) : pages);
+  const career: Career = lists;
 
   return {
-    career: {
-      matches: ordered(lists.matches, inPlayOrder),
-      opponents: ordered(lists.opponents, byId),
-      drills: ordered(lists.drills, byId),
-      drillSessions: ordered(lists.drillSessions, inSessionOrder),
-      leagueEvents: ordered(lists.leagueEvents, inStartOrder),
-    },
+    career: buildCareer(<List extends CareerList>(list: List) => {
+      const pages: Paged<RecordOf[List]> = career[list];
+      return isSalvaged ? paginate(newest(pages).sort(ORDERS[list])) : pages;
+    }),
     drafts: newest(lists.drafts),
     preferences: allItems(lists.preferences).pop() ?? DEFAULT_PREFERENCES,
     entitlement: allItems(lists.entitlement).pop() ?? null,

@@ -1,20 +1,41 @@
 import type {KeyValueStore} from 'services';
 import {inBatches} from './batches';
-import {SET_ASIDE_PREFIX} from './format';
+import {
+  keysNamedBy,
+  MANIFEST_KEY,
+  mapLists,
+  parseChunkKey,
+  SET_ASIDE_PREFIX,
+} from './format';
+import type {Loaded} from './load';
 
-export const setAside = (
+/**
+ * Copies every page that did not load, and a damaged manifest. A page that no
+ * manifest names is among them, since the damage may have cost it its name.
+ */
+export async function setAsideUnloaded(
   storage: KeyValueStore,
-  values: Record<string, string>,
+  {placed, isSalvaged}: Loaded,
   now: number,
-) =>
-  storage.setMany(
-    Object.fromEntries(
-      Object.entries(values).map(([key, value]) => [
-        `${SET_ASIDE_PREFIX}${now}/${key}`,
-        value,
-      ]),
-    ),
+) {
+  const loaded = new Set(
+    keysNamedBy(mapLists(list => [...placed[list].values()])),
   );
+  const keys = (await storage.getAllKeys()).filter(key =>
+    key === MANIFEST_KEY ? isSalvaged : parseChunkKey(key) && !loaded.has(key),
+  );
+  for (const batch of inBatches(keys)) {
+    const values = await storage.getMany(batch);
+    await storage.setMany(
+      Object.fromEntries(
+        batch.map(key => [
+          `${SET_ASIDE_PREFIX}${now}/${key}`,
+          values[key] ?? '',
+        ]),
+      ),
+    );
+  }
+}
 
 export async function discardSetAside(storage: KeyValueStore) {
   const keys = await storage.getAllKeys();

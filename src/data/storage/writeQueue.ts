@@ -1,60 +1,113 @@
+import type {KeyValueStore} from 'services';
 import type {Lists} from './format';
-import type {PageWriter} from './pageWriter';
+import type {Loaded} from './load';
+import {PageWriter} from './pageWriter';
+import {watchDisk, type WatchedDisk} from './watchedDisk';
 
 const RETRY_DELAY = 3000;
 
 /** Writes the newest state, one commit at a time, until one succeeds. */
 export class WriteQueue {
-  private unwritten: Lists | null = null;
-  private isWriting = false;
-  private isRunning = false;
-  private waiting: (() => void)[] = [];
-  private waitingOnWrite: (() => void)[] = [];
+  readonly disk: WatchedDisk;
+  private readonly writer: PageWriter;
+  private lastTurn: Promise<unknown>;
+  private isCommitQueued = false;
+  /** How many states were pushed, and how many of those are stored. */
+  private pushed = 0;
+  private confirmed = 0;
+  private waiting: {pushed: number; resolve(): void}[] = [];
 
+  /** The disk is left alone until `started` resolves. */
   constructor(
-    private readonly writer: PageWriter,
+    storage: KeyValueStore,
+    loaded: Loaded,
+    private newest: Lists,
+    started: Promise<void>,
     private readonly onOutcome: (hasFailed: boolean) => void,
-  ) {}
+  ) {
+    this.disk = watchDisk(storage, {
+      onStall: () => onOutcome(true),
+      onLateWrite: () => this.push(this.newest),
+    });
+    this.writer = new PageWriter(this.disk, loaded);
+    this.lastTurn = started;
+    this.sweep();
+  }
 
   push(lists: Lists) {
-    this.unwritten = lists;
-    if (!this.isRunning) {
-      this.run();
-    }
+    this.newest = lists;
+    this.pushed++;
+    this.queueCommit();
   }
 
   /** Resolves once all that was pushed is stored, however many tries it takes. */
   stored() {
     return new Promise<void>(resolve => {
-      if (this.unwritten) {
-        this.waiting.push(resolve);
-      } else if (this.isWriting) {
-        this.waitingOnWrite.push(resolve);
-      } else {
+      if (this.confirmed === this.pushed) {
         resolve();
+      } else {
+        this.waiting.push({pushed: this.pushed, resolve});
       }
     });
   }
 
-  private async run() {
-    this.isRunning = true;
-    while (this.unwritten) {
-      const lists: Lists = this.unwritten;
-      this.unwritten = null;
-      this.waitingOnWrite.push(...this.waiting.splice(0));
-      this.isWriting = true;
-      const sweep = await this.writer.commit(lists).catch(() => null);
-      this.isWriting = false;
-      if (sweep) {
-        this.waitingOnWrite.splice(0).forEach(resolve => resolve());
-        this.onOutcome(false);
-        await sweep();
-      } else {
-        this.unwritten ??= lists;
-        this.onOutcome(true);
-        await new Promise<void>(resolve => setTimeout(resolve, RETRY_DELAY));
+  /** One try at a state that is not the app's yet. A failure leaves none of it behind. */
+  tryToStore(lists: Lists) {
+    return this.inTurn(async () => {
+      try {
+        await this.writer.commit(lists);
+        return true;
+      } catch {
+        this.writer.abandonWritten();
+        await this.writer.sweep();
+        // The commit may have landed although it reported failure.
+        this.push(this.newest);
+        return false;
       }
+    });
+  }
+
+  /** Says whether every unused page is gone. */
+  sweep() {
+    return this.inTurn(async () => {
+      const isClean = await this.writer.sweep();
+      if (this.confirmed === this.pushed) {
+        this.onOutcome(false);
+      }
+      return isClean;
+    });
+  }
+
+  private inTurn<Outcome>(task: () => Promise<Outcome>) {
+    const turn = this.lastTurn.then(task);
+    this.lastTurn = turn;
+    return turn;
+  }
+
+  private queueCommit() {
+    if (!this.isCommitQueued) {
+      this.isCommitQueued = true;
+      this.inTurn(() => this.commit());
     }
-    this.isRunning = false;
+  }
+
+  private async commit() {
+    this.isCommitQueued = false;
+    const {pushed} = this;
+    try {
+      await this.writer.commit(this.newest);
+    } catch {
+      this.onOutcome(true);
+      await this.writer.sweep();
+      await new Promise<void>(resolve => setTimeout(resolve, RETRY_DELAY));
+      this.queueCommit();
+      return;
+    }
+    this.confirmed = pushed;
+    const done = this.waiting.filter(waiter => waiter.pushed <= pushed);
+    this.waiting = this.waiting.slice(done.length);
+    done.forEach(({resolve}) => resolve());
+    this.onOutcome(false);
+    this.sweep();
   }
 }

@@ -10,7 +10,7 @@ export const letScreenDraw = () =>
 /** Runs long work without freezing the screen. */
 export async function runInSlices<Outcome>(
   work: Progressing<Outcome>,
-  onProgress: OnProgress,
+  onProgress?: OnProgress,
 ) {
   let sliceEnd = Date.now() + SLICE_MS;
   for (let step = work.next(); ; step = work.next()) {
@@ -18,7 +18,7 @@ export async function runInSlices<Outcome>(
       return step.value;
     }
     if (Date.now() > sliceEnd) {
-      onProgress(step.value);
+      onProgress?.(step.value);
       await letScreenDraw();
       sliceEnd = Date.now() + SLICE_MS;
     }

@@ -6,7 +6,26 @@ export const backup = {
   previewTitle: 'Restore this backup?',
   willAdd: 'It will add %{records}.',
   willUpdate: 'It will update %{records}.',
+  willSetPreferences: 'It will take the backup’s later settings.',
   keepsAll: 'Nothing is deleted.',
+  replacesNotes: 'The backup’s notes replace yours where you chose them.',
+  replaces: 'These take the backup’s later version or extra notes:',
+  leavesOut: {
+    one: '1 faulty record is left out. The rest can be restored.',
+    other: '%{count} faulty records are left out. The rest can be restored.',
+  },
+  onlyFaulty:
+    'Apart from faulty records, everything in this backup is already here. Nothing was changed.',
+  andMore: 'And %{count} more.',
+  clashTitle: 'Which notes on %{subject}?',
+  clashMatch: 'the match of %{date}',
+  clashMessage: 'Yours and the backup’s are too long to keep together.',
+  ownNotes: 'On this phone',
+  incomingNotes: 'In the backup',
+  ownChoice: 'Keep mine',
+  incomingChoice: 'Use the backup’s',
+  noRoom:
+    'The backup could not be stored, so the restore was undone. Free some storage space and try again.',
   confirm: 'Add to my data',
   nothingNew: 'Everything in this backup is already here.',
   restored: 'The backup was restored.',
@@ -27,17 +46,36 @@ export const backup = {
   notBackup: 'This file is not a backup from this app.',
   cutShort: 'This file is damaged or cut short.',
   newer: 'This backup is from a newer version. Update the app to restore it.',
-  tooLarge: 'This file is larger than the limit of %{max} MB.',
+  notUtf8:
+    'This file is not UTF-8 text, so its names would be garbled. Use the original file, or save it as UTF-8.',
+  wrongVersion:
+    'This backup’s “version” must be a whole number without quotes, such as 2.',
+  depthLimit: 'This file nests brackets deeper than the limit of %{max}.',
+  recordsLimit:
+    'This file holds more than the limit of %{max} records and lists.',
+  valuesLimit: 'This file holds more than the limit of %{max} values.',
+  textLimit:
+    'This file holds a text longer than the limit of %{max} characters.',
+  megabytesLimit: 'This file is larger than the limit of %{max} MB.',
   missingList: 'This backup is damaged: its “%{list}” list is missing.',
-  notesTooLong:
-    'Your notes on %{name} and the backup’s are too long to keep together. Shorten yours and restore again.',
+  preferencesRecord: 'The preferences record',
+  longId: '%{record} has an id longer than the limit of %{max} characters.',
   duplicateId: '%{record} has a duplicate id.',
   missingRival:
-    '%{record} names a rival (“%{id}”) who is missing from the file.',
+    '%{record} names a rival (“%{id}”) who is missing from the file, or faulty.',
   missingDrill:
-    '%{record} names a drill (“%{id}”) that is missing from the file.',
+    '%{record} names a drill (“%{id}”) that is missing from the file, or faulty.',
   notARecord: '%{record} is not a record.',
-  wrongField: '%{record} has a missing or invalid “%{field}”.',
+  presentForm: 'It is missing',
+  timeForm:
+    'Expected a date and time with a zone, such as 2027-01-06T21:40:00Z',
+  stringForm: 'Expected text in quotes',
+  numberForm: 'Expected a number without quotes',
+  integerForm: 'Expected a whole number',
+  booleanForm: 'Expected true or false',
+  arrayForm: 'Expected a list in square brackets',
+  objectForm: 'Expected a record in curly brackets',
+  oneOfForm: 'Expected one of %{values}',
   invalid: '%{record} has an invalid “%{field}”: %{problem}.',
   nothingChanged: 'Nothing was changed.',
 };

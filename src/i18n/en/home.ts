@@ -19,7 +19,8 @@ export const home = {
   emptyTitle: 'No matches yet',
   emptyMessage:
     'Log your first match, and your win rate, form and records start here.',
-  draftTitle: {one: 'Unsaved match', other: 'Unsaved match (1 of %{count})'},
+  draftTitle: 'Unsaved match',
+  editDraftTitle: 'Unsaved changes to a match',
   resume: 'Resume',
-  draftDiscarded: 'The unsaved match was discarded.',
+  draftDiscarded: 'Discarded',
 };

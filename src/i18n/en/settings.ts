@@ -29,5 +29,7 @@ export const settings = {
   deleteWrongWord: 'Type the word DELETE first',
   deleteConfirm: 'Delete everything',
   deleted: 'All data was deleted.',
-  deleteFailed: 'Some files could not be removed. Try again.',
+  copiesRemain:
+    'Some of your data could not be removed from the phone’s storage.',
+  remindersRemain: 'Some reminders could not be cancelled.',
 };

@@ -6,8 +6,9 @@ import {
   selectDrillProgress,
   selectSessions,
 } from 'data/career/selectors';
-import {drillSaved, sessionDeleted} from 'data/career/slice';
-import {commit} from 'data/device/thunks';
+import {sessionDeleted} from 'data/career/slice';
+import {saveTo} from 'data/career/thunks';
+import {commit} from 'data/commit';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import type {SceneProps} from 'navigation';
 
@@ -30,7 +31,7 @@ export function useDrillDetail({navigation, route}: SceneProps<'DrillDetail'>) {
     onAddSession: () => navigation.navigate('SessionForm', {drillId: id}),
     onToggleArchived: () =>
       drill &&
-      dispatch(commit(drillSaved({...drill, archived: !drill.archived}))),
+      dispatch(saveTo('drills', {...drill, archived: !drill.archived})),
     onDelete(session: DrillSession) {
       setDeleting(null);
       dispatch(commit(sessionDeleted(session.id)));

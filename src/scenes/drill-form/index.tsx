@@ -6,13 +6,14 @@ import {Section} from 'components/Section';
 import {
   checkDrill,
   DRILL_UNITS,
+  MAX_DESCRIPTION,
   newDrill,
   toDrill,
   toDrillEntry,
 } from 'core/drills/drill';
+import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {selectDrillProgress, selectDrills} from 'data/career/selectors';
-import {drillSaved} from 'data/career/slice';
-import {commit} from 'data/device/thunks';
+import {saveTo} from 'data/career/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
@@ -32,16 +33,18 @@ export function DrillFormScene({route}: SceneProps<'DrillForm'>) {
       title={t(existing ? 'practice.edit' : 'practice.add')}
       initial={toDrillEntry(existing ?? newDrill(fresh.id, drills))}
       check={entry => checkDrill(toDrill(entry), progress.get(entry.id)?.best)}
-      onSave={entry => dispatch(commit(drillSaved(toDrill(entry))))}>
+      onSave={entry => dispatch(saveTo('drills', toDrill(entry)))}>
       {form => (
         <>
           <Field
             {...fieldProps(form, 'name')}
+            limit={MAX_NAME_LENGTH}
             autoFocus={!existing}
             label={t('practice.name')}
           />
           <Field
             {...fieldProps(form, 'description')}
+            limit={MAX_DESCRIPTION}
             multiline
             label={t('practice.description')}
             placeholder={t('practice.optional')}

@@ -4,10 +4,12 @@ import {Field} from 'components/Field';
 import {NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
+import {MATCH_LIMITS} from 'core/matches/match';
 import {
   isUpcoming,
+  MAX_TITLE,
   REMINDER_LEADS,
-  type LeagueEvent,
+  type EventEntry,
 } from 'core/schedule/event';
 import {isTooLateToRemind} from 'core/schedule/reminders';
 import {useNow} from 'data/hooks';
@@ -18,7 +20,7 @@ import type {FormControls} from 'scenes/shared/EntryForm/useEntryForm';
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
 
-export function EventFields({form}: {form: FormControls<LeagueEvent>}) {
+export function EventFields({form}: {form: FormControls<EventEntry>}) {
   const {values: event, problems, onChange} = form;
   const now = useNow();
   return (
@@ -26,6 +28,7 @@ export function EventFields({form}: {form: FormControls<LeagueEvent>}) {
       <Field
         {...NAME_INPUT}
         {...fieldProps(form, 'title')}
+        limit={MAX_TITLE}
         label={t('schedule.opponent')}
       />
       <WhenField
@@ -37,6 +40,7 @@ export function EventFields({form}: {form: FormControls<LeagueEvent>}) {
       <Field
         {...NAME_INPUT}
         {...fieldProps(form, 'venue')}
+        limit={MATCH_LIMITS.venue}
         label={t('match.venue')}
         placeholder={t('form.venuePlaceholder')}
       />

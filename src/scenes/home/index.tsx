@@ -14,7 +14,7 @@ import {bestRunUnit} from 'i18n/describeRacks';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {layout} from 'theme/layout';
-import {DraftBanner} from './DraftBanner';
+import {Drafts} from './Drafts';
 import {RecentForm} from './RecentForm';
 import {RecordsCard} from './RecordsCard';
 import {useHome} from './useHome';
@@ -39,7 +39,7 @@ export function HomeScene() {
       }
       footer={<LogMatchButton />}>
       <ScrollArea isReadOnly>
-        <DraftBanner />
+        <Drafts />
         <View style={layout.wrap}>
           <Figure
             label={t('home.winRate')}

@@ -5,9 +5,8 @@ import {
   selectOverview,
   selectRecentForm,
 } from 'data/career/selectors';
-import {commit} from 'data/device/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {soloCountingSet} from 'data/preferences/slice';
+import {saveChoices} from 'data/preferences/thunks';
 import {useAppNavigation} from 'navigation';
 
 export function useHome() {
@@ -22,7 +21,7 @@ export function useHome() {
     isEmpty: useAppSelector(selectMatches).length === 0,
     hasSolo: useAppSelector(selectHasSolo),
     countsSolo,
-    onToggleSolo: () => dispatch(commit(soloCountingSet(!countsSolo))),
+    onToggleSolo: () => dispatch(saveChoices({countsSolo: !countsSolo})),
     onOpenSettings: () => navigation.navigate('Settings'),
   };
 }

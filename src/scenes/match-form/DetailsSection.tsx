@@ -6,6 +6,7 @@ import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {suggestVenues} from 'core/entry/habits';
+import {MATCH_LIMITS} from 'core/matches/match';
 import {isInFuture} from 'core/matches/warnings';
 import {addDays, isSameDay, onDayOf} from 'core/time';
 import {useNow} from 'data/hooks';
@@ -45,6 +46,7 @@ export const DetailsSection = memo(
           <View style={layout.wrap}>
             <Input
               {...NAME_INPUT}
+              limit={MATCH_LIMITS.venue}
               label={t('match.venue')}
               placeholder={t('form.venuePlaceholder')}
               value={values.venue}
@@ -76,6 +78,7 @@ export const DetailsSection = memo(
         </Section>
         <Field
           {...fieldProps(form, 'notes')}
+          limit={MATCH_LIMITS.notes}
           multiline
           label={t('match.notes')}
           placeholder={t('form.notesPlaceholder')}

@@ -6,6 +6,7 @@ import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {rivalsByRecency} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
+import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {selectOpponents} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
@@ -93,6 +94,7 @@ export const OpponentSection = memo((props: SectionProps) => {
         <>
           <Input
             {...NAME_INPUT}
+            limit={MAX_NAME_LENGTH}
             autoFocus={mode === 'naming'}
             label={t('form.rivalName')}
             placeholder={t('form.rivalName')}

@@ -6,6 +6,7 @@ import {Row} from 'components/Row';
 import {Sheet} from 'components/Sheet';
 import {searchRivals} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
+import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {cleanLine} from 'core/input/text';
 import {findByName, type Opponent} from 'core/rivals/opponent';
 import {t} from 'i18n';
@@ -37,6 +38,7 @@ export function OpponentSheet({rivals, onChoose, onClose}: Props) {
         <>
           <Input
             {...NAME_INPUT}
+            limit={MAX_NAME_LENGTH}
             label={t('form.findRival')}
             placeholder={t('form.findRival')}
             value={query}

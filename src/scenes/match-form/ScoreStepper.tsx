@@ -2,7 +2,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {ScorePanel} from 'components/ScorePanel';
-import {stepScore} from 'core/entry/changes';
+import {stepScore, typeScore} from 'core/entry/changes';
 import type {Score} from 'core/matches/match';
 import {t} from 'i18n';
 import type {SectionProps} from './sectionProps';
@@ -46,7 +46,7 @@ export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
           face={values[side].length > fullSizeDigits ? 'tightScore' : 'score'}
           value={values[side]}
           isInvalid={Boolean(problems[side] ?? isRaceFault)}
-          onChangeText={text => onChange({[side]: text})}
+          onChangeText={text => onChange(typeScore({[side]: text}))}
           style={[
             styles.numeral,
             isWide ? styles.wideNumeral : styles.inlineNumeral,

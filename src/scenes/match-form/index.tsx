@@ -1,6 +1,7 @@
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {checkEntry, resultOf, scoreOf} from 'core/entry/readEntry';
 import {t} from 'i18n';
+import {describeDraft} from 'i18n/describeDraft';
 import {resultText} from 'i18n/describeMatch';
 import type {SceneProps} from 'navigation';
 import {EntryForm} from 'scenes/shared/EntryForm';
@@ -11,6 +12,7 @@ import {OpponentSection} from './OpponentSection';
 import {RaceSection} from './RaceSection';
 import {RackSection} from './racks';
 import {ScoreSection} from './ScoreSection';
+import {UnsavedEdit} from './UnsavedEdit';
 import {useMatchForm} from './useMatchForm';
 
 function saveLabel(entry: MatchEntry) {
@@ -22,16 +24,31 @@ function saveLabel(entry: MatchEntry) {
 }
 
 export function MatchFormScene(props: SceneProps<'MatchForm'>) {
-  const {habits, isEdit, ...handling} = useMatchForm(props);
+  const {habits, saved, onUseSaved, ...handling} = useMatchForm(props);
+  const {isResumed} = handling;
+  const discardQuestion = (entry: MatchEntry) => ({
+    title: t(
+      isResumed && !saved ? 'form.discardDraftTitle' : 'common.discardTitle',
+    ),
+    message: t(saved ? 'form.discardEdit' : 'form.discardNew', {
+      match: describeDraft(entry),
+    }),
+  });
   return (
     <EntryForm
-      title={t(isEdit ? 'form.editTitle' : 'match.log')}
+      // Going back to the saved match starts the form afresh.
+      key={String(isResumed)}
+      discardQuestion={discardQuestion}
+      title={t(saved ? 'form.editTitle' : 'match.log')}
       check={checkEntry}
       saveLabel={saveLabel}
       keepLabel={t('form.keepDraft')}
       {...handling}>
       {form => (
         <>
+          {isResumed && saved && (
+            <UnsavedEdit saved={saved} onUseSaved={onUseSaved} />
+          )}
           <DisciplineSection form={form} habits={habits} />
           <OpponentSection form={form} habits={habits} />
           <RaceSection form={form} habits={habits} />

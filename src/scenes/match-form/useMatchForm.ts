@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useStore} from 'react-redux';
+import {findDraft} from 'core/entry/drafts';
 import {newEntry, toEntry, type MatchEntry} from 'core/entry/matchEntry';
 import {findById} from 'core/paging';
 import {selectHabits} from 'data/career/selectors';
 import {saveMatch} from 'data/career/thunks';
-import {draftChanged, draftDiscarded} from 'data/drafts/slice';
+import {draftChanged, draftDiscarded, draftEmptied} from 'data/drafts/slice';
 import {useAppDispatch} from 'data/hooks';
 import type {RootState} from 'data/store';
 import type {Routes, SceneProps} from 'navigation';
@@ -16,19 +17,16 @@ function openEntry(
   fresh: {id: string; now: number},
 ) {
   const id = draftId ?? matchId;
-  const draft = state.drafts.find(entry => entry.id === id);
+  const draft = findDraft(state.drafts, id, prefilled?.eventId);
   const match = id === undefined ? id : findById(state.career.matches, id);
   const habits = selectHabits(state);
   const rival = match && findById(state.career.opponents, match.opponentId);
+  const saved = match && toEntry(match, rival?.name ?? '');
   return {
     habits,
-    isEdit: match !== undefined,
+    saved,
     isResumed: draft !== undefined,
-    initial:
-      draft ??
-      (match
-        ? toEntry(match, rival?.name ?? '')
-        : newEntry(fresh.id, fresh.now, habits, prefilled)),
+    initial: draft ?? saved ?? newEntry(fresh.id, fresh.now, habits, prefilled),
   };
 }
 
@@ -37,7 +35,7 @@ export function useMatchForm({navigation, route}: SceneProps<'MatchForm'>) {
   const store = useStore<RootState>();
   const fresh = useFreshStamp();
   // Read once, so that chips keep their places and a save redraws nothing here.
-  const [opened] = useState(() =>
+  const [opened, setOpened] = useState(() =>
     openEntry(store.getState(), route.params, fresh),
   );
   const {id} = opened.initial;
@@ -45,10 +43,13 @@ export function useMatchForm({navigation, route}: SceneProps<'MatchForm'>) {
   return {
     ...opened,
     onChanged(entry: MatchEntry, hasChanges: boolean) {
-      dispatch(hasChanges ? draftChanged(entry) : draftDiscarded(id));
+      dispatch(hasChanges ? draftChanged(entry) : draftEmptied(id));
     },
-    onDiscard() {
-      dispatch(draftDiscarded(id));
+    onDiscard(entry: MatchEntry) {
+      dispatch(draftDiscarded(entry));
+    },
+    onUseSaved(saved: MatchEntry) {
+      setOpened({...opened, isResumed: false, initial: saved});
     },
     onSave: (entry: MatchEntry) => dispatch(saveMatch(entry)),
     onSaved() {

@@ -5,7 +5,7 @@ import {Input} from 'components/Input';
 import {List} from 'components/List';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
-import {RESULTS} from 'core/matches/match';
+import {MATCH_LIMITS, RESULTS} from 'core/matches/match';
 import {t} from 'i18n';
 import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
 import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
@@ -24,6 +24,7 @@ export function MatchesScene() {
       <Input
         label={t('matches.search')}
         placeholder={t('matches.searchPlaceholder')}
+        limit={MATCH_LIMITS.venue}
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"

@@ -2,7 +2,7 @@ import {reorderItems} from 'react-native-reorderable-list';
 import type {Drill} from 'core/drills/drill';
 import {selectDrillProgress, selectDrills} from 'data/career/selectors';
 import {drillsReordered} from 'data/career/slice';
-import {commit} from 'data/device/thunks';
+import {commit} from 'data/commit';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {progressText} from 'i18n/describeDrill';
 import {useAppNavigation} from 'navigation';

@@ -5,18 +5,18 @@ import {MainButton} from 'components/MainButton';
 import {Message} from 'components/Message';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
-import type {StandInNames} from 'core/career/repair';
+import type {PlaceholderNames} from 'core/career/repair';
 import type {Opening, OpeningFault} from 'data/openStore';
 import {t} from 'i18n';
 import {recordCounts} from 'i18n/describeBackup';
 
 interface Props {
   fault: OpeningFault;
-  onRetry(): void;
-  onGoOn(open: () => Promise<Opening>): void;
+  /** Opens the history afresh, or in the way given. */
+  onReopen(open?: () => Promise<Opening>): void;
 }
 
-const STAND_IN_NAMES: StandInNames = {
+const PLACEHOLDER_NAMES: PlaceholderNames = {
   rival: number => t('recovery.rival', {number}),
   drill: number => t('recovery.drill', {number}),
 };
@@ -30,11 +30,13 @@ function describeDamage(fault: OpeningFault & {status: 'damaged'}) {
   return t('recovery.lost', {records: records || t('recovery.lostSettings')});
 }
 
-export function RecoveryScene({fault, onRetry, onGoOn}: Props) {
+export function RecoveryScene({fault, onReopen}: Props) {
   return (
     <Screen
       title={t('common.appName')}
-      footer={<MainButton label={t('common.tryAgain')} onPress={onRetry} />}>
+      footer={
+        <MainButton label={t('common.tryAgain')} onPress={() => onReopen()} />
+      }>
       <ScrollArea isReadOnly>
         <EmptyState
           icon={fault.status === 'newer' ? 'update' : 'database-alert-outline'}
@@ -47,7 +49,9 @@ export function RecoveryScene({fault, onRetry, onGoOn}: Props) {
             <Chip
               label={t('recovery.goOn')}
               style={styles.goOn}
-              onPress={() => onGoOn(() => fault.goOn(STAND_IN_NAMES))}
+              onPress={() =>
+                onReopen(() => fault.openReadable(PLACEHOLDER_NAMES))
+              }
             />
           </>
         )}

@@ -3,7 +3,7 @@ import type {Match} from 'core/matches/match';
 import {rivalry} from 'core/rivals/standings';
 import {selectMatches, selectRival} from 'data/career/selectors';
 import {rivalDeleted} from 'data/career/slice';
-import {commit} from 'data/device/thunks';
+import {commit} from 'data/commit';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import type {SceneProps} from 'navigation';
 import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';

@@ -1,9 +1,16 @@
 import {Field} from 'components/Field';
 import {NAME_INPUT} from 'components/Input';
+import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {findById} from 'core/paging';
-import {checkRival, type RivalEntry} from 'core/rivals/opponent';
+import {
+  checkRival,
+  cleanRival,
+  MAX_RIVAL_NOTES,
+  newRival,
+  type RivalEntry,
+} from 'core/rivals/opponent';
 import {selectOpponents} from 'data/career/selectors';
-import {saveRival} from 'data/career/thunks';
+import {saveTo} from 'data/career/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
@@ -20,19 +27,21 @@ export function RivalFormScene({route}: SceneProps<'RivalForm'>) {
   return (
     <EntryForm<RivalEntry>
       title={t(isNew ? 'rivals.add' : 'rivals.edit')}
-      initial={findById(opponents, id) ?? {id, name: '', notes: ''}}
+      initial={findById(opponents, id) ?? newRival(id)}
       check={entry => checkRival(entry, opponents)}
-      onSave={entry => dispatch(saveRival(entry))}>
+      onSave={entry => dispatch(saveTo('opponents', cleanRival(entry)))}>
       {form => (
         <>
           <Field
             {...NAME_INPUT}
             {...fieldProps(form, 'name')}
+            limit={MAX_NAME_LENGTH}
             autoFocus={isNew}
             label={t('form.rivalName')}
           />
           <Field
             {...fieldProps(form, 'notes')}
+            limit={MAX_RIVAL_NOTES}
             multiline
             label={t('rivals.notes')}
             placeholder={t('rivals.notesPlaceholder')}

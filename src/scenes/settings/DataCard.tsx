@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
-import {Dialog} from 'components/Dialog';
+import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
 import {Meter} from 'components/Meter';
@@ -11,10 +11,10 @@ import {Text} from 'components/Text';
 import {selectMatches} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
-import {describeChanges} from 'i18n/describeBackup';
 import {colors, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {DeleteAllDialog} from './DeleteAllDialog';
+import {RestoreDialog} from './RestoreDialog';
 import {useDataTasks} from './useDataTasks';
 
 export function DataCard() {
@@ -93,18 +93,15 @@ export function DataCard() {
       {outcome && (
         <Revealed>
           <Message {...outcome} />
+          {outcome.onRetry && (
+            <Chip label={t('common.tryAgain')} onPress={outcome.onRetry} />
+          )}
         </Revealed>
       )}
       {preview && (
-        <Dialog
-          title={t('backup.previewTitle')}
-          message={describeChanges(preview.changes)}
-          actions={[
-            {
-              label: t('backup.confirm'),
-              onPress: () => tasks.onRestore(preview),
-            },
-          ]}
+        <RestoreDialog
+          preview={preview}
+          onRestore={tasks.onRestore}
           onCancel={tasks.onCancelRestore}
         />
       )}

@@ -35,6 +35,7 @@ export function DeleteAllDialog({onConfirm, onClose}: Props) {
       <Field
         label={t('settings.deletePrompt')}
         autoCapitalize="characters"
+        limit={t('settings.deleteWord').length}
         autoCorrect={false}
         value={typed}
         error={

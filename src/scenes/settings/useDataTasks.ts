@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import type {MessageProps} from 'components/Message';
 import {BackupError} from 'core/backup/format';
-import {deleteAllData} from 'data/career/thunks';
+import type {NotesChoices} from 'core/backup/notesJoiner';
+import {deleteAllData} from 'data/deleteAllData';
 import {useAppDispatch} from 'data/hooks';
 import {
   exportCsv,
@@ -11,28 +12,35 @@ import {
   type RestorePreview,
 } from 'data/transfer/thunks';
 import {t, type TextKey} from 'i18n';
-import {describeBackupFault} from 'i18n/describeBackup';
+import {
+  describeChanges,
+  describeFileFault,
+  describeLeftOut,
+} from 'i18n/describeBackup';
 import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
+
+type Outcome = MessageProps & {onRetry?(): void};
+
+const success = (news: TextKey): Outcome => ({tone: 'success', text: t(news)});
 
 export function useDataTasks() {
   const dispatch = useAppDispatch();
   const opponentLabel = useOpponentLabel();
   /** The share done, or null while nothing runs. */
   const [progress, setProgress] = useState<number | null>(null);
-  const [outcome, setOutcome] = useState<MessageProps | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [preview, setPreview] = useState<RestorePreview | null>(null);
 
-  /** A task resolves with its good news, if it has any. */
-  async function run(failure: TextKey, task: () => Promise<TextKey | void>) {
+  /** A task resolves with its news, if it has any. */
+  async function run(failure: TextKey, task: () => Promise<Outcome | void>) {
     setOutcome(null);
     try {
-      const news = await task();
-      setOutcome(news ? {tone: 'success', text: t(news)} : null);
+      setOutcome((await task()) ?? null);
     } catch (error) {
       setOutcome({
         text:
           error instanceof BackupError
-            ? describeBackupFault(error.fault)
+            ? describeFileFault(error.fault)
             : t(failure),
       });
     } finally {
@@ -45,6 +53,27 @@ export function useDataTasks() {
     return run(failure, task);
   };
 
+  async function pick() {
+    const picked = await dispatch(previewRestore(setProgress));
+    if (
+      !picked ||
+      picked.clashes.length > 0 ||
+      describeChanges(picked, picked.changesPreferences)
+    ) {
+      return setPreview(picked);
+    }
+    return picked.leftOut.count > 0
+      ? {text: t('backup.onlyFaulty'), hint: describeLeftOut(picked.leftOut)}
+      : success('backup.nothingNew');
+  }
+
+  const onDeleteAll = (): Promise<void> =>
+    runBusy('settings.copiesRemain', async () => {
+      const remains = await dispatch(deleteAllData());
+      const text = remains.map(kind => t(`settings.${kind}Remain`)).join(' ');
+      return text ? {text, onRetry: onDeleteAll} : success('settings.deleted');
+    });
+
   return {
     progress,
     outcome,
@@ -56,32 +85,19 @@ export function useDataTasks() {
     onBackup: () =>
       runBusy('settings.exportFailed', () => dispatch(saveBackup(setProgress))),
     // Not busy until a file is chosen: the picker may stay open for long.
-    onPick: () =>
-      run('backup.unreadable', async () => {
-        const picked = await dispatch(previewRestore(setProgress));
-        const changes = Object.values(picked?.changes ?? {});
-        if (
-          picked &&
-          changes.every(({added, updated}) => added + updated === 0)
-        ) {
-          return 'backup.nothingNew';
-        }
-        setPreview(picked);
-      }),
+    onPick: () => run('backup.unreadable', pick),
     onCancelRestore: () => setPreview(null),
-    onRestore: ({backup}: RestorePreview) =>
+    onRestore: ({backup}: RestorePreview, choices: NotesChoices) =>
       runBusy('backup.unreadable', async () => {
         setPreview(null);
         setProgress(1);
         // The merge is one long step, so its spinner must be drawn first.
         await new Promise(requestAnimationFrame);
-        await dispatch(restoreBackup(backup));
-        return 'backup.restored';
+        const isStored = await dispatch(restoreBackup(backup, choices));
+        return isStored
+          ? success('backup.restored')
+          : {text: t('backup.noRoom')};
       }),
-    onDeleteAll: () =>
-      runBusy('settings.deleteFailed', async () => {
-        await dispatch(deleteAllData());
-        return 'settings.deleted';
-      }),
+    onDeleteAll,
   };
 }

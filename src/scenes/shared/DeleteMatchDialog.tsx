@@ -1,7 +1,7 @@
 import {Dialog} from 'components/Dialog';
 import type {Match} from 'core/matches/match';
 import {matchDeleted} from 'data/career/slice';
-import {commit} from 'data/device/thunks';
+import {commit} from 'data/commit';
 import {useAppDispatch} from 'data/hooks';
 import {t} from 'i18n';
 import {formatDate} from 'i18n/dates';

@@ -9,8 +9,7 @@ import {
   type SessionEntry,
 } from 'core/drills/drill';
 import {selectDrillProgress} from 'data/career/selectors';
-import {sessionSaved} from 'data/career/slice';
-import {commit} from 'data/device/thunks';
+import {saveTo} from 'data/career/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {progressText} from 'i18n/describeDrill';
@@ -45,7 +44,7 @@ export function SessionForm({
       initial={{id, drillId: drill.id, score: '', performedAt: now}}
       check={entry => checkSession(toSession(entry), drill)}
       saveLabel={() => saveLabel ?? t('common.save')}
-      onSave={entry => dispatch(commit(sessionSaved(toSession(entry))))}
+      onSave={entry => dispatch(saveTo('drillSessions', toSession(entry)))}
       onSaved={onSaved}>
       {form => (
         <>

@@ -100,9 +100,7 @@ export function RackSection({form}: Pick<SectionProps, 'form'>) {
           text={describeWarning(warning)}
         />
       ))}
-      {canTrim && (
-        <Chip label={t('racks.trim')} onPress={() => actions.onTrim(played)} />
-      )}
+      {canTrim && <Chip label={t('racks.trim')} onPress={actions.onTrim} />}
       <Message text={describeProblem(problems.racks)} />
     </Card>
   );

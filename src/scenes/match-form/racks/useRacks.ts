@@ -2,17 +2,12 @@ import {useMemo, useState} from 'react';
 import {
   addRack,
   changeRack,
+  fitRowsToScore,
   removeRack,
-  trimRacks,
   type Change,
 } from 'core/entry/changes';
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {
-  tapRack,
-  typeIntoRack,
-  type RackField,
-  type RackTap,
-} from 'core/entry/rackEntry';
+import {tapRack, type RackField, type RackTap} from 'core/entry/rackEntry';
 import {racksOf} from 'core/entry/readEntry';
 import {checkRack} from 'core/matches/validate';
 import type {SectionProps} from '../sectionProps';
@@ -20,7 +15,7 @@ import type {SectionProps} from '../sectionProps';
 export type PanelKind = 'run' | 'fields';
 
 interface UndoStep {
-  before: Pick<MatchEntry, 'racks' | 'racksFollowScore'>;
+  before: Pick<MatchEntry, 'racks' | 'rowsHeldAt'>;
   /** Keystrokes in one field are undone together. */
   typedField: string | undefined;
 }
@@ -54,16 +49,16 @@ export function useRacks({
   const actions = useMemo(() => {
     const apply = (change: Change, typedField?: string) =>
       onChange(entry => {
-        const {racks, racksFollowScore} = entry;
+        const {racks, rowsHeldAt} = entry;
         setSteps(earlier =>
           typedField && earlier[earlier.length - 1]?.typedField === typedField
             ? earlier
-            : [...earlier, {before: {racks, racksFollowScore}, typedField}],
+            : [...earlier, {before: {racks, rowsHeldAt}, typedField}],
         );
         return change(entry);
       });
     const write = (index: number, field: RackField, text: string) =>
-      changeRack(index, rack => typeIntoRack(rack, field, text));
+      changeRack(index, rack => ({...rack, [field]: text}));
     return {
       onTap: (index: number, tap: RackTap) =>
         apply(changeRack(index, (rack, rules) => tapRack(rack, tap, rules))),
@@ -82,7 +77,7 @@ export function useRacks({
         setPanel(null);
         apply(removeRack(index));
       },
-      onTrim: (played: number) => apply(trimRacks(played)),
+      onTrim: () => apply(fitRowsToScore),
     };
   }, [onChange]);
 

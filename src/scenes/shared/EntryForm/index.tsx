@@ -23,6 +23,8 @@ interface Props<Values> extends FormEvents<Values> {
   saveLabel?(values: Values): string;
   /** Offers a way out that keeps the changes as a draft. */
   keepLabel?: string;
+  /** Says what leaving would discard. */
+  discardQuestion?(values: Values): {title: string; message: string};
   actions?: ReactNode;
   children(controls: FormControls<Values>): ReactNode;
 }
@@ -81,6 +83,7 @@ function FormScreen<Values extends object>({
         <Dialog
           title={t('common.discardTitle')}
           message={t('common.discardMessage')}
+          {...props.discardQuestion?.(status.values)}
           actions={[
             {
               label: t('common.discard'),

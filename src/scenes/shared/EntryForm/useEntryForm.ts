@@ -2,6 +2,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
+import {dequal} from 'dequal';
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useForm} from 'react-final-form';
@@ -24,7 +25,7 @@ export interface FormEvents<Values> {
   /** The form began with unsaved values, as a resumed draft does. */
   isResumed?: boolean;
   onChanged?(values: Values, hasChanges: boolean): void;
-  onDiscard?(): void;
+  onDiscard?(values: Values): void;
   /** Runs once the values on screen are stored. By default it goes back. */
   onSaved?(): void;
 }
@@ -39,13 +40,6 @@ export interface FormStatus<Values> {
 
 const NO_PROBLEMS: Problems = {};
 
-const differ = <Values extends object>(first: Values, second: Values) =>
-  (Object.keys(first) as (keyof Values)[]).some(
-    key =>
-      first[key] !== second[key] &&
-      JSON.stringify(first[key]) !== JSON.stringify(second[key]),
-  );
-
 export function useEntryForm<Values extends object>(
   {initial, values, errors, saving}: FormStatus<Values>,
   {isResumed = false, onChanged, onDiscard, onSaved}: FormEvents<Values>,
@@ -56,8 +50,8 @@ export function useEntryForm<Values extends object>(
   const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
 
   const hasChanges = saving
-    ? differ(values, saving.values)
-    : isResumed || differ(values, initial);
+    ? !dequal(values, saving.values)
+    : isResumed || !dequal(values, initial);
   usePreventRemove(hasChanges, ({data}) => setBlockedExit(data.action));
 
   const reportChange = useEffectEvent(() => onChanged?.(values, hasChanges));
@@ -117,7 +111,7 @@ export function useEntryForm<Values extends object>(
     onStay: () => setBlockedExit(null),
     onLeave: leave,
     onDiscardAndLeave() {
-      onDiscard?.();
+      onDiscard?.(values);
       leave();
     },
   };

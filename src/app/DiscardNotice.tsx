@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {Banner} from 'components/Banner';
+import {Chip} from 'components/Chip';
+import {Message} from 'components/Message';
+import {draftChanged} from 'data/drafts/slice';
+import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {t} from 'i18n';
+import {describeDraft} from 'i18n/describeDraft';
+import {layout} from 'theme/layout';
+
+/** Offers a discarded draft back, on whichever screen the player lands. */
+export function DiscardNotice() {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector(state => state.discardedDraft);
+  return (
+    draft && (
+      <Banner isAboveScreens>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Message
+              tone="info"
+              text={t('home.draftDiscarded')}
+              hint={describeDraft(draft)}
+            />
+          </View>
+          <View>
+            <Chip
+              label={t('common.undo')}
+              color="gold"
+              onPress={() => dispatch(draftChanged(draft))}
+            />
+          </View>
+        </View>
+      </Banner>
+    )
+  );
+}

@@ -1,0 +1,68 @@
+import {useEffect, useState} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {Provider} from 'react-redux';
+import type {Opening} from 'data/openStore';
+import {PATIENCE_MS} from 'data/storage/watchedDisk';
+import {t} from 'i18n';
+import {RecoveryScene} from 'scenes/recovery';
+import {colors} from 'theme';
+import {layout} from 'theme/layout';
+import {DiscardNotice} from './DiscardNotice';
+import type {Launcher} from './launcher';
+import {Navigator} from './Navigator';
+import {WriteAlert} from './WriteAlert';
+
+/** The app once its history is open, and the recovery screen if it is not. */
+export function Launch({launcher}: {launcher: Launcher}) {
+  const [attempt, setAttempt] = useState(launcher.current);
+  const [opening, setOpening] = useState<Opening | null>(null);
+  useEffect(() => {
+    let isWanted = true;
+    // A disk that answers after this still opens the app.
+    const timer = setTimeout(
+      () => setOpening({status: 'unreadable'}),
+      PATIENCE_MS,
+    );
+    attempt.then(outcome => {
+      clearTimeout(timer);
+      if (isWanted) {
+        setOpening(outcome);
+      }
+    });
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [attempt]);
+
+  useEffect(() => {
+    if (opening?.status === 'open') {
+      opening.verify().then(fault => fault && setOpening(fault));
+    }
+  }, [opening]);
+
+  const onReopen = (open?: () => Promise<Opening>) => {
+    setAttempt(launcher.reopen(open));
+    setOpening(null);
+  };
+
+  if (!opening) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.gold}
+        size="large"
+        style={layout.fill}
+      />
+    );
+  }
+  return opening.status === 'open' ? (
+    <Provider store={opening.store}>
+      <WriteAlert />
+      <DiscardNotice />
+      <Navigator />
+    </Provider>
+  ) : (
+    <RecoveryScene fault={opening} onReopen={onReopen} />
+  );
+}

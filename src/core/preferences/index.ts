@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import {timeAfter} from 'core/career/fields';
+
+/** The choices that change figures or defaults, and so go into a backup. */
+const ChoicesSchema = v.object({
+  countsSolo: v.optional(v.boolean(), true),
+});
+
+export type Choices = v.InferOutput<typeof ChoicesSchema>;
+
+const CHOICE_NAMES = Object.keys(ChoicesSchema.entries) as (keyof Choices)[];
+
+export const PreferencesSchema = v.object({
+  ...ChoicesSchema.entries,
+  /** When each choice was last made. One that never was holds its default. */
+  chosenAt: v.optional(
+    v.object(v.entriesFromList(CHOICE_NAMES, v.optional(v.number()))),
+    () => ({}),
+  ),
+});
+
+export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+
+export const DEFAULT_PREFERENCES = v.parse(PreferencesSchema, {});
+
+const chosenAt = (preferences: Preferences, name: keyof Choices) =>
+  preferences.chosenAt[name] ?? -1;
+
+const withChoice = (
+  preferences: Preferences,
+  name: keyof Choices,
+  from: Choices,
+  time: number,
+): Preferences => ({
+  ...preferences,
+  [name]: from[name],
+  chosenAt: {...preferences.chosenAt, [name]: time},
+});
+
+export const choose = (own: Preferences, made: Partial<Choices>, now: number) =>
+  CHOICE_NAMES.filter(name => name in made).reduce(
+    (preferences, name) =>
+      withChoice(
+        preferences,
+        name,
+        {...own, ...made},
+        timeAfter(chosenAt(own, name), now),
+      ),
+    own,
+  );
+
+/** Each choice is the one made later. */
+export const mergePreferences = (own: Preferences, incoming: Preferences) =>
+  CHOICE_NAMES.filter(
+    name => chosenAt(incoming, name) > chosenAt(own, name),
+  ).reduce(
+    (preferences, name) =>
+      withChoice(preferences, name, incoming, chosenAt(incoming, name)),
+    own,
+  );

@@ -1,0 +1,29 @@
+import {everythingDeleted} from './career/slice';
+import {commit} from './commit';
+import {reconcileReminders} from './schedule/thunks';
+import {discardSetAside} from './storage/setAside';
+import type {AppThunk} from './store';
+
+/** What is still on the phone after Delete all data. */
+export type Remains = 'copies' | 'reminders';
+
+/** Keeps only the entitlement. It can be run again until nothing remains. */
+export const deleteAllData =
+  (): AppThunk<Promise<Remains[]>> =>
+  async (dispatch, getState, {files, storage, sweep}) => {
+    const [arePagesGone, , ...others] = await Promise.all([
+      dispatch(commit(everythingDeleted())).then(sweep),
+      dispatch(reconcileReminders()),
+      ...[files.clearCopies(), discardSetAside(storage)].map(removal =>
+        removal.then(
+          () => true,
+          () => false,
+        ),
+      ),
+    ]);
+    const remains: Record<Remains, boolean> = {
+      copies: !arePagesGone || others.includes(false),
+      reminders: getState().device.isSchedulingFailing,
+    };
+    return (['copies', 'reminders'] as const).filter(kind => remains[kind]);
+  };
