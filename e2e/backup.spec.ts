@@ -112,3 +112,42 @@ test('damaged and newer data reach the recovery screen', async ({
   await page.goto('/');
   await expect(page.getByText('Update the app')).toBeVisible();
 });
+
+if (CAREERS_DIR) {
+  test('a real player’s racks give their rate per break', async ({player}) => {
+    await player.subscribe();
+    await player.restore(join(CAREERS_DIR, 'rack-by-rack.json'));
+    await player.tap('Records');
+    await player.sees(
+      'Break-and-run rate: 11.9%, 10 in 84 breaks…',
+      'Break-and-runs: 10 in 171 racks…',
+      'Won on your break: 69%…',
+      'Won on their break: 77%…',
+      'Most in a row: 2…',
+      'Most racks in a row: 3…',
+    );
+  });
+
+  test('a real career’s race to 4 takes 6 taps, then 4, on a form that fits', async ({
+    player,
+  }, testInfo) => {
+    await player.subscribe();
+    await player.restore(join(CAREERS_DIR, 'pool-career.json'));
+    const rival = player.button(/^Rival \d+$/).first();
+    for (const [taps, steps] of [
+      [6, ['10-ball', 'Race to 4']],
+      [4, []],
+    ]) {
+      player.taps = 1;
+      await player.tap('Log match', ...steps);
+      await rival.click();
+      await expect(player.button('Racks…')).toBeInViewport({ratio: 1});
+      await expect(player.button('10-ball')).toBeInViewport({ratio: 1});
+      await player.page.screenshot({path: testInfo.outputPath('form.png')});
+      await player.tap('Won 4–2', 'Save · Won 4–2');
+      await player.sees('You: 4 racks won');
+      expect(player.taps).toBe(taps);
+      await player.tap('Done');
+    }
+  });
+}

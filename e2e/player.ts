@@ -28,6 +28,13 @@ export function playerOn(page) {
         await button(name).click();
       }
     },
+    /** Slowly enough that no tap is taken for a double one. */
+    async tapApart(...names) {
+      for (const name of names) {
+        await player.tap(name);
+        await page.waitForTimeout(360);
+      }
+    },
     tab: name => page.getByRole('tab', {name}).click(),
     type: (name, text) => field(name).fill(text),
     async sees(...names) {

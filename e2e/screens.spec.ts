@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import {expect, test} from './player';
-import {tourEmpty, tourFull} from './tour';
+import {tourEmpty, tourFull, tourLive} from './tour';
 
 const SIZES = {
   phone: {width: 390, height: 844, textScale: 1},
@@ -12,6 +12,10 @@ const SIZES = {
 /** Controls that are too small, and anything that spills past the window's sides. */
 function layoutFaults() {
   const faults = [];
+  const isInSidewaysLine = element =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      isInSidewaysLine(element.parentElement));
   for (const element of document.querySelectorAll(
     '[role=button], [role=tab], [role=switch], input, textarea, [dir=auto]',
   )) {
@@ -26,7 +30,10 @@ function layoutFaults() {
     if (isControl && Math.min(width, height) < 43.5) {
       faults.push(`${name} is ${width}×${height}`);
     }
-    if (left < 0 || right > window.innerWidth + 0.5) {
+    if (
+      !isInSidewaysLine(element) &&
+      (left < 0 || right > window.innerWidth + 0.5)
+    ) {
       faults.push(`${name} spills from ${left} to ${right}`);
     }
   }
@@ -47,6 +54,7 @@ for (const [size, {textScale, ...viewport}] of Object.entries(SIZES)) {
   for (const [data, tour] of Object.entries({
     empty: tourEmpty,
     full: tourFull,
+    live: tourLive,
   })) {
     test(`every screen, ${data}, fits and is accessible: ${size}`, async ({
       player,
@@ -65,6 +73,11 @@ for (const [size, {textScale, ...viewport}] of Object.entries(SIZES)) {
           path: testInfo.outputPath(`${count++}-${screen}.png`),
         });
         expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+        if (screen.startsWith('board')) {
+          for (const control of await page.getByRole('button').all()) {
+            await expect.soft(control, screen).toBeInViewport({ratio: 1});
+          }
+        }
         if (size === 'phone') {
           expect.soft(await accessFaults(page), screen).toEqual([]);
         }

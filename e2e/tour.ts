@@ -1,4 +1,4 @@
-import {makeHistory} from '../tests/support/history';
+import {makeHistory, seeded, withPlay} from '../tests/support/history';
 import {expect} from './player';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein the Third';
@@ -12,6 +12,8 @@ function season() {
     sessions: 40,
     events: 5,
   });
+  const random = seeded(6);
+  history.matches = history.matches.map(match => withPlay(random, match));
   history.opponents[1].name = LONG_NAME;
   return history;
 }
@@ -102,7 +104,9 @@ export async function tourFull(player, look) {
   await player.type('Safeties successful', '2');
   await tap('Handicap');
   await look('handicap');
-  await tap('Forfeit');
+  await tap('APA skill levels', 'My level 5', 'Opponent level 6');
+  await look('skill-levels');
+  await tap('Score in points', 'Forfeit');
   await look('forfeit');
   await tap('Straight pool', 'Race to 100');
   await player.type('My score', '100');
@@ -138,4 +142,72 @@ export async function tourFull(player, look) {
   await tab('Schedule');
   await tap('Past events…');
   await look('schedule');
+}
+
+export async function tourLive(player, look) {
+  const {page, tap, tapApart} = player;
+  const [me, them] = ['Rack to me…', 'Rack to opponent…'];
+  await player.subscribe();
+  await player.restore(season());
+  await tap('Log match', '9-ball');
+  await player.newRival('Sam T.');
+  await tap('Race to 5', 'Keep score');
+  await look('board-start');
+  await tapApart(
+    'Alternate break',
+    'I break',
+    'Break-and-run',
+    them,
+    'Foul…',
+    them,
+    me,
+    'Break-and-run',
+    'Run…',
+  );
+  await look('run-picker');
+  await tapApart('Run of 5', me, 'Safety made…');
+  await look('board');
+  await tap('Correct the racks…');
+  await look('racks-sheet');
+  await tapApart('Close', me);
+  await look('board-over');
+  await tap('Save…');
+  await player.sees('Done');
+  await look('detail-live');
+  await tap('Log another', 'Search rivals');
+  await page.getByRole('dialog').getByRole('button', {name: LONG_NAME}).click();
+  await tap('APA skill levels', 'My level 5', 'Opponent level 6', 'Keep score');
+  await look('board-points-start');
+  await tap('Points to me…', '1', '2');
+  await look('number-pad');
+  await tap('Add 12', me);
+  await look('board-points');
+  await tap('Cancel', 'Discard');
+  await look('discarded');
+  await tap('Log match', 'Straight pool', 'Solo', 'Race to 100', 'Keep score');
+  await tap(
+    'Points to me…',
+    '2',
+    '8',
+    'Add 28',
+    'Points to me…',
+    'Add 0',
+    'Points to me…',
+    '7',
+    '2',
+    'Add 72',
+  );
+  await look('board-innings');
+  await tap('Save…');
+  await player.sees('Done');
+  await look('detail-innings');
+  await tap(
+    'Log another',
+    'Snooker',
+    'Sam T.',
+    'No race',
+    'Keep score',
+    'Frame to me…',
+  );
+  await look('board-snooker');
 }

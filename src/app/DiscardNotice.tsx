@@ -1,7 +1,8 @@
 import {View} from 'react-native';
+import {Announcement} from 'components/Announcement';
 import {Banner} from 'components/Banner';
 import {Chip} from 'components/Chip';
-import {Message} from 'components/Message';
+import {Text} from 'components/Text';
 import {draftChanged} from 'data/drafts/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
@@ -16,13 +17,10 @@ export function DiscardNotice() {
     draft && (
       <Banner isAboveScreens>
         <View style={layout.row}>
-          <View style={layout.fill}>
-            <Message
-              tone="info"
-              text={t('home.draftDiscarded')}
-              hint={describeDraft(draft)}
-            />
-          </View>
+          <Text face="boardLabel" numberOfLines={2} style={layout.fill}>
+            {t('home.draftDiscarded', {match: describeDraft(draft)})}
+          </Text>
+          <Announcement text={t('home.canUndoDiscard')} />
           <View>
             <Chip
               label={t('common.undo')}

@@ -7,12 +7,14 @@ import {createBilling} from 'services/billing';
 import {clock} from 'services/clock';
 import {files} from 'services/files';
 import {createReminders} from 'services/reminders';
+import {screen} from 'services/screen';
 
 export const services: Services = {
   storage: createAsyncStorage('billiards-stats'),
   billing: createBilling(clock.now),
   reminders: createReminders(clock.now, t('schedule.channel')),
   files,
+  screen,
   clock,
   newId: () => newUuid(),
   describeEvent,

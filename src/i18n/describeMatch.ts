@@ -1,4 +1,10 @@
-import {bestOf, RULES, type Discipline} from 'core/matches/disciplines';
+import {nameKey} from 'core/input/text';
+import {
+  bestOf,
+  RULES,
+  rulesOf,
+  type Discipline,
+} from 'core/matches/disciplines';
 import type {Match, Result, Score} from 'core/matches/match';
 import {totalRacks} from 'core/matches/rackTotals';
 import type {LeagueEvent} from 'core/schedule/event';
@@ -26,14 +32,45 @@ export const winRateText = (results: WinLoss) =>
 export const joinParts = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
+const FIXED_LABEL_KEYS = [t('match.ghost'), t('match.unknownOpponent')].map(
+  nameKey,
+);
+
+/** A rival's name, marked if it could be taken for one of the two fixed labels. */
+export const rivalLabel = (name: string) =>
+  FIXED_LABEL_KEYS.includes(name.toLowerCase())
+    ? t('match.namesake', {name})
+    : name;
+
+/** What kind of score it is, where that is not racks or frames to an even race. */
+const scoreKind = (match: Match) =>
+  (match.forfeit && t('match.forfeit')) ||
+  (match.handicap && t('form.handicap'));
+
+export const scoreMarks = (match: Match) =>
+  joinParts(scoreKind(match), match.inPoints && t('form.pointsScore'));
+
+/** "100–92 points", "0–0, forfeit" or "3–6, handicap" */
+export function marginText(match: Match) {
+  const kind = scoreKind(match);
+  const unit =
+    rulesOf(match).scoreUnit === 'points' && !match.forfeit
+      ? ` ${t('racks.points')}`
+      : '';
+  return `${scoreText(match)}${unit}${kind ? `, ${kind.toLowerCase()}` : ''}`;
+}
+
 /** Looks its two fixed labels up once, because an export calls it for every match. */
 export function createOpponentLabel(
   rivalNames: ReadonlyMap<string | null, string>,
 ) {
   const ghost = t('match.ghost');
   const unknown = t('match.unknownOpponent');
+  const labels = new Map(
+    Array.from(rivalNames, ([id, name]) => [id, rivalLabel(name)]),
+  );
   return (match: Match) =>
-    match.isSolo ? ghost : (rivalNames.get(match.opponentId) ?? unknown);
+    match.isSolo ? ghost : (labels.get(match.opponentId) ?? unknown);
 }
 
 export const raceText = (discipline: Discipline | null, raceTo: number) =>
@@ -54,9 +91,9 @@ export function formatText({discipline, raceTo, handicap, forfeit}: Match) {
 /** "2 B&R" or "Break 52", for a match's row. */
 export function highlightText({discipline, racks}: Match) {
   const {breakAndRuns, highRun} = totalRacks(racks);
-  const {runStep, runUnit} = RULES[discipline];
-  if (highRun > 0 && runStep > 1) {
-    return t(`match.${runUnit}Highlight`, {run: highRun});
+  const {hasLongRuns, runWord} = RULES[discipline];
+  if (highRun > 0 && hasLongRuns) {
+    return t(`match.${runWord}Highlight`, {run: highRun});
   }
   return breakAndRuns > 0 && t('match.breakAndRunsShort', {breakAndRuns});
 }

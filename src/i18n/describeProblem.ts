@@ -10,6 +10,7 @@ export function hintForProblem(problem: Problem | undefined) {
     case 'raceMismatch':
     case 'raceTie':
     case 'handicapMismatch':
+    case 'pointsMismatch':
     case 'tie':
       return t(`problems.${problem.code}Hint`, problem.values);
     default:

@@ -13,7 +13,7 @@ export type Routes = {
     draftId?: string;
     prefilled?: Partial<MatchEntry>;
   };
-  MatchDetail: {id: string};
+  MatchDetail: {id: string; isJustLogged?: boolean};
   Records: undefined;
   RivalDetail: {id: string};
   RivalForm: {id?: string};

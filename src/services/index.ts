@@ -4,6 +4,7 @@ import type {BillingService} from './billing/contract';
 import type {Clock} from './clock/contract';
 import type {FileService} from './files/contract';
 import type {Reminder, ReminderScheduler} from './reminders/contract';
+import type {ScreenService} from './screen/contract';
 
 export type KeyValueStore = Pick<
   AsyncStorage,
@@ -16,6 +17,7 @@ export interface Services {
   billing: BillingService;
   reminders: ReminderScheduler;
   files: FileService;
+  screen: ScreenService;
   clock: Clock;
   newId(): string;
   describeEvent(event: LeagueEvent): Pick<Reminder, 'title' | 'body'>;

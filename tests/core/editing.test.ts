@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {saveMatch} from 'core/career';
 import {EMPTY_CAREER} from 'core/career/lists';
-import {changeRack, chooseDiscipline} from 'core/entry/changes';
+import {changeRack} from 'core/entry/changes';
+import {chooseDiscipline} from 'core/entry/formatChanges';
 import {habitsTally} from 'core/entry/habits';
 import {toEntry} from 'core/entry/matchEntry';
 import {RULES} from 'core/matches/disciplines';

@@ -4,7 +4,7 @@ import {toEntry} from 'core/entry/matchEntry';
 import {DISCIPLINES, RULES} from 'core/matches/disciplines';
 import {allItems} from 'core/paging';
 import {personalBests} from 'core/records/personalBests';
-import {recentRate} from 'core/records/records';
+import {sumOfRates} from 'core/records/breakAndRunRate';
 import {racksWithRun, runBands} from 'core/records/runLengths';
 import {weeklyResults} from 'core/stats/trends';
 import {DAY, weekKey} from 'core/time';
@@ -18,7 +18,13 @@ import {matchDeleted} from 'data/career/slice';
 import {saveMatch} from 'data/career/thunks';
 import {commit} from 'data/commit';
 import {saveChoices} from 'data/preferences/thunks';
-import {HISTORY_END, makeHistory, makeMatch, seeded} from '../support/history';
+import {
+  HISTORY_END,
+  makeHistory,
+  makeMatch,
+  seeded,
+  withPlay,
+} from '../support/history';
 import {Phone} from '../support/phone';
 import {inOrder, recountBests, recountHome, recountRecords} from './recount';
 
@@ -65,15 +71,24 @@ function homeOf(state) {
 
 function recordsOf(state, discipline) {
   const records = selectRecords(state, discipline);
-  const {breakAndRuns, racks, safetiesAttempted, safetiesSuccessful, fouls} =
-    records;
   const best = found => (found ? [found.count, found.match.id] : undefined);
+  const history = ({recent, months, ...totals}) => ({
+    ...totals,
+    recent: sumOfRates(recent),
+    months: Object.fromEntries(
+      months.map(month => [
+        moment(month.start).format('YYYY-MM'),
+        sumOfRates([month]),
+      ]),
+    ),
+  });
   return {
-    breakAndRuns,
-    racks,
-    safetiesAttempted,
-    safetiesSuccessful,
-    fouls,
+    ...records,
+    racksByRun: undefined,
+    perRack: history(records.perRack),
+    perBreak: history(records.perBreak),
+    mostRacksInARow: best(records.mostRacksInARow),
+    biggestComeback: best(records.biggestComeback),
     topRuns: records.topRuns.map(run => [
       run.length,
       run.match.id,
@@ -81,13 +96,6 @@ function recordsOf(state, discipline) {
     ]),
     mostInAMatch: best(records.mostInAMatch),
     mostInARow: best(records.mostInARow),
-    recent: recentRate(records),
-    months: Object.fromEntries(
-      records.months.map(month => [
-        moment(month.start).format('YYYY-MM'),
-        {breakAndRuns: month.breakAndRuns, racks: month.racks},
-      ]),
-    ),
     racksWithARun: runBands(records, RULES[discipline]).reduce(
       (sum, band) => sum + band.racks,
       0,
@@ -102,6 +110,7 @@ async function compareAfterChanges(seed, size, changes) {
   const random = seeded(seed + 1);
   const days = 30 + size / 8;
   const history = makeHistory({seed, matches: size, rivals: 5, days});
+  history.matches = history.matches.map(match => withPlay(random, match));
   const phone = new Phone();
   const store = await phone.restore(history);
   let model = history.matches.map(withInstants);
@@ -121,7 +130,9 @@ async function compareAfterChanges(seed, size, changes) {
       await store.dispatch(commit(matchDeleted(target?.id)));
     } else {
       const edited = change === 'edit' ? target : undefined;
-      const made = withInstants(makeMatch(random, playedAt, history.opponents));
+      const made = withInstants(
+        withPlay(random, makeMatch(random, playedAt, history.opponents)),
+      );
       const match = {
         ...made,
         id: edited?.id ?? made.id,

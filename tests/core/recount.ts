@@ -47,20 +47,112 @@ const runsOf = matches =>
     ([length]) => length,
   ).filter(([length]) => length > 0);
 
+const flip = side => ({me: 'opponent', opponent: 'me'})[side];
+const winnersOf = match =>
+  match.racks.map(rack =>
+    match.discipline === 'straight_pool'
+      ? null
+      : rack.breakAndRun
+        ? 'me'
+        : rack.winner,
+  );
+
+/** Passes the break from rack to rack; undefined where the chain is broken. */
+export function breakersOf({breaks, discipline, isSolo}, winners) {
+  let next = POOL.includes(discipline) ? breaks?.first : undefined;
+  const isKnown = next !== undefined;
+  return winners.map(winner => {
+    const breaker = isKnown && isSolo ? 'me' : next;
+    next = isKnown
+      ? {
+          alternate: flip(breaker),
+          winner: winner ?? undefined,
+          loser: flip(winner),
+        }[breaks.order]
+      : undefined;
+    return breaker;
+  });
+}
+
+/** Makes up an order of racks that fits the score, and counts along it. */
+function ownBreaksOf(match) {
+  if (match.forfeit || match.racks.length === 0) {
+    return null;
+  }
+  let winners = winnersOf(match);
+  const hasRace = match.raceTo !== null || match.handicap !== null;
+  const isWhitewash = !match.myScore || !match.oppScore;
+  const last = hasRace
+    ? {win: 'me', loss: 'opponent'}[match.result]
+    : isWhitewash
+      ? match.myScore
+        ? 'me'
+        : 'opponent'
+      : winners.at(-1);
+  if (!match.inPoints && last) {
+    const count = side => ({me: match.myScore, opponent: match.oppScore})[side];
+    winners = [flip(last), last].flatMap(side => Array(count(side)).fill(side));
+  }
+  const breakers = breakersOf(match, winners);
+  return breakers.includes(undefined)
+    ? null
+    : sum(breakers, side => side === 'me');
+}
+
+function deficitOf(match) {
+  const winners = [...winnersOf(match), null];
+  const known = winners.slice(0, winners.indexOf(null));
+  const isEvenWin =
+    match.result === 'win' && match.raceTo !== null && !match.inPoints;
+  const after = count =>
+    sum(known.slice(0, count + 1), side => (side === 'me' ? -1 : 1));
+  return isEvenWin ? Math.max(0, ...known.map((_, index) => after(index))) : 0;
+}
+
+function rateHistory(matches, rateOfMatch) {
+  const total = some => ({
+    breakAndRuns: sum(some, match => rateOfMatch(match).breakAndRuns),
+    chances: sum(some, match => rateOfMatch(match).chances),
+  });
+  return {
+    ...total(matches),
+    matches: matches.length,
+    recent: total(matches.slice(-10)),
+    months: groups(
+      matches.filter(match => rateOfMatch(match).chances > 0),
+      match => moment(match.playedAt).format('YYYY-MM'),
+      total,
+    ),
+  };
+}
+
+function onBreakOf(matches, side) {
+  const winners = matches.flatMap(match => {
+    const breakers = breakersOf(match, winnersOf(match));
+    return winnersOf(match).filter(
+      (winner, index) => winner && breakers[index] === side,
+    );
+  });
+  return {won: sum(winners, winner => winner === 'me'), racks: winners.length};
+}
+
 const MEASURES = {
   highRun: match => Math.max(0, ...match.racks.map(rack => rack.highRun)),
   breakAndRuns: match => sum(match.racks, rack => rack.breakAndRun),
   breakAndRunsInARow: match =>
     longest(
-      match.racks.map(rack => (rack.breakAndRun ? 'b' : '-')).join(''),
+      breakersOf(match, winnersOf(match))
+        .map((breaker, index) =>
+          match.racks[index].breakAndRun
+            ? 'b'
+            : breaker === 'opponent'
+              ? ''
+              : '-',
+        )
+        .join(''),
       'b',
     ),
 };
-
-const rateOf = matches => ({
-  breakAndRuns: sum(matches, MEASURES.breakAndRuns),
-  racks: sum(matches, match => match.racks.length),
-});
 
 export const inOrder = matches =>
   [...matches].sort(
@@ -82,9 +174,10 @@ export function recountHome(matches) {
     totalRacks: sum(
       matches,
       match =>
-        POOL.includes(match.discipline) && match.myScore + match.oppScore,
+        POOL.includes(match.discipline) &&
+        (match.inPoints ? match.racks.length : match.myScore + match.oppScore),
     ),
-    breakAndRuns: rateOf(matches).breakAndRuns,
+    breakAndRuns: sum(matches, MEASURES.breakAndRuns),
     bestRun: runsOf(matches)[0]?.slice(0, 2),
     biggestWin: biggestWin(matches),
     rivals,
@@ -108,17 +201,52 @@ export function recountRecords(all, discipline) {
     const [match] = ranked(matches.filter(measure), measure);
     return match && [measure(match), match.id];
   };
+  const counted = matches.filter(match => match.innings !== null);
   return {
-    ...rateOf(matches),
+    results: winsAndLosses(matches),
+    racks: racks.length,
+    perRack: rateHistory(withRacks, match => ({
+      breakAndRuns: MEASURES.breakAndRuns(match),
+      chances: match.racks.length,
+    })),
+    perBreak: rateHistory(
+      matches.filter(match => ownBreaksOf(match) !== null),
+      match => ({
+        breakAndRuns: Math.min(
+          MEASURES.breakAndRuns(match),
+          ownBreaksOf(match),
+        ),
+        chances: ownBreaksOf(match),
+      }),
+    ),
+    onBreakOf: {
+      me: onBreakOf(matches, 'me'),
+      opponent: onBreakOf(matches, 'opponent'),
+    },
+    mostRacksInARow: best(match =>
+      longest(
+        winnersOf(match)
+          .map(side => side?.[0] ?? '-')
+          .join(''),
+        'm',
+      ),
+    ),
+    biggestComeback: best(deficitOf),
+    byInning: {
+      innings: sum(counted, match => match.innings),
+      points: sum(counted, match => match.myScore),
+      inningsWithRows: sum(
+        counted,
+        match => match.racks.length && match.innings,
+      ),
+      fouls: sum(
+        counted.flatMap(match => match.racks),
+        rack => rack.fouls,
+      ),
+    },
     topRuns: runsOf(matches).slice(0, 5),
     mostInAMatch: best(MEASURES.breakAndRuns),
     mostInARow: best(MEASURES.breakAndRunsInARow),
-    recent: rateOf(withRacks.slice(-10)),
-    months: groups(
-      withRacks,
-      match => moment(match.playedAt).format('YYYY-MM'),
-      rateOf,
-    ),
     racksWithARun: sum(racks, rack => rack.highRun > 0),
     fifties: sum(racks, rack => rack.highRun >= 50),
     safetiesAttempted: sum(racks, rack => rack.safetiesAttempted),

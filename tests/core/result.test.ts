@@ -3,6 +3,7 @@ import {newEntry, toEntry} from 'core/entry/matchEntry';
 import {checkEntry, toMatch} from 'core/entry/readEntry';
 import {parseNumber} from 'core/input/text';
 import {finalScores} from 'core/matches/result';
+import {SKILL_TABLES, targetsByLevel} from 'core/matches/skillLevels';
 import {checkMatch} from 'core/matches/validate';
 import {describeProblem} from 'i18n/describeProblem';
 
@@ -94,10 +95,82 @@ describe.each([1, 2, 3, 4, 5, 6])('with my target at %i', myTarget => {
   );
 });
 
-test('without a race the score decides, unless overridden, and never ties', () => {
-  forEveryScore({raceTo: ''}, (mine, theirs, named) =>
-    mine === theirs ? TIE : (named ?? (mine > theirs ? 'win' : 'loss')),
+test.each([false, true])(
+  'without a race the score decides, unless overridden, and never ties (points: %s)',
+  inPoints => {
+    forEveryScore({raceTo: '', inPoints}, (mine, theirs, named) =>
+      mine === theirs ? TIE : (named ?? (mine > theirs ? 'win' : 'loss')),
+    );
+  },
+);
+
+describe.each([1, 2, 3, 4, 5, 6])(
+  'in points, with my target at %i',
+  myTarget => {
+    test('a race still ends exactly on it', () => {
+      const possible = endings(myTarget, myTarget);
+      forEveryScore(
+        {inPoints: true, raceTo: `${myTarget}`},
+        (mine, theirs) => possible[`${mine}-${theirs}`] ?? RACE,
+      );
+    });
+
+    test.each([1, 2, 3, 4, 5, 6])(
+      'a handicap against %i may be passed by one side',
+      oppTarget => {
+        forEveryScore(
+          {
+            inPoints: true,
+            format: 'handicap',
+            myTarget: `${myTarget}`,
+            oppTarget: `${oppTarget}`,
+          },
+          (mine, theirs) => {
+            const through = [
+              mine >= myTarget && 'win',
+              theirs >= oppTarget && 'loss',
+            ].filter(Boolean);
+            return through.length === 1 ? through[0] : RACE;
+          },
+        );
+      },
+    );
+  },
+);
+
+const EIGHT_BALL_RACES = `
+  2–2 2–3 2–4 2–5 2–6 2–7
+  3–2 2–2 2–3 2–4 2–5 2–6
+  4–2 3–2 3–3 3–4 3–5 2–5
+  5–2 4–2 4–3 4–4 4–5 3–5
+  6–2 5–2 5–3 5–4 5–5 4–5
+  7–2 6–2 5–2 5–3 5–4 5–5`;
+const NINE_BALL_POINTS = [14, 19, 25, 31, 38, 46, 55, 65, 75];
+
+test.each([
+  ...EIGHT_BALL_RACES.trim()
+    .split(/\s+/)
+    .map((race, cell) => [
+      'eight_ball',
+      2 + Math.floor(cell / 6),
+      2 + (cell % 6),
+      race,
+    ]),
+  ...NINE_BALL_POINTS.flatMap((mine, row) =>
+    NINE_BALL_POINTS.map((theirs, column) => [
+      'nine_ball',
+      row + 1,
+      column + 1,
+      `${mine}–${theirs}`,
+    ]),
+  ),
+])('APA %s, level %i against %i, is %s', (discipline, mine, theirs, race) => {
+  const {myTarget, oppTarget} = targetsByLevel(
+    SKILL_TABLES[discipline],
+    mine,
+    theirs,
   );
+  expect(`${myTarget}–${oppTarget}`).toBe(race);
 });
 
 test('a forfeit takes any score, and needs its winner named', () => {
@@ -129,6 +202,11 @@ test.each([
     {oppScore: '−2', discipline: 'straight_pool'},
     "A score can't be negative. Enter 0 and keep the real figure in the notes",
   ],
+  [
+    {discipline: 'snooker', inPoints: true},
+    'Only 8-ball, 9-ball and 10-ball can be switched to points',
+  ],
+  [{discipline: 'straight_pool', innings: '0'}, 'Enter 1 or more'],
   [{raceTo: '0'}, 'Enter 1 or more'],
   [{raceTo: '1000'}, "This can't be more than 999"],
   [{format: 'handicap', myTarget: '5'}, 'Fill this in'],

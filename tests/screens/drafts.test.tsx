@@ -39,7 +39,7 @@ test('an edit that reopens on its draft says so, and offers the saved match', as
   expect(shows('This form holds unsaved changes from earlier.')).toBe(true);
   await tap('Use the saved match');
   await type({Notes: 'Late thought'});
-  await tap('Save · Won 5–3', 'Done');
+  await tap('Save · Won 5–3…', 'Done');
   expect(await stored('matches')).toMatchObject([
     {result: 'win', notes: 'Late thought'},
   ]);

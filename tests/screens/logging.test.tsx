@@ -13,7 +13,7 @@ import {
 import {rack} from '../support/records';
 
 const blanks = count => Array(count).fill(rack());
-const cleared = highRun => rack({breakAndRun: true, highRun});
+const cleared = highRun => rack({breakAndRun: true, highRun, winner: 'me'});
 
 async function handicap() {
   await tap('8-ball', 'Handicap');
@@ -88,7 +88,14 @@ const CASES = {
     ],
     edit: () =>
       tap('Racks…', 'Rack 3 break-and-run', 'Rack 3 run…', 'Run of 6'),
-    edited: {racks: [rack(), cleared(9), rack({highRun: 6}), ...blanks(9)]},
+    edited: {
+      racks: [
+        rack(),
+        cleared(9),
+        rack({highRun: 6, winner: 'me'}),
+        ...blanks(9),
+      ],
+    },
   },
   'snooker best of 7 with breaks of 34 and 52': {
     async log() {
@@ -100,7 +107,7 @@ const CASES = {
       racks: [rack({highRun: 34}), ...blanks(2), rack({highRun: 52}), rack()],
     },
     heading: 'Snooker · Best of 7',
-    figures: ['High run: 52 points, frame 4', 'You: 4 frames won'],
+    figures: ['Highest break: 52 points, frame 4', 'You: 4 frames won'],
     async edit() {
       await tap('Frames…');
       await type({'Frame 4 run': ''});
@@ -111,8 +118,8 @@ const CASES = {
     async log() {
       await tap('Straight pool', 'Race to 100');
       await type({'My score': 61, 'Opponent score': 100});
-      await tap('Racks…');
-      await type({'Rack 1 run': 28});
+      await tap('Innings,…');
+      await type({'Inning 1 run': 28});
     },
     saved: {
       raceTo: 100,
@@ -122,7 +129,7 @@ const CASES = {
       racks: [rack({highRun: 28})],
     },
     heading: 'Straight pool · Race to 100',
-    figures: ['High run: 28 balls, rack 1', 'You: 61 points'],
+    figures: ['High run: 28 balls, inning 1', 'You: 61 points'],
     edit: () => tap('Add one for me'),
     edited: {myScore: 62},
   },

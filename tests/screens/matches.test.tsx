@@ -106,8 +106,8 @@ describe('Rivals', () => {
     const figures = [
       'Head-to-head: 1-1, 50% won',
       'Last meeting: 3–5, Loss · 3 Dec 2026',
-      'Best run: 9 balls · 9-ball',
-      'Break-and-runs: 1',
+      'Your best run: 9 balls · 9-ball',
+      'Your break-and-runs: 1',
       '9-ball: 100%, 1 won, 0 lost',
       '8-ball: 0%, 0 won, 1 lost',
     ];

@@ -18,7 +18,7 @@ import {at, backup, match, rack} from '../support/records';
 
 jest.mock('i18n', () => ({t: jest.fn(jest.requireActual('i18n').t)}));
 
-const rowCount = () => all(/^Edit (rack|frame) \d+$/).length;
+const rowCount = () => all(/^Edit (rack|frame|inning) \d+$/).length;
 const savedRacks = async () => {
   await tap('Save…');
   return (await stored('matches'))[0].racks;
@@ -38,7 +38,7 @@ test('there is a row per rack played, and an untouched section stores nothing', 
   expect(rowCount()).toBe(55);
   await tap('Race to 3', 'Won 3–1');
   expect(rowCount()).toBe(4);
-  await tap('Straight pool');
+  await tap('Score in points');
   expect(rowCount()).toBe(1);
   expect(await savedRacks()).toEqual([]);
 });
@@ -78,9 +78,9 @@ test('a break-and-run fills only an empty run, and takes only that run away agai
     '10-ball',
   );
   expect(await savedRacks()).toEqual([
-    rack({breakAndRun: true, highRun: 5}),
+    rack({breakAndRun: true, highRun: 5, winner: 'me'}),
     rack(),
-    rack({breakAndRun: true, highRun: 10}),
+    rack({breakAndRun: true, highRun: 10, winner: 'me'}),
   ]);
 });
 
@@ -122,6 +122,48 @@ test('starring and unstarring a rack stores nothing', async () => {
   await openRacks('9-ball', 'Race to 5', 'Won 5–3');
   await tap('Rack 2 break-and-run', 'Rack 2 break-and-run');
   expect(await savedRacks()).toEqual([]);
+});
+
+test('Nothing to record stores the racks', async () => {
+  await openRacks('9-ball', 'Race to 3', 'Won 3–1');
+  await tap('Nothing to record');
+  expect(await savedRacks()).toEqual(Array(4).fill(rack()));
+});
+
+async function openAgainstSam() {
+  await launchWith(backup());
+  await tap('Log match', '9-ball', 'Sam T.', 'Race to 5', 'Won 5–2', 'Racks…');
+}
+
+test.each([
+  ['Alternate break', '0%, 0 in 4 breaks'],
+  ['Winner breaks', '0%, 0 in 5 breaks'],
+  ['Loser breaks', '0%, 0 in 3 breaks'],
+])(
+  'naming the first breaker gives a match its rate: %s',
+  async (order, rate) => {
+    await openAgainstSam();
+    await tap('I break', order);
+    expect(await savedRacks()).toHaveLength(7);
+    expect(has(`Break-and-run rate: ${rate}`)).toBe(true);
+  },
+);
+
+test('rows that disagree with the score or the breaks warn while the section is closed', async () => {
+  await openAgainstSam();
+  await tap('I break', 'Rack 2 break-and-run', 'Edit rack 7', 'Remove rack 7');
+  for (const number of [3, 4, 5]) {
+    await tap(`Edit rack ${number}`, `They won rack ${number}`);
+  }
+  await tap('Racks…');
+  const warnings = [
+    'There are 6 rows, but the score adds up to 7',
+    'More racks are marked as theirs (3) than they won (2)',
+    'Rack 2 has a break-and-run, but it was the opponent’s break',
+  ];
+  expect(warnings.filter(shows)).toEqual(warnings);
+  await tap('Fit the rows to the score');
+  expect(await savedRacks()).toHaveLength(7);
 });
 
 test('warnings show and never block', async () => {

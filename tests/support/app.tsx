@@ -102,6 +102,14 @@ export async function tap(...labels) {
   }
 }
 
+/** Slowly enough that no tap is taken for a double one. */
+export async function tapApart(...labels) {
+  for (const label of labels) {
+    await tap(label);
+    await wait(400);
+  }
+}
+
 export async function tab(name) {
   fireEvent.press(screen.getByRole('tab', {name}));
   await wait();

@@ -99,6 +99,38 @@ export function makeMatch(random, playedAt, opponents, winShare = 0.58) {
   };
 }
 
+/** The same match as scored live or in points: with breaks, and some or all winners. */
+export function withPlay(random, match) {
+  const sides = [
+    ...Array(match.myScore).fill('me'),
+    ...Array(match.oppScore).fill('opponent'),
+  ];
+  const isInnings = match.discipline === 'straight_pool';
+  const last = match.result === 'win' ? sides.shift() : sides.pop();
+  const winners = sides
+    .map(side => [random.next(), side])
+    .sort(([a], [b]) => a - b)
+    .map(([, side]) => side);
+  winners.push(last);
+  const known = random.pick([0, 0.7, 1, 1]);
+  return {
+    ...match,
+    inPoints: match.discipline.endsWith('_ball') && random.chance(0.1),
+    innings: isInnings && random.chance(0.7) ? 3 + random.below(30) : null,
+    breaks: random.chance(0.8)
+      ? {
+          order: random.pick(['alternate', 'winner', 'loser']),
+          first: random.pick(['me', 'opponent']),
+        }
+      : null,
+    racks: match.racks.map((rack, index) => ({
+      ...rack,
+      breakAndRun: rack.breakAndRun && winners[index] === 'me',
+      winner: !isInnings && random.chance(known) ? winners[index] : null,
+    })),
+  };
+}
+
 export function makeHistory({
   seed = 1,
   matches = 0,

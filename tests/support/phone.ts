@@ -50,6 +50,7 @@ export class Phone {
   billing = new LocalBilling(() => this.now);
   reminders = new LocalReminders(() => this.now);
   files = new LocalFiles();
+  isAwake = false;
   idsGiven = 0;
 
   subscribed() {
@@ -68,6 +69,12 @@ export class Phone {
       billing: this.billing,
       reminders: this.reminders,
       files: this.files,
+      screen: {
+        keepAwake: () => {
+          this.isAwake = true;
+          return () => (this.isAwake = false);
+        },
+      },
       clock: {now: () => this.now, timeZone: () => this.timeZone},
       newId: () => `id-${String(++this.idsGiven).padStart(6, '0')}`,
       describeEvent,

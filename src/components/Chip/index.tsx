@@ -4,6 +4,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors, radii, spacing, type Color} from 'theme';
+import type {Typeface} from 'theme/typography';
 
 interface Props extends TouchableProps {
   /** What it shows, when that is shorter than its name. */
@@ -12,10 +13,13 @@ interface Props extends TouchableProps {
   leading?: ReactNode;
   color?: Color;
   /** The fill while selected. */
-  fill?: 'red' | 'green';
+  fill?: 'red' | 'green' | 'gold';
+  /** A lesser choice, drawn as an outline like a button. */
+  isQuiet?: boolean;
+  face?: Typeface;
 }
 
-/** A choice when it has `isSelected`, and otherwise a quiet button. */
+/** A filled choice when it has `isSelected`, and otherwise an outlined button. */
 export function Chip({
   label,
   text = label,
@@ -23,20 +27,27 @@ export function Chip({
   leading,
   color = 'text',
   fill = 'red',
+  isQuiet,
+  face = 'label',
   style,
   ...rest
 }: Props) {
-  const onFill = fill === 'green' ? 'onBright' : 'text';
+  const onFill = fill === 'red' ? 'text' : 'onBright';
   const ink = rest.isSelected ? onFill : color;
   return (
     <Touchable
       label={label}
-      style={[styles.chip, rest.isSelected && styles[fill], style]}
+      style={[
+        styles.chip,
+        rest.isSelected === false && !isQuiet && styles.choice,
+        rest.isSelected && styles[fill],
+        style,
+      ]}
       {...rest}>
       {leading}
       {icon && <Icon name={icon} color={ink} size={18} />}
       {text !== '' && (
-        <Text face="label" color={ink} style={styles.text}>
+        <Text face={face} color={ink} style={styles.text}>
           {text}
         </Text>
       )}
@@ -57,9 +68,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.chip,
   },
+  choice: {backgroundColor: colors.chip, borderColor: colors.track},
   red: {backgroundColor: colors.red, borderColor: colors.red},
   green: {backgroundColor: colors.green, borderColor: colors.green},
+  gold: {backgroundColor: colors.gold, borderColor: colors.gold},
   text: {flexShrink: 1, minWidth: 0, textAlign: 'center'},
 });

@@ -15,10 +15,13 @@ interface Props {
   detail?: string | null;
   /** The detail is the value's unit, and is spoken with it. */
   isUnit?: boolean;
+  /** A hero's small print. */
+  note?: string;
   variant?: 'half' | 'third' | 'hero' | 'line';
   onPress?(): void;
 }
 
+const LONGEST_NUMERAL = 7;
 const TILE_WIDTHS = {half: 132, third: 90};
 
 /** A statistic, spoken as "Win rate: 62%, 41–25". */
@@ -27,12 +30,13 @@ export function Figure({
   value,
   detail,
   isUnit,
+  note,
   variant = 'half',
   onPress,
 }: Props) {
   const scale = useTextScale();
   const shown = value ?? t('common.notRecorded');
-  const name = `${label}: ${shown}${detail ? `${isUnit ? '' : ','} ${detail}` : ''}`;
+  const name = `${label}: ${shown}${detail ? `${isUnit ? '' : ','} ${detail}` : ''}${note ? `. ${note}` : ''}`;
   const style =
     variant === 'half' || variant === 'third'
       ? [
@@ -58,16 +62,27 @@ export function Figure({
           {label}
         </Text>
         <Text
-          face={variant === 'hero' ? 'hero' : 'figure'}
+          face={
+            variant === 'hero'
+              ? 'hero'
+              : String(shown).length > LONGEST_NUMERAL
+                ? 'title'
+                : 'figure'
+          }
           color={variant === 'hero' ? 'gold' : 'text'}>
           {shown}
         </Text>
         {detail ? (
           <Text
-            face="caption"
-            color="muted"
+            face={variant === 'hero' ? 'label' : 'caption'}
+            color={variant === 'hero' ? 'text' : 'muted'}
             style={variant === 'hero' && layout.centeredText}>
             {detail}
+          </Text>
+        ) : null}
+        {note ? (
+          <Text face="caption" color="muted" style={layout.centeredText}>
+            {note}
           </Text>
         ) : null}
         {onPress && (

@@ -5,16 +5,18 @@ import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors, glows, radii, spacing} from 'theme';
+import {useTitleFace} from 'theme/useTitleFace';
 
 interface Props extends TouchableProps {
   icon?: IconName;
   isBusy?: boolean;
 }
 
-export function MainButton({icon, isBusy, ...rest}: Props) {
+export function MainButton({icon, isBusy, style, ...rest}: Props) {
+  const face = useTitleFace(rest.label);
   const gradientId = useId();
   return (
-    <Touchable style={styles.button} aria-busy={isBusy} {...rest}>
+    <Touchable style={[styles.button, style]} aria-busy={isBusy} {...rest}>
       <View style={styles.backdrop} aria-hidden>
         <Svg width="100%" height="100%">
           <Defs>
@@ -29,7 +31,7 @@ export function MainButton({icon, isBusy, ...rest}: Props) {
       </View>
       {isBusy && <ActivityIndicator aria-hidden color={colors.gold} />}
       {icon && <Icon name={icon} color="gold" size={22} />}
-      <Text face="title" color="gold" style={styles.text}>
+      <Text face={face} color="gold" style={styles.text}>
         {rest.label}
       </Text>
     </Touchable>

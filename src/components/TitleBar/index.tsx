@@ -5,6 +5,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {colors, glows, radii, spacing} from 'theme';
+import {useTitleFace} from 'theme/useTitleFace';
 
 export interface TitleBarProps {
   title: string;
@@ -28,7 +29,11 @@ export function TitleBar({title, onBack, isForm, actions}: TitleBarProps) {
           </Touchable>
         )}
       </View>
-      <Text role="heading" face="title" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        face={useTitleFace(title)}
+        numberOfLines={2}
+        style={styles.title}>
         {title}
       </Text>
       <View style={[styles.side, styles.actions]}>{actions}</View>

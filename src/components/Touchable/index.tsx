@@ -17,11 +17,19 @@ export interface TouchableProps extends Omit<
   label: string;
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** How it looks while disabled; by default, faded. */
+  disabledStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: named, thumb-sized, and visibly pressed. */
-export function Touchable({label, isSelected, style, ...rest}: TouchableProps) {
+export function Touchable({
+  label,
+  isSelected,
+  style,
+  disabledStyle = styles.disabled,
+  ...rest
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
@@ -31,7 +39,7 @@ export function Touchable({label, isSelected, style, ...rest}: TouchableProps) {
         styles.target,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled,
+        rest.disabled && disabledStyle,
       ]}
       {...rest}
     />

@@ -1,55 +1,22 @@
-import {numberText} from 'core/input/text';
-import {
-  RULES,
-  rulesOf,
-  type Discipline,
-  type DisciplineRules,
-} from 'core/matches/disciplines';
-import type {Result, Score, Targets} from 'core/matches/match';
+import {rulesOf, type DisciplineRules} from 'core/matches/disciplines';
+import type {Result, Score, Side} from 'core/matches/match';
 import {resultByScore} from 'core/matches/result';
-import type {Habits} from './habits';
-import {usualRace, type MatchEntry} from './matchEntry';
-import {BLANK_RACK, inDiscipline, stepCount, type RackEntry} from './rackEntry';
+import type {MatchEntry, OpponentChoice} from './matchEntry';
+import {BLANK_RACK, stepCount, type RackEntry} from './rackEntry';
 import {playedIn, scoreOf, shownRacks} from './readEntry';
 
 /** What one tap does to the form. */
 export type Change = (entry: MatchEntry) => Partial<MatchEntry>;
 
-export const chooseDiscipline =
-  (discipline: Discipline, habits: Habits): Change =>
-  entry => ({
-    discipline,
-    raceTo: entry.isRaceChosen ? entry.raceTo : usualRace(habits, discipline),
-    racks: entry.racks.map(rack =>
-      inDiscipline(rack, rulesOf(entry.discipline), RULES[discipline]),
-    ),
-  });
-
-// A winner named under one format says nothing about another.
-const switchFormat = (entry: MatchEntry, format: MatchEntry['format']) => ({
-  format,
-  namedResult: entry.format === format ? entry.namedResult : null,
-});
-
-export const chooseRace =
-  (raceTo: string): Change =>
-  entry => ({...switchFormat(entry, 'race'), raceTo, isRaceChosen: true});
-
-export const chooseHandicap =
-  (targets: Targets | null): Change =>
-  entry => ({
-    ...switchFormat(entry, 'handicap'),
-    myTarget: entry.myTarget || numberText(targets?.myTarget),
-    oppTarget: entry.oppTarget || numberText(targets?.oppTarget),
-  });
-
-export const chooseForfeit: Change = entry => ({
-  ...switchFormat(entry, 'forfeit'),
-  myScore: entry.myScore.trim() || '0',
-  oppScore: entry.oppScore.trim() || '0',
-});
-
-export const backToRace: Change = entry => switchFormat(entry, 'race');
+/** Solo, every break is the player's; against a rival that is no longer known. */
+export const chooseOpponent =
+  (opponent: OpponentChoice): Change =>
+  entry => {
+    const isSolo = opponent.kind === 'solo';
+    return isSolo === (entry.opponent?.kind === 'solo')
+      ? {opponent}
+      : {opponent, firstBreaker: isSolo ? 'me' : null};
+  };
 
 /** Agreeing with the score is no override, so the result follows the score again. */
 function overrideOf(entry: MatchEntry) {
@@ -91,12 +58,13 @@ export const changeRack =
   ): Change =>
   entry => ({
     racks: shownRacks(entry).map((rack, other) =>
-      other === index ? change(rack, rulesOf(entry.discipline)) : rack,
+      other === index ? change(rack, rulesOf(entry)) : rack,
     ),
   });
 
 export const addRack: Change = entry => ({
   racks: [...shownRacks(entry), BLANK_RACK],
+  keepsRacks: true,
   rowsHeldAt: playedIn(entry),
 });
 
@@ -106,5 +74,13 @@ export const removeRack =
     racks: shownRacks(entry).filter((_, other) => other !== index),
     rowsHeldAt: playedIn(entry),
   });
+
+/** Naming the first breaker stores the racks. Naming them again takes both back. */
+export const toggleFirstBreaker =
+  (side: Side): Change =>
+  entry =>
+    side === entry.firstBreaker
+      ? {firstBreaker: null, keepsRacks: false}
+      : {firstBreaker: side, keepsRacks: true};
 
 export const fitRowsToScore: Change = () => ({rowsHeldAt: null});

@@ -1,20 +1,39 @@
-import {searchKey} from 'core/input/text';
-import type {Discipline} from 'core/matches/disciplines';
+import {nameKey, searchKey} from 'core/input/text';
+import {
+  DISCIPLINES,
+  rulesOf,
+  type Discipline,
+  type Game,
+} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {allItems, memoByReference, type Paged} from 'core/paging';
 import type {Tally} from 'core/paging/runningTally';
 import type {Opponent} from 'core/rivals/opponent';
 
+/** How a discipline is played in one unit: its last format, and how often each race. */
+interface FormatHabits {
+  last: Match | null;
+  races: Record<number, number>;
+}
+
+interface DisciplineHabits {
+  last: Match;
+  lastWithBreaks: Match | null;
+  plain: FormatHabits;
+  inPoints: FormatHabits;
+}
+
 /** The latest logged match of each kind; the form's defaults come from these. */
 export interface Habits {
   last: Match | null;
-  lastRaced: Partial<Record<Discipline, Match>>;
+  byDiscipline: Partial<Record<Discipline, DisciplineHabits>>;
   byRival: Map<string, Match>;
   byVenue: Map<string, Match>;
   byHandicap: Map<string, Match>;
 }
 
 const VENUE_SUGGESTIONS = 3;
+const RACE_CHIPS = 4;
 
 const isNewer = (match: Match, known: Match | null | undefined) =>
   !known || match.createdAt >= known.createdAt;
@@ -28,10 +47,34 @@ function remember(latest: Map<string, Match>, key: string, match: Match) {
 const handicapKey = (opponentId: string, discipline: Discipline) =>
   `${discipline}/${opponentId}`;
 
+function countDiscipline({byDiscipline}: Habits, match: Match) {
+  const own = (byDiscipline[match.discipline] ??= {
+    last: match,
+    lastWithBreaks: null,
+    plain: {last: null, races: {}},
+    inPoints: {last: null, races: {}},
+  });
+  if (isNewer(match, own.last)) {
+    own.last = match;
+  }
+  if (match.breaks && !match.isSolo && isNewer(match, own.lastWithBreaks)) {
+    own.lastWithBreaks = match;
+  }
+  const format = match.inPoints ? own.inPoints : own.plain;
+  if (!match.forfeit && isNewer(match, format.last)) {
+    format.last = match;
+  }
+  if (match.raceTo !== null) {
+    format.races[match.raceTo] = (format.races[match.raceTo] ?? 0) + 1;
+  }
+}
+
+const copyFormat = ({last, races}: FormatHabits) => ({last, races: {...races}});
+
 export const habitsTally: Tally<Match, Habits> = {
   start: () => ({
     last: null,
-    lastRaced: {},
+    byDiscipline: {},
     byRival: new Map(),
     byVenue: new Map(),
     byHandicap: new Map(),
@@ -41,10 +84,7 @@ export const habitsTally: Tally<Match, Habits> = {
     if (isNewer(match, habits.last)) {
       habits.last = match;
     }
-    const choseRace = !handicap && !match.forfeit;
-    if (choseRace && isNewer(match, habits.lastRaced[discipline])) {
-      habits.lastRaced[discipline] = match;
-    }
+    countDiscipline(habits, match);
     if (venue !== '') {
       remember(habits.byVenue, venue, match);
     }
@@ -57,19 +97,73 @@ export const habitsTally: Tally<Match, Habits> = {
   },
   copy: habits => ({
     last: habits.last,
-    lastRaced: {...habits.lastRaced},
+    byDiscipline: Object.fromEntries(
+      Object.entries(habits.byDiscipline).map(([discipline, own]) => [
+        discipline,
+        {
+          ...own,
+          plain: copyFormat(own.plain),
+          inPoints: copyFormat(own.inPoints),
+        },
+      ]),
+    ),
     byRival: new Map(habits.byRival),
     byVenue: new Map(habits.byVenue),
     byHandicap: new Map(habits.byHandicap),
   }),
 };
 
-export const lastHandicap = (
+export const lastHandicapMatch = (
   habits: Habits,
   opponentId: string,
   discipline: Discipline,
+) => habits.byHandicap.get(handicapKey(opponentId, discipline)) ?? null;
+
+const formatHabits = ({byDiscipline}: Habits, {discipline, inPoints}: Game) =>
+  discipline && byDiscipline[discipline]?.[inPoints ? 'inPoints' : 'plain'];
+
+/** The last match whose format can be used again; in either unit, unless one is given. */
+export function lastFormat(
+  habits: Habits,
+  discipline: Discipline | null,
+  inPoints?: boolean,
+) {
+  const [plain, points] = [false, true].map(unit =>
+    unit === (inPoints ?? unit)
+      ? formatHabits(habits, {discipline, inPoints: unit})?.last
+      : null,
+  );
+  return (points && isNewer(points, plain) ? points : plain) ?? null;
+}
+
+export const usualBreakOrder = (
+  {byDiscipline}: Habits,
+  discipline: Discipline | null,
 ) =>
-  habits.byHandicap.get(handicapKey(opponentId, discipline))?.handicap ?? null;
+  (discipline && byDiscipline[discipline]?.lastWithBreaks?.breaks?.order) ??
+  'alternate';
+
+/** The races played most, filled up with the defaults, in rising order. */
+export function usualRaces(habits: Habits, game: Game) {
+  const played = Object.entries(formatHabits(habits, game)?.races ?? {})
+    .sort(([, first], [, second]) => second - first)
+    .map(([race]) => Number(race));
+  return [...new Set([...played, ...rulesOf(game).defaultRaces])]
+    .slice(0, RACE_CHIPS)
+    .sort((first, second) => first - second);
+}
+
+/** `leading` first, then the player's own from the last logged, then the rest. */
+export function disciplinesByRecency(
+  {byDiscipline}: Habits,
+  leading: Discipline | null,
+) {
+  const rank = (discipline: Discipline) =>
+    discipline === leading
+      ? Number.MAX_SAFE_INTEGER
+      : (byDiscipline[discipline]?.last.createdAt ?? Number.MIN_SAFE_INTEGER);
+  return [...DISCIPLINES].sort((first, second) => rank(second) - rank(first));
+}
 
 /** A rival who was just added is as recent as one who was just played. */
 export const rivalsByRecency = (opponents: Paged<Opponent>, habits: Habits) =>
@@ -90,16 +184,25 @@ export function searchRivals(rivals: readonly Opponent[], query: string) {
     : rivals.filter(rival => searchKeyOfRival(rival).includes(wanted));
 }
 
-const recentVenues = memoByReference((habits: Habits) =>
+/** Spellings that differ only in case or spacing are one venue, spelt as last time. */
+const recentVenues = memoByReference((habits: Habits) => {
+  const venues = new Map<string, {venue: string; key: string}>();
   [...habits.byVenue.values()]
     .sort((first, second) => second.createdAt - first.createdAt)
-    .map(({venue}) => ({venue, key: searchKey(venue)})),
-);
+    .forEach(({venue}) => {
+      if (!venues.has(nameKey(venue))) {
+        venues.set(nameKey(venue), {venue, key: searchKey(venue)});
+      }
+    });
+  return venues;
+});
 
-/** Past venues that fit what is typed; the others, once it names one whole. */
+/** Past venues that fit what is typed; the others, once it is one of them. */
 export function suggestVenues(habits: Habits, typed: string) {
-  const wanted = habits.byVenue.has(typed) ? '' : searchKey(typed);
-  return recentVenues(habits)
+  const venues = recentVenues(habits);
+  const wanted =
+    venues.get(nameKey(typed))?.venue === typed ? '' : searchKey(typed);
+  return [...venues.values()]
     .filter(({venue, key}) => venue !== typed && key.includes(wanted))
     .slice(0, VENUE_SUGGESTIONS)
     .map(({venue}) => venue);

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
-import {listOf, orNull} from 'core/career/fields';
+import {orNull} from 'core/career/fields';
 import {numberText} from 'core/input/text';
-import {DISCIPLINES, RULES, type Discipline} from 'core/matches/disciplines';
-import {BREAK_ORDERS, RESULTS, SIDES, type Match} from 'core/matches/match';
+import {racksPlayed} from 'core/matches/breaks';
+import {DISCIPLINES} from 'core/matches/disciplines';
+import {RESULTS, type Match} from 'core/matches/match';
 import {resultByScore, targetsOf} from 'core/matches/result';
-import {racksPlayed} from 'core/matches/warnings';
 import type {Opponent} from 'core/rivals/opponent';
-import type {Habits} from './habits';
-import {RackEntrySchema, toRackEntry} from './rackEntry';
+import {SCORED_FIELDS, TapLogSchema} from 'core/scoreboard/tap';
+import {isSameDay} from 'core/time';
+import {lastFormat, usualBreakOrder, type Habits} from './habits';
+import {toRackEntry} from './rackEntry';
 
 /** A rival with no id is created when the match saves. */
 const OpponentChoiceSchema = v.union([
@@ -38,33 +40,36 @@ export const MatchEntrySchema = v.object({
   format: v.picklist(['race', 'handicap', 'forfeit']),
   /** Empty for no race. */
   raceTo: v.string(),
-  /** A race that the player chose outlives a change of discipline. */
+  /** A format that the player chose outlives a change of discipline, in the same unit. */
   isRaceChosen: v.boolean(),
   myTarget: v.string(),
   oppTarget: v.string(),
   inPoints: v.optional(v.boolean(), false),
-  myScore: v.string(),
-  oppScore: v.string(),
+  ...SCORED_FIELDS,
   /** The winner of a forfeit, or an override where there is no race. */
   namedResult: v.nullable(v.picklist(RESULTS)),
-  breakOrder: v.optional(v.picklist(BREAK_ORDERS), 'alternate'),
-  firstBreaker: orNull(v.picklist(SIDES)),
-  innings: v.optional(v.string(), ''),
-  racks: listOf(RackEntrySchema),
-  /** Stores the rows even if all are blank. */
-  keepsRacks: v.boolean(),
+
   /** While this many racks are played, the rows stay as the player left them. */
   rowsHeldAt: v.nullable(v.number()),
   playedAt: v.number(),
   venue: v.string(),
   isLeague: v.boolean(),
   notes: v.string(),
+  /** "racks" is the form with its racks open. */
+  view: v.optional(v.picklist(['form', 'racks', 'scoreboard']), 'form'),
+  tapLog: orNull(TapLogSchema),
 });
 
 export type MatchEntry = v.InferOutput<typeof MatchEntrySchema>;
 
-export const usualRace = (habits: Habits, discipline: Discipline | null) =>
-  numberText(discipline && habits.lastRaced[discipline]?.raceTo);
+/** A match's race or handicap, and its unit, as the form holds them. */
+export const formatOf = (match: Match | null) => ({
+  format: match?.handicap ? ('handicap' as const) : ('race' as const),
+  raceTo: numberText(match?.raceTo),
+  myTarget: numberText(match?.handicap?.myTarget),
+  oppTarget: numberText(match?.handicap?.oppTarget),
+  inPoints: match?.inPoints ?? false,
+});
 
 export function newEntry(
   id: string,
@@ -77,16 +82,12 @@ export function newEntry(
     id,
     eventId: null,
     opponent: null,
-    format: 'race',
-    raceTo: usualRace(habits, discipline),
+    ...formatOf(lastFormat(habits, discipline)),
     isRaceChosen: false,
-    myTarget: '',
-    oppTarget: '',
     myScore: '',
     oppScore: '',
     namedResult: null,
-    inPoints: false,
-    breakOrder: 'alternate',
+    breakOrder: usualBreakOrder(habits, discipline),
     firstBreaker: null,
     innings: '',
     racks: [],
@@ -96,22 +97,29 @@ export function newEntry(
     venue: habits.last?.venue ?? '',
     isLeague: false,
     notes: '',
+    view: 'form',
+    tapLog: null,
     ...prefilled,
     discipline,
   };
 }
 
-/** What "Log another" carries over. A forfeit or handicap has no race to carry. */
-export const carriedOver = (match: Match): Partial<MatchEntry> => ({
+/** What "Log another" carries over. Only a player who is entering past matches keeps the date. */
+export const carriedOver = (
+  match: Match,
+  isJustLogged: boolean,
+  now: number,
+): Partial<MatchEntry> => ({
   discipline: match.discipline,
   venue: match.venue,
   isLeague: match.isLeague,
-  playedAt: match.playedAt,
-  ...(!match.forfeit && !match.handicap && {raceTo: numberText(match.raceTo)}),
+  ...(isJustLogged &&
+    !isSameDay(match.playedAt, now) && {playedAt: match.playedAt}),
+  ...(!match.forfeit && formatOf(match)),
 });
 
 export function toEntry(match: Match, rivalName: string): MatchEntry {
-  const {opponentId: id, handicap, forfeit} = match;
+  const {opponentId: id, forfeit} = match;
   const hasRacks = match.racks.length > 0;
   const isOverridden =
     !targetsOf(match) && match.result !== resultByScore(match);
@@ -123,18 +131,15 @@ export function toEntry(match: Match, rivalName: string): MatchEntry {
       id === null
         ? {kind: match.isSolo ? 'solo' : 'unknown'}
         : {kind: 'rival', id, name: rivalName},
-    format: forfeit ? 'forfeit' : handicap ? 'handicap' : 'race',
-    raceTo: numberText(match.raceTo),
+    ...formatOf(match),
+    ...(forfeit && {format: 'forfeit'}),
     isRaceChosen: true,
-    myTarget: numberText(handicap?.myTarget),
-    oppTarget: numberText(handicap?.oppTarget),
     myScore: numberText(match.myScore),
     oppScore: numberText(match.oppScore),
     namedResult: forfeit || isOverridden ? match.result : null,
     racks: match.racks.map(toRackEntry),
     keepsRacks: hasRacks,
-    rowsHeldAt: hasRacks ? racksPlayed(match, RULES[match.discipline]) : null,
-    inPoints: match.inPoints,
+    rowsHeldAt: hasRacks ? racksPlayed(match, match) : null,
     breakOrder: match.breaks?.order ?? 'alternate',
     firstBreaker: match.breaks?.first ?? null,
     innings: numberText(match.innings),
@@ -142,5 +147,7 @@ export function toEntry(match: Match, rivalName: string): MatchEntry {
     venue: match.venue,
     isLeague: match.isLeague,
     notes: match.notes,
+    view: 'form',
+    tapLog: null,
   };
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {orNull} from 'core/career/fields';
 import {numberText, parseNumber} from 'core/input/text';
 import type {DisciplineRules} from 'core/matches/disciplines';
-import {SIDES, type Rack} from 'core/matches/match';
+import {SIDES, type Rack, type Side} from 'core/matches/match';
 import {memoByReference} from 'core/paging';
 
 export const RACK_FIELDS = [
@@ -19,17 +19,28 @@ export const RackEntrySchema = v.object({
   ...v.entriesFromList(RACK_FIELDS, v.string()),
   breakAndRun: v.boolean(),
   winner: orNull(v.picklist(SIDES)),
+  /** Only the star names the winner, who leaves with it. */
+  isWinnerImplied: v.optional(v.boolean(), false),
 });
 
 export type RackEntry = v.InferOutput<typeof RackEntrySchema>;
 
-export type RackTap = 'breakAndRun' | 'safetyMade' | 'safetyMissed' | 'foul';
+export const COUNTED_TAPS = ['safetyMade', 'safetyMissed', 'foul'] as const;
 
-const countText = (count: number) => (count === 0 ? '' : String(count));
+export type RackTap = 'breakAndRun' | (typeof COUNTED_TAPS)[number];
+
+export const tapCounts = (rack: Rack) => ({
+  safetyMade: rack.safetiesSuccessful,
+  safetyMissed: rack.safetiesAttempted - rack.safetiesSuccessful,
+  foul: rack.fouls,
+});
+
+export const countText = (count: number) => (count === 0 ? '' : String(count));
 
 export const toRackEntry = (rack: Rack): RackEntry => ({
   breakAndRun: rack.breakAndRun,
   winner: rack.winner,
+  isWinnerImplied: false,
   highRun: countText(rack.highRun),
   safetiesAttempted: countText(rack.safetiesAttempted),
   safetiesSuccessful: countText(rack.safetiesSuccessful),
@@ -39,6 +50,7 @@ export const toRackEntry = (rack: Rack): RackEntry => ({
 export const BLANK_RACK: RackEntry = {
   breakAndRun: false,
   winner: null,
+  isWinnerImplied: false,
   highRun: '',
   safetiesAttempted: '',
   safetiesSuccessful: '',
@@ -54,10 +66,20 @@ export const readRack = memoByReference((entry: RackEntry): Rack => ({
   winner: entry.winner,
 }));
 
-export const isBlankRack = (entry: RackEntry) =>
-  !entry.breakAndRun &&
-  entry.winner === null &&
-  RACK_FIELDS.every(field => readRack(entry)[field] === 0);
+export const isBlankRack = memoByReference(
+  (entry: RackEntry) =>
+    !entry.breakAndRun &&
+    entry.winner === null &&
+    RACK_FIELDS.every(field => readRack(entry)[field] === 0),
+);
+
+export function withoutBlankEnd(rows: readonly RackEntry[]) {
+  let length = rows.length;
+  while (length > 0 && isBlankRack(rows[length - 1]!)) {
+    length--;
+  }
+  return rows.slice(0, length);
+}
 
 export const stepCount = (text: string, step: number) =>
   String(Math.max(0, (parseNumber(text) || 0) + step));
@@ -79,12 +101,31 @@ export const inDiscipline = (
 function toggleStar(entry: RackEntry, rules: DisciplineRules): RackEntry {
   if (entry.breakAndRun) {
     const highRun = hasImpliedRun(entry, rules) ? '' : entry.highRun;
-    return {...entry, breakAndRun: false, highRun};
+    const winner = entry.isWinnerImplied ? null : entry.winner;
+    return {
+      ...entry,
+      breakAndRun: false,
+      highRun,
+      winner,
+      isWinnerImplied: false,
+    };
   }
   const isEmpty = readRack(entry).highRun === 0;
   const highRun = isEmpty ? numberText(rules.clearance) : entry.highRun;
-  return {...entry, breakAndRun: true, highRun};
+  const isWinnerImplied = entry.winner === null;
+  return {...entry, breakAndRun: true, highRun, winner: 'me', isWinnerImplied};
 }
+
+/** A rack that is not the player's was no break-and-run. */
+export const withWinner = (
+  entry: RackEntry,
+  winner: Side | null,
+  rules: DisciplineRules,
+): RackEntry => ({
+  ...(entry.breakAndRun && winner !== 'me' ? toggleStar(entry, rules) : entry),
+  winner,
+  isWinnerImplied: false,
+});
 
 export function tapRack(
   entry: RackEntry,

@@ -18,6 +18,8 @@ export type ProblemCode =
   | 'raceTie'
   | 'raceMismatch'
   | 'handicapMismatch'
+  | 'pointsMismatch'
+  | 'notInPoints'
   | 'resultMismatch'
   | 'conflictingFormats'
   | 'soloWithRival'

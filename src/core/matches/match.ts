@@ -52,7 +52,8 @@ export type Targets = NonNullable<Match['handicap']>;
 export type Score = Pick<Match, 'myScore' | 'oppScore'>;
 
 /** The fields that decide who won. */
-export type Scoreline = Score & Pick<Match, 'raceTo' | 'handicap' | 'forfeit'>;
+export type Scoreline = Score &
+  Pick<Match, 'raceTo' | 'handicap' | 'forfeit' | 'inPoints'>;
 
 export const MATCH_LIMITS = {
   score: 9999,

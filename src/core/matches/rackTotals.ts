@@ -6,7 +6,7 @@ export interface RackTotals {
   highRun: number;
   highRunIndex: number;
   breakAndRuns: number;
-  breakAndRunsInARow: number;
+
   safetiesAttempted: number;
   safetiesSuccessful: number;
   fouls: number;
@@ -16,8 +16,7 @@ export function totalRacks(racks: readonly Rack[]): RackTotals {
   let highRun = 0;
   let highRunIndex = 0;
   let breakAndRuns = 0;
-  let breakAndRunsInARow = 0;
-  let inARow = 0;
+
   let safetiesAttempted = 0;
   let safetiesSuccessful = 0;
   let fouls = 0;
@@ -29,10 +28,6 @@ export function totalRacks(racks: readonly Rack[]): RackTotals {
     }
     if (rack.breakAndRun) {
       breakAndRuns++;
-      inARow++;
-      breakAndRunsInARow = Math.max(breakAndRunsInARow, inARow);
-    } else {
-      inARow = 0;
     }
     safetiesAttempted += rack.safetiesAttempted;
     safetiesSuccessful += rack.safetiesSuccessful;
@@ -43,7 +38,7 @@ export function totalRacks(racks: readonly Rack[]): RackTotals {
     highRun,
     highRunIndex,
     breakAndRuns,
-    breakAndRunsInARow,
+
     safetiesAttempted,
     safetiesSuccessful,
     fouls,

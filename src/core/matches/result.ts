@@ -13,15 +13,28 @@ export const targetsOf = ({
 export const resultByScore = ({myScore, oppScore}: Score): Result =>
   myScore > oppScore ? 'win' : 'loss';
 
+/** A points handicap can be passed, since one shot may score several. */
+export const mayPassTarget = ({
+  handicap,
+  inPoints,
+}: Pick<Scoreline, 'handicap' | 'inPoints'>) => inPoints && handicap !== null;
+
 function resultByTargets(
-  {myScore, oppScore}: Score,
+  line: Scoreline,
   {myTarget, oppTarget}: Targets,
 ): Result | null {
-  if (myScore === myTarget && oppScore < oppTarget) {
+  const {myScore, oppScore} = line;
+  const hasReached = (score: number, target: number) =>
+    mayPassTarget(line) ? score >= target : score === target;
+  if (hasReached(myScore, myTarget) && oppScore < oppTarget) {
     return 'win';
   }
-  return oppScore === oppTarget && myScore < myTarget ? 'loss' : null;
+  return hasReached(oppScore, oppTarget) && myScore < myTarget ? 'loss' : null;
 }
+
+/** Neither side has reached its target yet. */
+export const isUnderWay = (score: Score, targets: Targets) =>
+  score.myScore < targets.myTarget && score.oppScore < targets.oppTarget;
 
 /** Who won, or why that cannot be told. `named` counts only without a race. */
 export function decideResult(
@@ -32,7 +45,7 @@ export function decideResult(
     return named ?? {code: 'winnerRequired'};
   }
   if (!line.handicap && line.myScore === line.oppScore) {
-    // Under a race, the spec's message comes first and its hint names the tie.
+    // Under a race the message is about the race, and its hint names the tie.
     return line.raceTo === null
       ? {code: 'tie'}
       : {code: 'raceTie', values: {raceTo: line.raceTo}};
@@ -43,7 +56,11 @@ export function decideResult(
   }
   return (
     resultByTargets(line, targets) ?? {
-      code: line.handicap ? 'handicapMismatch' : 'raceMismatch',
+      code: mayPassTarget(line)
+        ? 'pointsMismatch'
+        : line.handicap
+          ? 'handicapMismatch'
+          : 'raceMismatch',
       values: {...targets},
     }
   );

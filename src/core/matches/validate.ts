@@ -4,7 +4,8 @@ import {
   type Problem,
   type Problems,
 } from 'core/input/problems';
-import {rulesOf, type Discipline} from './disciplines';
+import {memoByReference} from 'core/paging';
+import {rulesOf, type Discipline, type Game} from './disciplines';
 import {
   MATCH_LIMITS,
   type Match,
@@ -20,13 +21,7 @@ export interface MatchFacts
     Scoreline,
     Pick<
       Match,
-      | 'playedAt'
-      | 'venue'
-      | 'notes'
-      | 'racks'
-      | 'inPoints'
-      | 'innings'
-      | 'breaks'
+      'playedAt' | 'venue' | 'notes' | 'racks' | 'innings' | 'breaks'
     > {
   discipline: Discipline | null;
   result: Result | null;
@@ -38,11 +33,8 @@ export const checkTarget = (target: number) =>
 export const checkVenue = (venue: string) =>
   checkLength(venue, MATCH_LIMITS.venue);
 
-function checkScore(
-  score: number,
-  discipline: Discipline | null,
-): Problem | null {
-  return score < 0 && rulesOf(discipline).scoreUnit === 'points'
+function checkScore(score: number, game: Game): Problem | null {
+  return score < 0 && rulesOf(game).scoreUnit === 'points'
     ? {code: 'negativePoints'}
     : checkWholeNumber(score, 0, MATCH_LIMITS.score);
 }
@@ -66,6 +58,9 @@ export function checkRack(rack: Rack): Problems {
   });
 }
 
+/** For a form, which validates the same racks again at every tap. */
+export const checkRackOnce = memoByReference(checkRack);
+
 function checkOutcome(facts: MatchFacts): Problem | null {
   const formats = [facts.raceTo !== null, facts.handicap, facts.forfeit];
   if (formats.filter(Boolean).length > 1) {
@@ -81,17 +76,22 @@ function checkOutcome(facts: MatchFacts): Problem | null {
 }
 
 /** The one validator behind the match form and a restored backup. */
-export function checkMatch(facts: MatchFacts): Problems {
+export function checkMatch(
+  facts: MatchFacts,
+  problemsOfRack = checkRack,
+): Problems {
   const {discipline, raceTo, handicap, racks} = facts;
   const numbers = collectProblems({
     raceTo: raceTo !== null && checkTarget(raceTo),
     myTarget: handicap && checkTarget(handicap.myTarget),
     oppTarget: handicap && checkTarget(handicap.oppTarget),
-    myScore: checkScore(facts.myScore, discipline),
-    oppScore: checkScore(facts.oppScore, discipline),
+    myScore: checkScore(facts.myScore, facts),
+    oppScore: checkScore(facts.oppScore, facts),
   });
   const problems = collectProblems({
     discipline: !discipline && {code: 'disciplineRequired'},
+    inPoints: facts.inPoints &&
+      !rulesOf(facts).canScoreInPoints && {code: 'notInPoints'},
     ...numbers,
     result: Object.keys(numbers).length === 0 && checkOutcome(facts),
     racks: racks.length > MATCH_LIMITS.racks && {
@@ -106,7 +106,7 @@ export function checkMatch(facts: MatchFacts): Problems {
     notes: checkLength(facts.notes, MATCH_LIMITS.notes),
   });
   racks.forEach((rack, index) => {
-    const found = checkRack(rack);
+    const found = problemsOfRack(rack);
     for (const field in found) {
       problems[`racks/${index + 1}/${field}`] = found[field];
     }

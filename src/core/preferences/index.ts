@@ -1,9 +1,12 @@
 import * as v from 'valibot';
-import {timeAfter} from 'core/career/fields';
+import {orNull, timeAfter} from 'core/career/fields';
+import {EIGHT_BALL_LEVELS, NINE_BALL_LEVELS} from 'core/matches/skillLevels';
 
 /** The choices that change figures or defaults, and so go into a backup. */
 const ChoicesSchema = v.object({
   countsSolo: v.optional(v.boolean(), true),
+  eightBallLevel: orNull(v.picklist(EIGHT_BALL_LEVELS)),
+  nineBallLevel: orNull(v.picklist(NINE_BALL_LEVELS)),
 });
 
 export type Choices = v.InferOutput<typeof ChoicesSchema>;

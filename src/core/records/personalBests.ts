@@ -1,5 +1,6 @@
 import {inPlayOrder, type Match} from 'core/matches/match';
 import {totalRacks} from 'core/matches/rackTotals';
+import {sequenceOf} from 'core/matches/sequence';
 import {findLast, type Paged} from 'core/paging';
 
 // The least that is worth a badge: one break-and-run is not yet "in a row".
@@ -10,21 +11,25 @@ export interface PersonalBest {
   count: number;
 }
 
+const measure = (match: Match, kind: PersonalBest['kind']) =>
+  kind === 'breakAndRunsInARow'
+    ? sequenceOf(match)[kind]
+    : totalRacks(match.racks)[kind];
+
 /** What the match did better than every earlier one in its discipline. */
 export function personalBests(
   pages: Paged<Match>,
   match: Match,
 ): PersonalBest[] {
-  const totals = totalRacks(match.racks);
   const wasEqualled = ({kind, count}: PersonalBest) =>
     findLast(
       pages,
       other =>
         other.discipline === match.discipline &&
         inPlayOrder(other, match) < 0 &&
-        totalRacks(other.racks)[kind] >= count,
+        measure(other, kind) >= count,
     );
   return (Object.keys(LEAST) as PersonalBest['kind'][])
-    .map(kind => ({kind, count: totals[kind]}))
+    .map(kind => ({kind, count: measure(match, kind)}))
     .filter(best => best.count >= LEAST[best.kind] && !wasEqualled(best));
 }

@@ -1,12 +1,19 @@
 import type {Discipline} from 'core/matches/disciplines';
-import type {Match} from 'core/matches/match';
+import type {Match, Side} from 'core/matches/match';
 import {totalRacks} from 'core/matches/rackTotals';
+import {deficitOf, sequenceOf, type Share} from 'core/matches/sequence';
 import type {Tally} from 'core/paging/runningTally';
 import {biggerWin} from 'core/stats/overview';
-import {monthOf, type Period} from 'core/time';
+import {NO_RESULTS, withResult, type WinLoss} from 'core/stats/rates';
+import {
+  copyHistory,
+  countRate,
+  emptyHistory,
+  ratePerBreak,
+  type RateHistory,
+} from './breakAndRunRate';
 
 const TOP_RUNS = 5;
-const RECENT_MATCHES = 10;
 
 export interface Run {
   length: number;
@@ -20,34 +27,65 @@ export interface Best {
   match: Match;
 }
 
-export interface BreakAndRunRate {
-  breakAndRuns: number;
-  racks: number;
+/** Over the matches with a count of innings. Fouls are known only where rows were logged. */
+export interface InningTotals {
+  innings: number;
+  points: number;
+  inningsWithRows: number;
+  fouls: number;
 }
 
-export interface Records extends BreakAndRunRate {
+export interface Records {
+  results: WinLoss;
+  perRack: RateHistory;
+  perBreak: RateHistory;
+  onBreakOf: Record<Side, Share>;
   topRuns: Run[];
   mostInAMatch: Best | null;
   mostInARow: Best | null;
-  /** The last matches that have racks, oldest first. */
-  recent: BreakAndRunRate[];
-  months: (Period & BreakAndRunRate)[];
+  mostRacksInARow: Best | null;
+  /** Its count is the deficit. */
+  biggestComeback: Best | null;
   /** How many racks had each high run, by its length. */
   racksByRun: Record<number, number>;
+  racks: number;
   safetiesAttempted: number;
   safetiesSuccessful: number;
   fouls: number;
+  byInning: InningTotals;
   biggestWin: Match | null;
 }
 
-const addRates = (first: BreakAndRunRate, second: BreakAndRunRate) => ({
-  breakAndRuns: first.breakAndRuns + second.breakAndRuns,
-  racks: first.racks + second.racks,
-});
+const NO_INNINGS: InningTotals = {
+  innings: 0,
+  points: 0,
+  inningsWithRows: 0,
+  fouls: 0,
+};
+const NO_SHARE: Share = {won: 0, racks: 0};
+
+export const inningTotals = (
+  match: Match,
+  before = NO_INNINGS,
+): InningTotals =>
+  match.innings === null
+    ? before
+    : {
+        innings: before.innings + match.innings,
+        points: before.points + match.myScore,
+        inningsWithRows:
+          before.inningsWithRows + (match.racks.length > 0 ? match.innings : 0),
+        fouls: before.fouls + totalRacks(match.racks).fouls,
+      };
 
 // Matches arrive oldest first, so "at least as good" gives ties to the newest.
 const better = (best: Best | null, count: number, match: Match) =>
   count >= (best?.count ?? 1) ? {count, match} : best;
+
+const addShares = (first: Share, second: Share) => ({
+  won: first.won + second.won,
+  racks: first.racks + second.racks,
+});
 
 function countRuns({topRuns, racksByRun}: Records, match: Match) {
   match.racks.forEach(({highRun: length, breakAndRun}, rackIndex) => {
@@ -60,65 +98,84 @@ function countRuns({topRuns, racksByRun}: Records, match: Match) {
   });
 }
 
-function countMonth({months}: Records, match: Match, rate: BreakAndRunRate) {
-  const month = months[months.length - 1];
-  if (month && match.playedAt < month.end) {
-    month.breakAndRuns += rate.breakAndRuns;
-    month.racks += rate.racks;
-  } else {
-    const {breakAndRuns, racks} = rate;
-    months.push({...monthOf(match.playedAt), breakAndRuns, racks});
+function countTotals(records: Records, match: Match) {
+  const totals = totalRacks(match.racks);
+  const {breakAndRuns} = totals;
+  records.racks += totals.racks;
+  records.safetiesAttempted += totals.safetiesAttempted;
+  records.safetiesSuccessful += totals.safetiesSuccessful;
+  records.fouls += totals.fouls;
+  records.mostInAMatch = better(records.mostInAMatch, breakAndRuns, match);
+  countRate(
+    records.perRack,
+    {breakAndRuns, chances: totals.racks},
+    match.playedAt,
+  );
+  const perBreak = ratePerBreak(match, breakAndRuns);
+  if (perBreak) {
+    countRate(records.perBreak, perBreak, match.playedAt);
   }
+}
+
+function countSequence(records: Records, match: Match) {
+  const {breakAndRunsInARow, racksInARow, onBreakOf, comebackFrom} =
+    sequenceOf(match);
+  records.mostInARow = better(records.mostInARow, breakAndRunsInARow, match);
+  records.mostRacksInARow = better(records.mostRacksInARow, racksInARow, match);
+  records.biggestComeback = better(
+    records.biggestComeback,
+    deficitOf(comebackFrom),
+    match,
+  );
+  records.onBreakOf = {
+    me: addShares(records.onBreakOf.me, onBreakOf.me),
+    opponent: addShares(records.onBreakOf.opponent, onBreakOf.opponent),
+  };
 }
 
 export const recordsTally = (
   discipline: Discipline,
 ): Tally<Match, Records> => ({
   start: () => ({
-    racks: 0,
-    breakAndRuns: 0,
+    results: NO_RESULTS,
+    perRack: emptyHistory(),
+    perBreak: emptyHistory(),
+    onBreakOf: {me: NO_SHARE, opponent: NO_SHARE},
     topRuns: [],
     mostInAMatch: null,
     mostInARow: null,
-    recent: [],
-    months: [],
+    mostRacksInARow: null,
+    biggestComeback: null,
     racksByRun: {},
+    racks: 0,
     safetiesAttempted: 0,
     safetiesSuccessful: 0,
     fouls: 0,
+    byInning: NO_INNINGS,
     biggestWin: null,
   }),
   add(records, match) {
     if (match.discipline !== discipline) {
       return;
     }
+    records.results = withResult(records.results, match.result);
     records.biggestWin = biggerWin(records.biggestWin, match);
-    if (match.racks.length === 0) {
-      return;
+    records.byInning = inningTotals(match, records.byInning);
+    if (match.racks.length > 0) {
+      countTotals(records, match);
+      countSequence(records, match);
+      countRuns(records, match);
     }
-    const totals = totalRacks(match.racks);
-    const {breakAndRuns, breakAndRunsInARow} = totals;
-    records.racks += totals.racks;
-    records.breakAndRuns += breakAndRuns;
-    records.safetiesAttempted += totals.safetiesAttempted;
-    records.safetiesSuccessful += totals.safetiesSuccessful;
-    records.fouls += totals.fouls;
-    records.mostInAMatch = better(records.mostInAMatch, breakAndRuns, match);
-    records.mostInARow = better(records.mostInARow, breakAndRunsInARow, match);
-    if (records.recent.push(totals) > RECENT_MATCHES) {
-      records.recent.shift();
-    }
-    countRuns(records, match);
-    countMonth(records, match, totals);
   },
   copy: records => ({
     ...records,
+    perRack: copyHistory(records.perRack),
+    perBreak: copyHistory(records.perBreak),
     topRuns: [...records.topRuns],
-    recent: [...records.recent],
-    months: records.months.map(month => ({...month})),
     racksByRun: {...records.racksByRun},
   }),
 });
 
-export const recentRate = ({recent}: Records) =>
-  recent.reduce(addRates, {breakAndRuns: 0, racks: 0});
+/** The rate per own break leads, once any breaks are known. */
+export const headlineOf = ({perBreak}: Records) =>
+  perBreak.chances > 0 ? 'perBreak' : 'perRack';

@@ -1,6 +1,7 @@
 import type {DisciplineRules} from 'core/matches/disciplines';
 import type {Records} from './records';
 
+const LONG_RUN_BAND = 10;
 const BANDS_OF_LONG_RUNS = 10;
 
 export interface RunBand {
@@ -25,13 +26,13 @@ export const racksWithRun = (
 /** Racks by length of run. A run of 0 was not recorded, so it has no band. */
 export function runBands(records: Records, rules: DisciplineRules): RunBand[] {
   const longest = records.topRuns[0]?.length ?? 0;
-  const step = rules.runStep;
-  const lastStart =
-    step === 1
-      ? (rules.clearance ?? Math.min(longest, rules.longestRun ?? longest))
-      : Math.min(longest, step * BANDS_OF_LONG_RUNS);
+  const {hasLongRuns} = rules;
+  const step = hasLongRuns ? LONG_RUN_BAND : 1;
+  const lastStart = hasLongRuns
+    ? Math.min(longest, step * BANDS_OF_LONG_RUNS)
+    : (rules.clearance ?? Math.min(longest, rules.longestRun ?? longest));
   const bands = [];
-  for (let start = step === 1 ? 1 : 0; start <= lastStart; start += step) {
+  for (let start = hasLongRuns ? 0 : 1; start <= lastStart; start += step) {
     const from = Math.max(start, 1);
     const end = start + step - 1;
     const to = start + step > lastStart && longest > end ? Infinity : end;

@@ -63,8 +63,10 @@ function countStreak(overview: Overview, {result, playedAt}: Match) {
 }
 
 function countRacks(overview: Overview, match: Match) {
-  if (RULES[match.discipline].scoreUnit === 'racks') {
-    overview.totalRacks += match.myScore + match.oppScore;
+  if (RULES[match.discipline].rowUnit === 'rack') {
+    overview.totalRacks += match.inPoints
+      ? match.racks.length
+      : match.myScore + match.oppScore;
   }
   const {racks} = match;
   let toEqual = overview.bestRun?.length ?? 1;

@@ -37,7 +37,7 @@ export const selectRivalNames = createSelector(
 export const selectHasSolo = createSelector([selectMatches], hasSolo);
 
 /** The matches behind Home's figures and the records. */
-const selectCountedMatches = createSelector(
+export const selectCountedMatches = createSelector(
   [selectMatches, (state: RootState) => state.preferences.countsSolo],
   (matches, countsSolo) => (countsSolo ? matches : withoutSolo(matches)),
 );

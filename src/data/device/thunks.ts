@@ -11,3 +11,14 @@ export const tick =
 export const freshStamp =
   (): AppThunk<{id: string; now: number}> =>
   (_dispatch, _getState, {newId, clock}) => ({id: newId(), now: clock.now()});
+
+/** Returns the way to let it sleep again. */
+export const keepScreenAwake =
+  (): AppThunk<() => void> =>
+  (_dispatch, _getState, {screen}) =>
+    screen.keepAwake();
+
+export const currentTime =
+  (): AppThunk<number> =>
+  (_dispatch, _getState, {clock}) =>
+    clock.now();

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Billiards Stats',
   back: 'Back',
+  backspace: 'Delete the last digit',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

@@ -22,5 +22,6 @@ export const home = {
   draftTitle: 'Unsaved match',
   editDraftTitle: 'Unsaved changes to a match',
   resume: 'Resume',
-  draftDiscarded: 'Discarded',
+  draftDiscarded: 'Discarded: %{match}',
+  canUndoDiscard: 'The draft is gone. Undo is at the top of the screen.',
 };

@@ -1,4 +1,5 @@
 import {backup} from './backup';
+import {board} from './board';
 import {common} from './common';
 import {disciplines} from './disciplines';
 import {form} from './form';
@@ -18,6 +19,7 @@ import {settings} from './settings';
 
 export const en = {
   backup,
+  board,
   common,
   disciplines,
   form,

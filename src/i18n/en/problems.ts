@@ -23,6 +23,8 @@ const messages: Record<ProblemCode, string> = {
   raceTie: RACE_MISMATCH,
   raceMismatch: RACE_MISMATCH,
   handicapMismatch: RACE_MISMATCH,
+  pointsMismatch: RACE_MISMATCH,
+  notInPoints: 'Only 8-ball, 9-ball and 10-ball can be switched to points',
   resultMismatch: "The result doesn't match the scores and the race",
   conflictingFormats: 'A match has only one of a race, a handicap or a forfeit',
   soloWithRival: "A solo entry can't have a rival",
@@ -35,9 +37,11 @@ const messages: Record<ProblemCode, string> = {
 
 export const problems = {
   ...messages,
-  tieHint: 'For a walkover, choose Forfeit below',
+  tieHint: 'For a walkover, choose Forfeit',
   raceTieHint: "Ties aren't allowed. One of you needs exactly %{raceTo}",
   raceMismatchHint: 'One of you needs exactly %{myTarget}, and the other fewer',
+  pointsMismatchHint:
+    'Either you have at least %{myTarget} or they have at least %{oppTarget}, and the other falls short',
   handicapMismatchHint:
     'Either you have exactly %{myTarget} or they have exactly %{oppTarget}, and the other falls short',
 };

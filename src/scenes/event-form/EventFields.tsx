@@ -15,8 +15,10 @@ import {isTooLateToRemind} from 'core/schedule/reminders';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
-import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
-import type {FormControls} from 'scenes/shared/EntryForm/useEntryForm';
+import {
+  fieldProps,
+  type FormControls,
+} from 'scenes/shared/EntryForm/fieldProps';
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
 

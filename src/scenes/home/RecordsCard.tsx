@@ -6,7 +6,7 @@ import {Touchable} from 'components/Touchable';
 import type {Overview} from 'core/stats/overview';
 import {played} from 'core/stats/rates';
 import {t} from 'i18n';
-import {disciplineName, scoreText} from 'i18n/describeMatch';
+import {disciplineName, marginText} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
 import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 import {layout} from 'theme/layout';
@@ -35,7 +35,7 @@ export function RecordsCard({overview}: {overview: Overview}) {
       <Figure
         variant="line"
         label={t('home.biggestWin')}
-        value={biggestWin && scoreText(biggestWin)}
+        value={biggestWin && marginText(biggestWin)}
         detail={biggestWin && disciplineName(biggestWin.discipline)}
       />
       <Figure

@@ -1,65 +1,43 @@
 import {View} from 'react-native';
-import {Card} from 'components/Card';
-import {BarChart} from 'components/Chart/BarChart';
 import {Figure} from 'components/Figure';
 import {Message} from 'components/Message';
-import {Text} from 'components/Text';
-import type {DisciplineRules} from 'core/matches/disciplines';
-import type {Rack} from 'core/matches/match';
+import {rulesOf} from 'core/matches/disciplines';
+import type {Match} from 'core/matches/match';
 import {totalRacks} from 'core/matches/rackTotals';
+import {sequenceOf} from 'core/matches/sequence';
+import {ratePerBreak} from 'core/records/breakAndRunRate';
+import {inningTotals} from 'core/records/records';
 import {t} from 'i18n';
-import {rowCount, rowPlace, rowWord} from 'i18n/describeRacks';
+import {
+  perBreakText,
+  rateText,
+  rowCount,
+  rowPlace,
+  rowsWord,
+} from 'i18n/describeRacks';
 import {ControlFigures} from 'scenes/shared/ControlFigures';
+import {OnBreakFigures} from 'scenes/shared/OnBreakFigures';
 import {layout} from 'theme/layout';
 
-export interface RacksProps {
-  racks: readonly Rack[];
-  rules: DisciplineRules;
-}
-
-function RunChart({racks, rules}: RacksProps) {
-  const title = t('racks.runPer', {row: rowWord(rules)});
-  const mark = t('racks.breakAndRunMark');
-  const values = racks
-    .flatMap(({highRun, breakAndRun}, index) =>
-      highRun > 0 || breakAndRun
-        ? `${rowPlace(rules, index)}: ${highRun}${breakAndRun ? ` ${mark}` : ''}`
-        : [],
-    )
-    .join(', ');
-  return (
-    <Card
-      title={title}
-      aside={
-        racks.some(rack => rack.breakAndRun) && (
-          <Text face="caption" color="gold">
-            ★ {mark}
-          </Text>
-        )
-      }>
-      <BarChart
-        description={t('common.chart', {title, values})}
-        bars={racks.map(({highRun, breakAndRun}, index) => ({
-          label: String(index + 1),
-          value: highRun,
-          isGold: breakAndRun,
-          caption: breakAndRun ? '★' : undefined,
-        }))}
-      />
-    </Card>
-  );
-}
-
-export function RackFigures({racks, rules}: RacksProps) {
-  const totals = totalRacks(racks);
-  const hasRacks = racks.length > 0;
+export function RackFigures({match}: {match: Match}) {
+  const rules = rulesOf(match);
+  const totals = totalRacks(match.racks);
+  const hasRacks = totals.racks > 0;
   const hasRun = totals.highRun > 0;
+  const rate = ratePerBreak(match, totals.breakAndRuns);
+  const {onBreakOf, breakAndRunsInARow, racksInARow} = sequenceOf(match);
   return (
     <>
-      {hasRun && <RunChart racks={racks} rules={rules} />}
       <View style={layout.wrap}>
+        {rate && rate.chances > 0 && (
+          <Figure
+            label={t('racks.breakAndRunRate')}
+            value={rateText(rate)}
+            detail={perBreakText(rate)}
+          />
+        )}
         <Figure
-          label={t('racks.highRun')}
+          label={t(`racks.${rules.runWord}Highest`)}
           value={hasRun ? totals.highRun : null}
           isUnit
           detail={
@@ -68,19 +46,40 @@ export function RackFigures({racks, rules}: RacksProps) {
               : null
           }
         />
-        <Figure
-          label={t('racks.breakAndRuns')}
-          value={hasRacks ? totals.breakAndRuns : null}
-          isUnit
-          detail={
-            hasRacks
-              ? t('racks.inRows', {rows: rowCount(racks.length, rules)})
-              : null
-          }
+        {(rules.tracksBreaks || totals.breakAndRuns > 0) && (
+          <Figure
+            label={t('racks.breakAndRuns')}
+            value={hasRacks ? totals.breakAndRuns : null}
+            isUnit
+            detail={
+              hasRacks
+                ? t('racks.inRows', {rows: rowCount(totals.racks, rules)})
+                : null
+            }
+          />
+        )}
+        {breakAndRunsInARow > 1 && (
+          <Figure label={t('records.mostInARow')} value={breakAndRunsInARow} />
+        )}
+        <OnBreakFigures onBreakOf={onBreakOf} />
+        {racksInARow > 1 && (
+          <Figure
+            label={t('records.mostRacksInARow', {rows: rowsWord(rules)})}
+            value={racksInARow}
+          />
+        )}
+        <ControlFigures
+          totals={totals}
+          byInning={inningTotals(match)}
+          rules={rules}
         />
-        <ControlFigures totals={totals} rules={rules} />
       </View>
-      {!hasRacks && <Message tone="info" text={t('match.noRacks')} />}
+      {!hasRacks && (
+        <Message
+          tone="info"
+          text={t('match.noRacks', {rows: rowsWord(rules)})}
+        />
+      )}
     </>
   );
 }

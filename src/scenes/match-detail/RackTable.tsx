@@ -3,61 +3,51 @@ import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {useGrowingCount} from 'components/List/useGrowingCount';
 import {Text} from 'components/Text';
-import type {DisciplineRules} from 'core/matches/disciplines';
-import type {Rack} from 'core/matches/match';
+import {breakerOf, winnerOf} from 'core/matches/breaks';
+import {rulesOf} from 'core/matches/disciplines';
+import type {Match} from 'core/matches/match';
 import {totalRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
+import {joinParts} from 'i18n/describeMatch';
 import {rowCount, rowName, summariseRacks} from 'i18n/describeRacks';
-import {RackColumns} from 'scenes/shared/RackColumns';
-import type {RacksProps} from './RackFigures';
+import {layout} from 'theme/layout';
 import {styles} from './styles';
 
-interface LineProps {
-  rack: Rack;
-  index: number;
-  rules: DisciplineRules;
-}
-
-const RackLine = memo(({rack, index, rules}: LineProps) => {
-  const {safetiesAttempted: attempted, safetiesSuccessful: made} = rack;
-  const cells = [
-    [index + 1, 'muted'],
-    [rack.breakAndRun && '★', 'gold'],
-    [rack.highRun, 'text'],
-    [attempted && `${made}/${attempted}`, 'text'],
-    [rack.fouls, 'text'],
-  ] as const;
-  const summary = summariseRacks(totalRacks([rack])) || t('racks.nothing');
+const RackLine = memo(({match, index}: {match: Match; index: number}) => {
+  const rules = rulesOf(match);
+  const racks = match.racks.slice(index, index + 1);
+  const winner = rules.rowUnit !== 'inning' && winnerOf(racks[0]);
+  const breaker = breakerOf(match, index);
+  const summary = joinParts(
+    summariseRacks(totalRacks(racks), rules),
+    winner && t(`racks.${winner}Outcome`),
+    breaker && t(`racks.${breaker}Broke`),
+  );
+  const text = summary || t('racks.nothing');
   return (
     <View
       accessible
       role="group"
-      aria-label={`${rowName(rules, index)}: ${summary}`}
-      style={[styles.tableRow, styles.ruled]}>
-      {cells.map(([text, color], column) => (
-        <Text
-          key={column}
-          face="cell"
-          color={text ? color : 'muted'}
-          style={styles.column}>
-          {text || '·'}
-        </Text>
-      ))}
+      aria-label={`${rowName(rules, index)}: ${text}`}
+      style={styles.line}>
+      <Text face="label" color="muted" style={styles.number}>
+        {index + 1}
+      </Text>
+      <Text color={summary ? 'text' : 'muted'} style={layout.fill}>
+        {text}
+      </Text>
     </View>
   );
 });
 
-export function RackTable({racks, rules}: RacksProps) {
-  const drawn = useGrowingCount(racks.length);
+/** Each line says what its figures are, so no heading can scroll away. */
+export function RackTable({match}: {match: Match}) {
+  const {length} = match.racks;
+  const drawn = useGrowingCount(length);
   return (
-    <Card title={rowCount(racks.length, rules)} style={styles.table}>
-      <RackColumns
-        rules={rules}
-        more={['racks.safetiesColumn', 'racks.fouls']}
-        style={styles.tableRow}
-      />
-      {racks.slice(0, drawn).map((rack, index) => (
-        <RackLine key={index} rack={rack} index={index} rules={rules} />
+    <Card title={rowCount(length, rulesOf(match))}>
+      {match.racks.slice(0, drawn).map((_rack, index) => (
+        <RackLine key={index} match={match} index={index} />
       ))}
     </Card>
   );

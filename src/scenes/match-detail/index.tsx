@@ -9,7 +9,7 @@ import {ScorePanel} from 'components/ScorePanel';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {Text} from 'components/Text';
-import {RULES} from 'core/matches/disciplines';
+import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {selectMatch} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
@@ -21,6 +21,7 @@ import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
 import {RecordActions} from 'scenes/shared/RecordActions';
 import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 import {layout} from 'theme/layout';
+import {RackByRack} from './RackByRack';
 import {RackFigures} from './RackFigures';
 import {RackTable} from './RackTable';
 import {styles} from './styles';
@@ -29,12 +30,20 @@ import {useMatchDetail} from './useMatchDetail';
 export function MatchDetailScene({route}: SceneProps<'MatchDetail'>) {
   const match = useAppSelector(state => selectMatch(state, route.params.id));
   useLeaveWhenGone(match);
-  return match ? <MatchDetail match={match} /> : null;
+  return match ? (
+    <MatchDetail match={match} isJustLogged={route.params.isJustLogged} />
+  ) : null;
 }
 
-function MatchDetail({match}: {match: Match}) {
-  const detail = useMatchDetail(match);
-  const rules = RULES[match.discipline];
+function MatchDetail({
+  match,
+  isJustLogged = false,
+}: {
+  match: Match;
+  isJustLogged?: boolean;
+}) {
+  const detail = useMatchDetail(match, isJustLogged);
+  const rules = rulesOf(match);
   const sides = [
     [t('match.you'), match.myScore, match.result === 'win'],
     [detail.opponent, match.oppScore, match.result === 'loss'],
@@ -69,7 +78,11 @@ function MatchDetail({match}: {match: Match}) {
           <Ball number={rules.ball} size={36} />
           <View style={layout.fill}>
             <Text face="strong">
-              {joinParts(disciplineName(match.discipline), formatText(match))}
+              {joinParts(
+                disciplineName(match.discipline),
+                formatText(match),
+                match.inPoints && t('form.pointsScore'),
+              )}
             </Text>
             <Text face="caption" color="muted">
               {joinParts(
@@ -103,13 +116,19 @@ function MatchDetail({match}: {match: Match}) {
               <View key={kind} style={layout.row}>
                 <Icon name="trophy" color="gold" />
                 <Text face="label" color="gold" style={layout.fill}>
-                  {t(`match.${kind}Best`, {count})}
+                  {t(
+                    kind === 'highRun' && rules.runWord === 'break'
+                      ? 'match.highestBreakBest'
+                      : `match.${kind}Best`,
+                    {count},
+                  )}
                 </Text>
               </View>
             ))}
           </Banner>
         )}
-        <RackFigures racks={match.racks} rules={rules} />
+        <RackByRack match={match} />
+        <RackFigures match={match} />
         {match.notes.trim() !== '' && (
           <Card title={t('match.notes')}>
             <Text selectable>{match.notes}</Text>
@@ -124,9 +143,7 @@ function MatchDetail({match}: {match: Match}) {
             />
           </View>
         )}
-        {match.racks.length > 0 && (
-          <RackTable racks={match.racks} rules={rules} />
-        )}
+        {match.racks.length > 0 && <RackTable match={match} />}
       </ScrollArea>
       {detail.isDeleting && (
         <DeleteMatchDialog

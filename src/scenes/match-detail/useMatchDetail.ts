@@ -3,11 +3,12 @@ import {carriedOver} from 'core/entry/matchEntry';
 import type {Match} from 'core/matches/match';
 import {personalBests} from 'core/records/personalBests';
 import {selectMatches} from 'data/career/selectors';
-import {useAppSelector} from 'data/hooks';
+import {useAppSelector, useNow} from 'data/hooks';
 import {useAppNavigation} from 'navigation';
 import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 
-export function useMatchDetail(match: Match) {
+export function useMatchDetail(match: Match, isJustLogged: boolean) {
+  const now = useNow();
   const navigation = useAppNavigation();
   const matches = useAppSelector(selectMatches);
   const [isDeleting, setDeleting] = useState(false);
@@ -20,7 +21,9 @@ export function useMatchDetail(match: Match) {
     onDone: navigation.goBack,
     onEdit: () => navigation.navigate('MatchForm', {matchId: match.id}),
     onLogAnother: () =>
-      navigation.replace('MatchForm', {prefilled: carriedOver(match)}),
+      navigation.replace('MatchForm', {
+        prefilled: carriedOver(match, isJustLogged, now),
+      }),
     onOpenRival:
       opponentId === null
         ? null

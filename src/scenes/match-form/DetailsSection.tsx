@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Field} from 'components/Field';
@@ -12,79 +12,96 @@ import {addDays, isSameDay, onDayOf} from 'core/time';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
-import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
+
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
-import {unlessChanged, type SectionProps} from './sectionProps';
 import {styles} from './styles';
+import {useEntry, useEntryChange, useHabits} from './useEntry';
 
-export const DetailsSection = memo(
-  ({form, habits}: SectionProps) => {
-    const {values, problems, onChange} = form;
-    const {playedAt, isLeague} = values;
-    const now = useNow();
-    const yesterday = addDays(now, -1);
-    const isYesterday = isSameDay(playedAt, yesterday);
-    const suggestions = suggestVenues(habits, values.venue);
-    const onYesterday = () =>
-      onChange({playedAt: onDayOf(playedAt, isYesterday ? now : yesterday)});
+export function DetailsSection() {
+  const habits = useHabits();
+  const onChange = useEntryChange();
+  const {values, problems} = useEntry(
+    ({playedAt, venue, isLeague, notes}, all) => ({
+      values: {playedAt, venue, isLeague, notes},
+      problems: {playedAt: all.playedAt, venue: all.venue, notes: all.notes},
+    }),
+  );
+  const {playedAt, isLeague} = values;
+  const [beforeYesterday, setBeforeYesterday] = useState<number | null>(null);
+  const now = useNow();
+  const yesterday = addDays(now, -1);
+  const isYesterday = isSameDay(playedAt, yesterday);
+  const suggestions = suggestVenues(habits, values.venue);
+  // A second tap gives back the date that the first replaced.
+  const onYesterday = () => {
+    setBeforeYesterday(isYesterday ? null : playedAt);
+    onChange({
+      playedAt: onDayOf(
+        playedAt,
+        isYesterday ? (beforeYesterday ?? now) : yesterday,
+      ),
+    });
+  };
 
-    return (
-      <>
-        <WhenField
-          value={playedAt}
-          problem={problems.playedAt}
-          warning={isInFuture(playedAt, now) ? t('form.futureDate') : null}
-          onChange={instant => onChange({playedAt: instant})}>
-          <Chip
-            label={t('form.yesterday')}
-            isSelected={isYesterday}
-            onPress={onYesterday}
-          />
-        </WhenField>
-        <Section title={t('match.venue')}>
-          <View style={layout.wrap}>
-            <Input
-              {...NAME_INPUT}
-              limit={MATCH_LIMITS.venue}
-              label={t('match.venue')}
-              placeholder={t('form.venuePlaceholder')}
-              value={values.venue}
-              isInvalid={Boolean(problems.venue)}
-              onChangeText={venue => onChange({venue})}
-              style={styles.venue}
-            />
-            <Chip
-              label={t('match.league')}
-              icon={isLeague ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              isSelected={isLeague}
-              onPress={() => onChange({isLeague: !isLeague})}
-            />
-          </View>
-          <Message text={describeProblem(problems.venue)} />
-          {suggestions.length > 0 && (
-            <View style={layout.wrap}>
-              {suggestions.map(venue => (
-                <Chip
-                  key={venue}
-                  label={venue}
-                  icon="map-marker-outline"
-                  color="muted"
-                  onPress={() => onChange({venue})}
-                />
-              ))}
-            </View>
-          )}
-        </Section>
-        <Field
-          {...fieldProps(form, 'notes')}
-          limit={MATCH_LIMITS.notes}
-          multiline
-          label={t('match.notes')}
-          placeholder={t('form.notesPlaceholder')}
+  return (
+    <>
+      <WhenField
+        value={playedAt}
+        problem={problems.playedAt}
+        warning={isInFuture(playedAt, now) ? t('form.futureDate') : null}
+        onChange={instant => onChange({playedAt: instant})}>
+        <Chip
+          isQuiet
+          label={t('form.yesterday')}
+          isSelected={isYesterday}
+          onPress={onYesterday}
         />
-      </>
-    );
-  },
-  unlessChanged('playedAt', 'venue', 'isLeague', 'notes'),
-);
+      </WhenField>
+      <Section title={t('match.venue')}>
+        <View style={layout.wrap}>
+          <Input
+            {...NAME_INPUT}
+            limit={MATCH_LIMITS.venue}
+            label={t('match.venue')}
+            placeholder={t('form.venuePlaceholder')}
+            value={values.venue}
+            isInvalid={Boolean(problems.venue)}
+            onChangeText={venue => onChange({venue})}
+            style={styles.venue}
+          />
+          <Chip
+            isQuiet
+            label={t('match.league')}
+            icon={isLeague ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            isSelected={isLeague}
+            onPress={() => onChange({isLeague: !isLeague})}
+          />
+        </View>
+        <Message text={describeProblem(problems.venue)} />
+        {suggestions.length > 0 && (
+          <View style={layout.wrap}>
+            {suggestions.map(venue => (
+              <Chip
+                key={venue}
+                label={venue}
+                icon="map-marker-outline"
+                color="muted"
+                onPress={() => onChange({venue})}
+              />
+            ))}
+          </View>
+        )}
+      </Section>
+      <Field
+        value={values.notes}
+        error={describeProblem(problems.notes)}
+        onChangeText={notes => onChange({notes})}
+        limit={MATCH_LIMITS.notes}
+        multiline
+        label={t('match.notes')}
+        placeholder={t('form.notesPlaceholder')}
+      />
+    </>
+  );
+}

@@ -1,19 +1,29 @@
-import {memo} from 'react';
+import {useState} from 'react';
 import {Message} from 'components/Message';
-import {chooseDiscipline} from 'core/entry/changes';
+import {chooseDiscipline} from 'core/entry/formatChanges';
+import {disciplinesByRecency} from 'core/entry/habits';
 import {describeProblem} from 'i18n/describeProblem';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
-import {unlessChanged, type SectionProps} from './sectionProps';
+import {useEntry, useEntryChange, useHabits} from './useEntry';
 
-export const DisciplineSection = memo(
-  ({form, habits}: SectionProps) => (
+export function DisciplineSection() {
+  const habits = useHabits();
+  const onChange = useEntryChange();
+  const {discipline, problem} = useEntry((entry, problems) => ({
+    discipline: entry.discipline,
+    problem: problems.discipline,
+  }));
+  const [line] = useState(() =>
+    habits.last ? disciplinesByRecency(habits, discipline) : undefined,
+  );
+  return (
     <>
       <DisciplineChips
-        chosen={form.values.discipline}
-        onChoose={chosen => form.onChange(chooseDiscipline(chosen, habits))}
+        line={line}
+        chosen={discipline}
+        onChoose={chosen => onChange(chooseDiscipline(chosen, habits))}
       />
-      <Message text={describeProblem(form.problems.discipline)} />
+      <Message text={describeProblem(problem)} />
     </>
-  ),
-  unlessChanged('discipline'),
-);
+  );
+}

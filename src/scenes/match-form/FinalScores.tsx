@@ -1,12 +1,15 @@
 import {useWindowDimensions, View} from 'react-native';
 import {Chip} from 'components/Chip';
+import {Text} from 'components/Text';
 import type {Result, Score} from 'core/matches/match';
+import {t} from 'i18n';
 import {resultText, scoreText} from 'i18n/describeMatch';
 import {COLUMN_WIDTH, spacing} from 'theme';
 import {useTextScale} from 'theme/textScale';
 import {styles} from './styles';
 
-const CHIP_PITCH = 49;
+const CHIP_PITCH = 47;
+const LABEL_WIDTH = 36;
 
 interface Props {
   result: Result;
@@ -18,7 +21,9 @@ interface Props {
 /** One chip for each way to win, or to lose, in rows of even length. */
 export function FinalScores({result, scores, chosen, onChoose}: Props) {
   const room =
-    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * spacing.sm;
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) -
+    2 * spacing.sm -
+    LABEL_WIDTH;
   const fitting = Math.floor(
     room / (CHIP_PITCH * Math.max(1, 0.7 * useTextScale())),
   );
@@ -26,19 +31,30 @@ export function FinalScores({result, scores, chosen, onChoose}: Props) {
   // Just too wide for one more chip to join the row.
   const flexBasis = room / (columns + 1);
   return (
-    <View style={styles.finalScores}>
-      {scores.map(score => (
-        <Chip
-          key={scoreText(score)}
-          label={resultText(result, score)}
-          text={scoreText(score)}
-          color={result === 'win' ? 'text' : 'muted'}
-          fill={result === 'win' ? 'green' : 'red'}
-          isSelected={chosen !== null && scoreText(chosen) === scoreText(score)}
-          style={[styles.finalScore, {flexBasis}]}
-          onPress={() => onChoose(score)}
-        />
-      ))}
+    <View style={styles.finalRow}>
+      <Text
+        aria-hidden
+        face="gridLabel"
+        color={result === 'win' ? 'green' : 'redText'}
+        style={{width: LABEL_WIDTH}}>
+        {t(`form.${result}Row`)}
+      </Text>
+      <View style={styles.finalScores}>
+        {scores.map(score => (
+          <Chip
+            key={scoreText(score)}
+            label={resultText(result, score)}
+            text={scoreText(score)}
+
+            fill={result === 'win' ? 'green' : 'red'}
+            isSelected={
+              chosen !== null && scoreText(chosen) === scoreText(score)
+            }
+            style={[styles.finalScore, {flexBasis}]}
+            onPress={() => onChoose(score)}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -1,40 +1,41 @@
-import {memo, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
+import {chooseOpponent} from 'core/entry/changes';
 import {rivalsByRecency} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {selectOpponents} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
+import {rivalLabel} from 'i18n/describeMatch';
 import {describeProblem} from 'i18n/describeProblem';
 import {layout} from 'theme/layout';
 import {OpponentSheet} from './OpponentSheet';
-import {unlessChanged, type SectionProps} from './sectionProps';
 import {styles} from './styles';
-import {useOpponent} from './useOpponent';
+import {useEntry, useEntryChange, useHabits, useOpponent} from './useEntry';
 
 const RECENT_RIVALS = 5;
 
-export const OpponentSection = memo((props: SectionProps) => {
-  const {values, problems, onChange} = props.form;
-  const {opponent} = values;
-  const {rival, name} = useOpponent(props);
+export function OpponentSection() {
+  const habits = useHabits();
+  const onChange = useEntryChange();
+  const problem = useEntry((_entry, problems) => problems.opponent);
+  const {choice: opponent, rival, name} = useOpponent();
   const opponents = useAppSelector(selectOpponents);
   const rivals = useMemo(
-    () => rivalsByRecency(opponents, props.habits),
-    [opponents, props.habits],
+    () => rivalsByRecency(opponents, habits),
+    [opponents, habits],
   );
   const [mode, setMode] = useState<'chips' | 'naming' | 'searching'>('chips');
 
   const recent = rivals.slice(0, RECENT_RIVALS);
   const newName =
     opponent?.kind === 'rival' && opponent.id === null ? opponent.name : null;
-  const isNaming =
-    mode === 'naming' || (newName !== null && Boolean(problems.opponent));
+  const isNaming = mode === 'naming' || (newName !== null && Boolean(problem));
   const hasOwnChip =
     name !== '' &&
     !isNaming &&
@@ -43,11 +44,11 @@ export const OpponentSection = memo((props: SectionProps) => {
 
   const onChoose = (choice: OpponentChoice) => {
     setMode('chips');
-    onChange({opponent: choice});
+    onChange(chooseOpponent(choice));
   };
   const onType = (text: string) => {
     setMode('naming');
-    onChange({opponent: {kind: 'rival', id: null, name: text}});
+    onChange(chooseOpponent({kind: 'rival', id: null, name: text}));
   };
 
   return (
@@ -64,7 +65,7 @@ export const OpponentSection = memo((props: SectionProps) => {
         {recent.map(other => (
           <Chip
             key={other.id}
-            label={other.name}
+            label={rivalLabel(other.name)}
             isSelected={other === rival}
             style={styles.rival}
             onPress={() => onChoose(rivalChoice(other))}
@@ -84,6 +85,7 @@ export const OpponentSection = memo((props: SectionProps) => {
             onPress={() => onType(newName ?? '')}
           />
           <Chip
+            isQuiet
             label={t('match.solo')}
             isSelected={opponent?.kind === 'solo'}
             onPress={() => onChoose({kind: 'solo'})}
@@ -99,7 +101,7 @@ export const OpponentSection = memo((props: SectionProps) => {
             label={t('form.rivalName')}
             placeholder={t('form.rivalName')}
             value={newName ?? ''}
-            isInvalid={Boolean(problems.opponent)}
+            isInvalid={Boolean(problem)}
             onChangeText={onType}
             onSubmitEditing={() =>
               rival ? onChoose(rivalChoice(rival)) : setMode('chips')
@@ -108,7 +110,7 @@ export const OpponentSection = memo((props: SectionProps) => {
           <Message tone="info" text={rival && t('form.knownRival', {name})} />
         </>
       )}
-      <Message text={describeProblem(problems.opponent)} />
+      <Message text={describeProblem(problem)} />
       {mode === 'searching' && (
         <OpponentSheet
           rivals={rivals}
@@ -118,4 +120,4 @@ export const OpponentSection = memo((props: SectionProps) => {
       )}
     </Section>
   );
-}, unlessChanged('opponent'));
+}

@@ -10,6 +10,7 @@ import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {cleanLine} from 'core/input/text';
 import {findByName, type Opponent} from 'core/rivals/opponent';
 import {t} from 'i18n';
+import {rivalLabel} from 'i18n/describeMatch';
 
 interface Props {
   rivals: readonly Opponent[];
@@ -61,7 +62,10 @@ export function OpponentSheet({rivals, onChoose, onClose}: Props) {
       items={found}
       keyOf={rival => rival.id}
       renderItem={rival => (
-        <Row title={rival.name} onPress={() => onChoose(rivalChoice(rival))} />
+        <Row
+          title={rivalLabel(rival.name)}
+          onPress={() => onChoose(rivalChoice(rival))}
+        />
       )}
       footer={
         <Chip

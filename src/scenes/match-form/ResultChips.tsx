@@ -5,11 +5,12 @@ import {resultOf} from 'core/entry/readEntry';
 import {RESULTS} from 'core/matches/match';
 import {t} from 'i18n';
 import {layout} from 'theme/layout';
-import type {SectionProps} from './sectionProps';
+import {useEntry, useEntryChange} from './useEntry';
 
 /** Names the winner, where no race does. */
-export function ResultChips({form}: Pick<SectionProps, 'form'>) {
-  const chosen = resultOf(form.values) ?? form.values.namedResult;
+export function ResultChips() {
+  const onChange = useEntryChange();
+  const chosen = useEntry(entry => resultOf(entry) ?? entry.namedResult);
   return (
     <View style={layout.wrap}>
       {RESULTS.map(result => (
@@ -18,7 +19,7 @@ export function ResultChips({form}: Pick<SectionProps, 'form'>) {
           label={t(`form.${result}Named`)}
           fill={result === 'win' ? 'green' : 'red'}
           isSelected={result === chosen}
-          onPress={() => form.onChange(nameResult(result))}
+          onPress={() => onChange(nameResult(result))}
         />
       ))}
     </View>

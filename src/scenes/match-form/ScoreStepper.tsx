@@ -5,14 +5,13 @@ import {ScorePanel} from 'components/ScorePanel';
 import {stepScore, typeScore} from 'core/entry/changes';
 import type {Score} from 'core/matches/match';
 import {t} from 'i18n';
-import type {SectionProps} from './sectionProps';
 import {styles} from './styles';
+import {useEntry, useEntryChange} from './useEntry';
 
 // Below this width, two full-size digits do not fit between the steppers.
 const ROOMY_WINDOW = 380;
 
 interface Props {
-  form: SectionProps['form'];
   side: keyof Score;
   player: string;
   isLeading: boolean;
@@ -20,10 +19,12 @@ interface Props {
   isWide: boolean;
 }
 
-export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
-  const {values, problems, onChange} = form;
-  const isRaceFault =
-    problems.result && problems.result.code !== 'winnerRequired';
+export function ScoreStepper({side, player, isLeading, isWide}: Props) {
+  const onChange = useEntryChange();
+  const {value, isInvalid} = useEntry((entry, {result, [side]: problem}) => ({
+    value: entry[side],
+    isInvalid: Boolean(problem ?? (result && result.code !== 'winnerRequired')),
+  }));
   const isRoomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const fullSizeDigits = isWide ? 3 : isRoomy ? 2 : 1;
   const stepper = (step: 1 | -1) => (
@@ -43,9 +44,9 @@ export function ScoreStepper({form, side, player, isLeading, isWide}: Props) {
           {...NUMBER_INPUT}
           label={t(`form.${side}`)}
           placeholder="?"
-          face={values[side].length > fullSizeDigits ? 'tightScore' : 'score'}
-          value={values[side]}
-          isInvalid={Boolean(problems[side] ?? isRaceFault)}
+          face={value.length > fullSizeDigits ? 'tightScore' : 'score'}
+          value={value}
+          isInvalid={isInvalid}
           onChangeText={text => onChange(typeScore({[side]: text}))}
           style={[
             styles.numeral,

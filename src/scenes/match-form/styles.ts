@@ -6,7 +6,16 @@ export const styles = StyleSheet.create({
   otherOpponents: {flexGrow: 1, maxWidth: '100%'},
   venue: {flexGrow: 9, flexBasis: 160},
   raceInput: {flexGrow: 1, paddingHorizontal: 2, textAlign: 'center'},
-  chipRace: {color: colors.muted},
+  usual: {borderColor: colors.text, backgroundColor: colors.chip},
+  fifth: {flexBasis: '17%', maxWidth: '20%'},
+  link: {flexGrow: 0, borderWidth: 0, backgroundColor: colors.screen},
+  keepScore: {
+    flex: 2,
+    flexBasis: 0,
+    borderRadius: radii.xl,
+    borderColor: colors.text,
+  },
+  save: {flex: 3, flexBasis: 0},
   typedRace: {borderColor: colors.red, backgroundColor: colors.red},
   panels: {flexDirection: 'row', gap: 6},
   stepperRow: {
@@ -27,5 +36,6 @@ export const styles = StyleSheet.create({
   inlineNumeral: {flex: 1, width: MIN_TARGET},
   wideNumeral: {width: '100%'},
   finalScore: {paddingHorizontal: 2},
-  finalScores: {flexDirection: 'row', flexWrap: 'wrap', gap: 5},
+  finalRow: {flexDirection: 'row', alignItems: 'center'},
+  finalScores: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 3},
 });

@@ -5,10 +5,14 @@ import {newEntry, toEntry, type MatchEntry} from 'core/entry/matchEntry';
 import {findById} from 'core/paging';
 import {selectHabits} from 'data/career/selectors';
 import {saveMatch} from 'data/career/thunks';
+import {currentTime} from 'data/device/thunks';
 import {draftChanged, draftDiscarded, draftEmptied} from 'data/drafts/slice';
 import {useAppDispatch} from 'data/hooks';
 import type {RootState} from 'data/store';
+import {t} from 'i18n';
+import {describeDraft} from 'i18n/describeDraft';
 import type {Routes, SceneProps} from 'navigation';
+import {futureDateQuestion} from 'scenes/shared/futureDateQuestion';
 import {useFreshStamp} from 'scenes/shared/useFreshStamp';
 
 function openEntry(
@@ -39,6 +43,7 @@ export function useMatchForm({navigation, route}: SceneProps<'MatchForm'>) {
     openEntry(store.getState(), route.params, fresh),
   );
   const {id} = opened.initial;
+  const {saved, isResumed} = opened;
 
   return {
     ...opened,
@@ -48,13 +53,25 @@ export function useMatchForm({navigation, route}: SceneProps<'MatchForm'>) {
     onDiscard(entry: MatchEntry) {
       dispatch(draftDiscarded(entry));
     },
-    onUseSaved(saved: MatchEntry) {
-      setOpened({...opened, isResumed: false, initial: saved});
+    onUseSaved(initial: MatchEntry) {
+      setOpened({...opened, isResumed: false, initial});
     },
+    discardQuestion: (entry: MatchEntry) => ({
+      title: t(
+        isResumed && !saved ? 'form.discardDraftTitle' : 'common.discardTitle',
+      ),
+      message: t(saved ? 'form.discardEdit' : 'form.discardNew', {
+        match: describeDraft(entry),
+      }),
+    }),
+    saveQuestion: ({playedAt}: MatchEntry) =>
+      playedAt === saved?.playedAt
+        ? null
+        : futureDateQuestion(playedAt, dispatch(currentTime())),
     onSave: (entry: MatchEntry) => dispatch(saveMatch(entry)),
     onSaved() {
       if (route.params.matchId === undefined) {
-        navigation.replace('MatchDetail', {id});
+        navigation.replace('MatchDetail', {id, isJustLogged: !saved});
       } else {
         navigation.goBack();
       }

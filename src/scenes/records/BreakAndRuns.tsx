@@ -2,55 +2,80 @@ import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {LineChart} from 'components/Chart/LineChart';
 import {Figure} from 'components/Figure';
-import {recentRate, type BreakAndRunRate} from 'core/records/records';
-import {percent} from 'core/stats/rates';
+import {percentOf, sumOfRates, type Rate} from 'core/records/breakAndRunRate';
+import {headlineOf} from 'core/records/records';
+import {played} from 'core/stats/rates';
 import {t} from 'i18n';
 import {formatMonth} from 'i18n/dates';
-import {amountInRows, rowCount} from 'i18n/describeRacks';
+import {
+  amountInRows,
+  perBreakText,
+  rateText,
+  rowCount,
+} from 'i18n/describeRacks';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
-const rateOf = ({breakAndRuns, racks}: BreakAndRunRate) =>
-  percent(breakAndRuns, racks, 1) ?? 0;
+/** The rate that leads, and its words: per own break, or else per logged rack. */
+function headline({records, rules}: RecordsView) {
+  const kind = headlineOf(records);
+  return {
+    isPerBreak: kind === 'perBreak',
+    history: records[kind],
+    amountText: (rate: Rate) =>
+      kind === 'perBreak'
+        ? perBreakText(rate)
+        : amountInRows(rate.breakAndRuns, rate.chances, rules),
+  };
+}
 
-export function BreakAndRunFigures({
-  records,
-  rules,
-  dayOf,
-  opener,
-}: RecordsView) {
-  const rates = [
-    ['recent', recentRate(records)],
-    ['career', records],
-  ] as const;
+export function BreakAndRunFigures(view: RecordsView) {
+  const {records, rules, whereOf, opener} = view;
+  const {isPerBreak, history, amountText} = headline(view);
+  const recent = sumOfRates(history.recent);
+  const isTotalHero = !isPerBreak && !rules.hasLongRuns;
+  const total = (
+    <Figure
+      variant={isTotalHero ? 'hero' : 'half'}
+      label={t('racks.breakAndRuns')}
+      value={records.perRack.breakAndRuns}
+      isUnit
+      detail={t('records.rateDetail', {
+        rows: rowCount(records.racks, rules),
+        rate: rateText(records.perRack) ?? '',
+      })}
+      note={isTotalHero ? t('records.noBreaksKnown') : undefined}
+    />
+  );
   return (
     <>
-      <Figure
-        variant={rules.runStep > 1 ? 'line' : 'hero'}
-        label={t('racks.breakAndRuns')}
-        value={records.breakAndRuns}
-        isUnit
-        detail={t('records.rateDetail', {
-          rows: rowCount(records.racks, rules),
-          rate: `${rateOf(records)}%`,
-        })}
-      />
+      {isPerBreak && (
+        <Figure
+          variant="hero"
+          label={t('racks.breakAndRunRate')}
+          value={rateText(history)}
+          detail={amountText(history)}
+          note={t('records.knownMatches', {
+            known: history.matches,
+            count: played(records.results),
+          })}
+        />
+      )}
+      {isTotalHero && total}
       <View style={layout.wrap}>
+        {!isTotalHero && total}
+        <Figure
+          label={t('records.recent')}
+          value={rateText(recent)}
+          detail={amountText(recent)}
+        />
         {(['mostInAMatch', 'mostInARow'] as const).map(kind => (
           <Figure
             key={kind}
             label={t(`records.${kind}`)}
             value={records[kind]?.count}
-            detail={records[kind] && dayOf(records[kind].match)}
+            detail={records[kind] && whereOf(records[kind].match)}
             onPress={opener(records[kind]?.match)}
-          />
-        ))}
-        {rates.map(([kind, rate]) => (
-          <Figure
-            key={kind}
-            label={t(`records.${kind}`)}
-            value={`${rateOf(rate)}%`}
-            detail={amountInRows(rate.breakAndRuns, rate.racks, rules)}
           />
         ))}
       </View>
@@ -58,17 +83,21 @@ export function BreakAndRunFigures({
   );
 }
 
-export function BreakAndRunTrend({records, rules}: RecordsView) {
+export function BreakAndRunTrend(view: RecordsView) {
+  const {history, amountText} = headline(view);
   return (
     <Card title={t('records.byMonth')}>
       <LineChart
         title={t('records.byMonth')}
-        items={records.months}
+        items={history.months}
         unit="months"
-        pointOf={month => ({value: rateOf(month), weight: month.racks})}
+        pointOf={month => ({
+          value: percentOf(month) ?? 0,
+          weight: month.chances,
+        })}
         labelOf={month => formatMonth(month.start)}
         describe={month =>
-          `${formatMonth(month.start)} ${rateOf(month)}% (${amountInRows(month.breakAndRuns, month.racks, rules)})`
+          `${formatMonth(month.start)} ${rateText(month)} (${amountText(month)})`
         }
         suffix="%"
       />

@@ -9,6 +9,7 @@ import {racksWithRun, runBands, type RunBand} from 'core/records/runLengths';
 import {t} from 'i18n';
 import {joinParts} from 'i18n/describeMatch';
 import {rowCount, rowPlace} from 'i18n/describeRacks';
+import {formatNumber} from 'i18n/numbers';
 import {spacing} from 'theme';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
@@ -20,12 +21,9 @@ export function HighestRun(view: RecordsView) {
     <>
       <Figure
         variant="hero"
-        label={t(`records.${rules.runUnit}Highest`)}
+        label={t(`records.${rules.runWord}Highest`)}
         value={best?.length}
-        detail={
-          best &&
-          joinParts(view.opponentLabel(best.match), view.dayOf(best.match))
-        }
+        detail={best && view.whereOf(best.match)}
         onPress={view.opener(best?.match)}
       />
       {rules.milestones.length > 0 && (
@@ -33,7 +31,7 @@ export function HighestRun(view: RecordsView) {
           {rules.milestones.map(length => (
             <Figure
               key={length}
-              variant="third"
+
               label={t('records.milestone', {length})}
               value={racksWithRun(records, length)}
               isUnit
@@ -51,12 +49,12 @@ const bandText = ({from, to}: RunBand) =>
 
 export function RunLengths({records, rules}: RecordsView) {
   const bands = runBands(records, rules);
-  const title = t('records.byLength', {
+  const title = t(`records.${rules.runWord}Lengths`, {
     rows: t(`racks.${rules.rowUnit}Section`),
   });
   const values = bands
     .map(band =>
-      t('records.band', {
+      t(`records.${rules.runWord}Band`, {
         band: bandText(band),
         rows: rowCount(band.racks, rules),
       }),
@@ -66,10 +64,12 @@ export function RunLengths({records, rules}: RecordsView) {
     <Card title={title}>
       <BarChart
         description={t('common.chart', {title, values})}
-        bars={bands.map(({from, to, racks}) => ({
-          label: to === from ? `${from}` : `${from}+`,
-          value: racks,
-          isGold: from === (rules.clearance ?? Math.max(...rules.milestones)),
+        bars={bands.map(band => ({
+          label: bandText(band),
+          value: band.racks,
+          valueText: formatNumber(band.racks),
+          isGold:
+            band.from === (rules.clearance ?? Math.max(...rules.milestones)),
         }))}
       />
     </Card>
@@ -78,10 +78,10 @@ export function RunLengths({records, rules}: RecordsView) {
 
 export function TopRuns({records, rules, ...view}: RecordsView) {
   return (
-    <Card title={t('records.topRuns')} style={styles.card}>
+    <Card title={t(`records.${rules.runWord}Top`)} style={styles.card}>
       <View>
         {records.topRuns.map(({length, match, rackIndex, breakAndRun}) => {
-          const opponent = view.opponentLabel(match);
+          const opponent = view.againstOf(match);
           const place = joinParts(
             view.dayOf(match),
             rowPlace(rules, rackIndex),
@@ -93,7 +93,7 @@ export function TopRuns({records, rules, ...view}: RecordsView) {
               title={opponent}
               subtitle={place}
               label={joinParts(
-                t('records.topRun', {run: length, opponent, place}),
+                t(`records.${rules.runWord}Of`, {run: length, opponent, place}),
                 breakAndRun && t('racks.breakAndRunMark'),
               )}
               leading={<Text face="figure">{length}</Text>}

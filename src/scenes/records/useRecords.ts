@@ -1,10 +1,17 @@
 import {useState} from 'react';
-import {DISCIPLINES, RULES, type Discipline} from 'core/matches/disciplines';
+import {DISCIPLINES, RULES} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {findLast} from 'core/paging';
-import {selectMatches, selectRecords} from 'data/career/selectors';
+import {played} from 'core/stats/rates';
+import {
+  selectCountedMatches,
+  selectOverview,
+  selectRecords,
+} from 'data/career/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
+import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
+import {joinParts} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
 import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 
@@ -13,27 +20,42 @@ export type RecordsView = ReturnType<typeof useRecords>;
 export function useRecords() {
   const navigation = useAppNavigation();
   const now = useNow();
-  const matches = useAppSelector(selectMatches);
+  const opponentLabel = useOpponentLabel();
+  const matches = useAppSelector(selectCountedMatches);
+  const {byDiscipline} = useAppSelector(selectOverview);
   // It opens on the game that the player last logged racks in.
-  const [discipline, setDiscipline] = useState<Discipline>(
+  const [first] = useState(
     () =>
       (
         findLast(matches, match => match.racks.length > 0) ??
         findLast(matches, () => true)
-      )?.discipline ?? DISCIPLINES[0],
+      )?.discipline,
   );
+  const [chosen, setChosen] = useState(first);
+  const disciplines = DISCIPLINES.filter(own => byDiscipline[own]).sort(
+    (one, other) => Number(other === first) - Number(one === first),
+  );
+  const discipline =
+    disciplines.find(own => own === chosen) ?? disciplines[0] ?? DISCIPLINES[0];
+  const records = useAppSelector(state => selectRecords(state, discipline));
+  const dayOf = (match: Match) => formatDay(match.playedAt, now);
+  const againstOf = (match: Match) =>
+    t('match.against', {opponent: opponentLabel(match)});
   return {
+    disciplines,
     discipline,
     rules: RULES[discipline],
-    records: useAppSelector(state => selectRecords(state, discipline)),
+    records,
+    hasMatches: played(records.results) > 0,
     countsSolo: useAppSelector(state => state.preferences.countsSolo),
-    opponentLabel: useOpponentLabel(),
-    dayOf: (match: Match) => formatDay(match.playedAt, now),
+    dayOf,
+    againstOf,
+    whereOf: (match: Match) => joinParts(againstOf(match), dayOf(match)),
     opener: (match: Match | null | undefined) =>
       match
         ? () => navigation.navigate('MatchDetail', {id: match.id})
         : undefined,
-    onChoose: setDiscipline,
+    onChoose: setChosen,
     onBack: navigation.goBack,
   };
 }

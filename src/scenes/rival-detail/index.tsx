@@ -65,7 +65,7 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
           detail={bestRunUnit(overview.bestRun)}
         />
         <Figure
-          label={t('racks.breakAndRuns')}
+          label={t('rivals.breakAndRuns')}
           value={view.hasRacks ? overview.breakAndRuns : null}
         />
       </View>

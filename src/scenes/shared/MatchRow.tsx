@@ -9,6 +9,7 @@ import {
   disciplineName,
   highlightText,
   joinParts,
+  scoreMarks,
   scoreText,
 } from 'i18n/describeMatch';
 import {useOpponentLabel} from './useOpponentLabel';
@@ -23,7 +24,7 @@ export function MatchRow({match, ...touch}: Props) {
   const highlight = highlightText(match);
   const details = joinParts(
     disciplineName(match.discipline),
-    match.forfeit && t('match.forfeit'),
+    scoreMarks(match),
     formatDay(match.playedAt, now),
     match.venue,
   );

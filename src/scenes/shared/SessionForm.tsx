@@ -43,7 +43,7 @@ export function SessionForm({
       title={title}
       initial={{id, drillId: drill.id, score: '', performedAt: now}}
       check={entry => checkSession(toSession(entry), drill)}
-      saveLabel={() => saveLabel ?? t('common.save')}
+      saveLabel={saveLabel}
       onSave={entry => dispatch(saveTo('drillSessions', toSession(entry)))}
       onSaved={onSaved}>
       {form => (

@@ -4,14 +4,22 @@ import {Input, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Revealed} from 'components/ScrollArea/Revealed';
 import {Text} from 'components/Text';
-import {RACK_FIELDS, readRack, type RackEntry} from 'core/entry/rackEntry';
+import {
+  RACK_FIELDS,
+  readRack,
+  type RackEntry,
+  type RackField,
+} from 'core/entry/rackEntry';
 import type {Problems} from 'core/input/problems';
+import {winnerOf} from 'core/matches/breaks';
 import type {DisciplineRules} from 'core/matches/disciplines';
+import {SIDES} from 'core/matches/match';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {rowPlace} from 'i18n/describeRacks';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
+import {RunChips} from '../RunChips';
 import {styles} from './styles';
 import type {RackActions} from './useRacks';
 
@@ -25,23 +33,44 @@ export interface RackProps {
   actions: RackActions;
 }
 
-export function RunChips({index, rack, rules, actions}: RackProps) {
-  const runs = Array.from({length: (rules.longestRun ?? 0) + 1}, (_, n) => n);
+export const RunPanel = ({index, rack, rules, actions}: RackProps) => (
+  <Revealed>
+    <View style={styles.panel}>
+      <RunChips
+        rules={rules}
+        chosen={readRack(rack).highRun}
+        onChoose={run => actions.onPickRun(index, run)}
+      />
+    </View>
+  </Revealed>
+);
+
+function Outcome({index, rack, rules, actions}: RackProps) {
+  const winner = winnerOf(rack);
   return (
-    <Revealed>
-      <View style={[styles.panel, layout.wrap]}>
-        {runs.map(run => (
+    <View style={layout.wrap}>
+      {rules.rowUnit !== 'inning' &&
+        SIDES.map(side => (
           <Chip
-            key={run}
-            label={t('racks.runOf', {run})}
-            text={String(run)}
-            isSelected={run === readRack(rack).highRun}
-            style={styles.runChip}
-            onPress={() => actions.onPickRun(index, run)}
+            key={side}
+            label={t(`racks.${side}Won`, {row: rowPlace(rules, index)})}
+            fill={side === 'me' ? 'green' : 'red'}
+            isSelected={side === winner}
+            onPress={() =>
+              actions.onWinner(index, side === winner ? null : side)
+            }
           />
         ))}
-      </View>
-    </Revealed>
+      {!rules.tracksBreaks && (
+        <Chip
+          isQuiet
+          label={t('board.breakAndRun')}
+          icon="star-outline"
+          isSelected={rack.breakAndRun}
+          onPress={() => actions.onTap(index, 'breakAndRun')}
+        />
+      )}
+    </View>
   );
 }
 
@@ -53,6 +82,8 @@ export function RackFields({
   problems,
 }: RackProps & {problems: Problems}) {
   const width = FIELD_WIDTH * Math.min(useTextScale(), MOST_LABEL_SCALE);
+  const nameOf = (field: RackField) =>
+    t(field === 'highRun' ? `racks.${rules.runWord}Highest` : `racks.${field}`);
   return (
     <Revealed>
       <View style={styles.panel}>
@@ -60,11 +91,11 @@ export function RackFields({
           {RACK_FIELDS.map(field => (
             <View key={field} style={[styles.field, {width}]}>
               <Text face="gridLabel" color="muted" style={layout.centeredText}>
-                {t(`racks.${field}`)}
+                {nameOf(field)}
               </Text>
               <Input
                 {...NUMBER_INPUT}
-                label={t(`racks.${field}`)}
+                label={nameOf(field)}
                 placeholder="0"
                 face="cell"
                 value={rack[field]}
@@ -78,6 +109,7 @@ export function RackFields({
         {RACK_FIELDS.map(field => (
           <Message key={field} text={describeProblem(problems[field])} />
         ))}
+        <Outcome index={index} rack={rack} rules={rules} actions={actions} />
         <Chip
           label={t('racks.remove', {row: rowPlace(rules, index)})}
           icon="trash-can-outline"

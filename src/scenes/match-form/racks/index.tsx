@@ -6,10 +6,15 @@ import {useGrowingCount} from 'components/List/useGrowingCount';
 import {Message} from 'components/Message';
 import {Revealed} from 'components/ScrollArea/Revealed';
 import {isBlankRack} from 'core/entry/rackEntry';
-import {racksOf, scoreOf, shownRacks} from 'core/entry/readEntry';
+import {
+  breakFactsOf,
+  racksOf,
+  shownRacks,
+  warningsOf,
+} from 'core/entry/readEntry';
+import {breakerOf} from 'core/matches/breaks';
 import {rulesOf} from 'core/matches/disciplines';
 import {totalRacks} from 'core/matches/rackTotals';
-import {rackCountWarnings, racksPlayed} from 'core/matches/warnings';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {
@@ -18,90 +23,110 @@ import {
   rowWord,
   summariseRacks,
 } from 'i18n/describeRacks';
-import {RackColumns} from 'scenes/shared/RackColumns';
 import {layout} from 'theme/layout';
-import type {SectionProps} from '../sectionProps';
+import {BreakChoice} from '../BreakChoice';
+import {useEntry} from '../useEntry';
 import {RackRow} from './RackRow';
 import {styles} from './styles';
-import {useRacks} from './useRacks';
+import {useRacks, type RacksView} from './useRacks';
 
-export function RackSection({form}: Pick<SectionProps, 'form'>) {
-  const {values, problems} = form;
-  const {isOpen, panel, actions, canUndo, onToggle, onUndo} = useRacks(form);
-  const rules = rulesOf(values.discipline);
-  const rows = shownRacks(values);
-  const stored = racksOf(values);
-  const score = scoreOf(values);
-  const played = racksPlayed(score, rules);
-  const drawn = Math.max(
-    useGrowingCount(isOpen ? rows.length : 0),
-    (panel?.index ?? 0) + 1,
+function Rows({panel, actions, canUndo, onUndo}: RacksView) {
+  const {rules, rows, facts, isBlank, keepsRacks} = useEntry(entry => ({
+    rules: rulesOf(entry),
+    rows: shownRacks(entry),
+    facts: breakFactsOf(entry),
+    isBlank: entry.racks.every(isBlankRack),
+    keepsRacks: entry.keepsRacks,
+  }));
+  const drawn = Math.max(useGrowingCount(rows.length), (panel?.index ?? 0) + 1);
+  const showsStars = rules.tracksBreaks || rows.some(row => row.breakAndRun);
+  return (
+    <View style={styles.rows}>
+      {rules.tracksBreaks && !facts.isSolo && (
+        <BreakChoice
+          onFirst={actions.onFirstBreaker}
+          onOrder={actions.onBreakOrder}
+        />
+      )}
+      <Chip
+        isQuiet
+        label={t('racks.nothingToRecord')}
+        isSelected={isBlank && keepsRacks}
+        disabled={!isBlank}
+        onPress={actions.onToggleKept}
+      />
+      {rows.slice(0, drawn).map((rack, index) => (
+        <RackRow
+          key={index}
+          index={index}
+          rack={rack}
+          rules={rules}
+          showsStar={showsStars}
+          isOwnBreak={breakerOf(facts, index) === 'me'}
+          panel={panel?.index === index ? panel.kind : null}
+          actions={actions}
+        />
+      ))}
+      <View style={layout.wrap}>
+        <Chip
+          label={t('common.undo')}
+          icon="undo"
+          disabled={!canUndo}
+          onPress={onUndo}
+        />
+        <Chip
+          label={t('racks.add', {row: rowWord(rules)})}
+          icon="plus"
+          onPress={actions.onAdd}
+        />
+      </View>
+    </View>
   );
-  const canTrim =
-    played !== null &&
-    stored.length > played &&
-    rows.slice(-1).every(isBlankRack);
+}
+
+export function RackSection() {
+  const view = useRacks();
+  const {rules, totals, warnings, isHeld, problem} = useEntry(
+    (entry, problems) => ({
+      rules: rulesOf(entry),
+      totals: totalRacks(racksOf(entry)),
+      warnings: warningsOf(entry),
+      isHeld: entry.rowsHeldAt !== null,
+      problem: problems.racks,
+    }),
+  );
+  const isMiscounted = warnings.some(({code}) =>
+    code.endsWith('RowsThanPlayed'),
+  );
 
   return (
     <Card style={styles.card}>
       <Disclosure
         title={t(`racks.${rules.rowUnit}Section`)}
         summary={
-          stored.length > 0
-            ? summariseRacks(totalRacks(stored)) ||
-              rowCount(stored.length, rules)
-            : t('racks.invitation')
+          totals.racks > 0
+            ? summariseRacks(totals, rules) || rowCount(totals.racks, rules)
+            : t(`racks.${rules.rowUnit}Invitation`)
         }
-        isOpen={isOpen}
-        onToggle={onToggle}
+        isOpen={view.isOpen}
+        onToggle={view.onToggle}
       />
-      {isOpen && (
+      {view.isOpen && (
         <Revealed>
-          <View style={styles.rows}>
-            <RackColumns
-              rules={rules}
-              more={[
-                'racks.safetyMadeColumn',
-                'racks.safetyMissedColumn',
-                'racks.foulColumn',
-              ]}
-              style={styles.row}
-            />
-            {rows.slice(0, drawn).map((rack, index) => (
-              <RackRow
-                key={index}
-                index={index}
-                rack={rack}
-                rules={rules}
-                panel={panel?.index === index ? panel.kind : null}
-                actions={actions}
-              />
-            ))}
-            <View style={layout.wrap}>
-              <Chip
-                label={t('common.undo')}
-                icon="undo"
-                disabled={!canUndo}
-                onPress={onUndo}
-              />
-              <Chip
-                label={t('racks.add', {row: rowWord(rules)})}
-                icon="plus"
-                onPress={actions.onAdd}
-              />
-            </View>
-          </View>
+          <Rows {...view} />
         </Revealed>
       )}
-      {rackCountWarnings(stored, score, rules).map(warning => (
+      {warnings.map(warning => (
         <Message
           key={warning.code}
           tone="warning"
-          text={describeWarning(warning)}
+          text={describeWarning(warning, rules)}
         />
       ))}
-      {canTrim && <Chip label={t('racks.trim')} onPress={actions.onTrim} />}
-      <Message text={describeProblem(problems.racks)} />
+      {isMiscounted && isHeld && (
+        <Chip label={t('racks.fit')} onPress={view.actions.onFit} />
+      )}
+      <Message text={describeProblem(problem)} />
     </Card>
   );
 }

@@ -19,9 +19,11 @@ export const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.track,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.chip,
   },
   cellInput: {width: 0, paddingHorizontal: 0, textAlign: 'center'},
+  caption: {fontWeight: '600'},
+  ownBreak: {borderColor: colors.goldLine},
   starred: {borderColor: colors.gold, backgroundColor: colors.gold},
   openCell: {borderColor: colors.text},
   panel: {
@@ -32,5 +34,4 @@ export const styles = StyleSheet.create({
   },
   field: {flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xxs},
   fieldInput: {width: '100%', paddingHorizontal: 0, textAlign: 'center'},
-  runChip: {flexBasis: '17%', maxWidth: '20%'},
 });

@@ -1,42 +1,70 @@
 import {useMemo, useState} from 'react';
+import {useForm} from 'react-final-form';
 import {
   addRack,
   changeRack,
   fitRowsToScore,
   removeRack,
+  toggleFirstBreaker,
   type Change,
 } from 'core/entry/changes';
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {tapRack, type RackField, type RackTap} from 'core/entry/rackEntry';
+import {
+  countText,
+  inDiscipline,
+  tapRack,
+  withWinner,
+  type RackField,
+  type RackTap,
+} from 'core/entry/rackEntry';
 import {racksOf} from 'core/entry/readEntry';
+import {rulesOf} from 'core/matches/disciplines';
+import type {BreakOrder, Side} from 'core/matches/match';
 import {checkRack} from 'core/matches/validate';
-import type {SectionProps} from '../sectionProps';
+import {useFormFrame} from 'scenes/shared/EntryForm/formContext';
+import {useEntryChange} from '../useEntry';
 
 export type PanelKind = 'run' | 'fields';
 
 interface UndoStep {
-  before: Pick<MatchEntry, 'racks' | 'rowsHeldAt'>;
+  before: MatchEntry;
+  /** The fields that the step changed. */
+  fields: string[];
   /** Keystrokes in one field are undone together. */
   typedField: string | undefined;
 }
 
-export type RackActions = ReturnType<typeof useRacks>['actions'];
+export type RacksView = ReturnType<typeof useRacks>;
+export type RackActions = RacksView['actions'];
 
-export function useRacks({
-  values,
-  failedSaves,
-  onChange,
-}: SectionProps['form']) {
-  const [isOpen, setOpen] = useState(false);
+/** Implied runs come back as those of the discipline that is chosen now. */
+const undo =
+  ({before, fields}: UndoStep): Change =>
+  entry => {
+    const racks = before.racks.map(rack =>
+      inDiscipline(rack, rulesOf(before), rulesOf(entry)),
+    );
+    return Object.fromEntries(
+      Object.entries({...before, racks}).filter(([field]) =>
+        fields.includes(field),
+      ),
+    );
+  };
+
+export function useRacks() {
+  const form = useForm<MatchEntry>();
+  const onChange = useEntryChange();
+  const {refusals} = useFormFrame();
+  const [isOpen, setOpen] = useState(form.getState().values.view === 'racks');
   const [panel, setPanel] = useState<{index: number; kind: PanelKind} | null>(
     null,
   );
   const [steps, setSteps] = useState<UndoStep[]>([]);
 
-  const [seenFailures, setSeenFailures] = useState(failedSaves);
-  if (seenFailures !== failedSaves) {
-    setSeenFailures(failedSaves);
-    const index = racksOf(values).findIndex(
+  const [seenRefusals, setSeenRefusals] = useState(0);
+  if (seenRefusals !== refusals) {
+    setSeenRefusals(refusals);
+    const index = racksOf(form.getState().values).findIndex(
       rack => Object.keys(checkRack(rack)).length > 0,
     );
     if (index >= 0) {
@@ -49,13 +77,16 @@ export function useRacks({
   const actions = useMemo(() => {
     const apply = (change: Change, typedField?: string) =>
       onChange(entry => {
-        const {racks, rowsHeldAt} = entry;
+        const patch = change(entry);
         setSteps(earlier =>
           typedField && earlier[earlier.length - 1]?.typedField === typedField
             ? earlier
-            : [...earlier, {before: {racks, rowsHeldAt}, typedField}],
+            : [
+                ...earlier,
+                {before: entry, fields: Object.keys(patch), typedField},
+              ],
         );
-        return change(entry);
+        return patch;
       });
     const write = (index: number, field: RackField, text: string) =>
       changeRack(index, rack => ({...rack, [field]: text}));
@@ -66,7 +97,7 @@ export function useRacks({
         apply(write(index, field, text), `${index}/${field}`),
       onPickRun(index: number, run: number) {
         setPanel(null);
-        apply(write(index, 'highRun', run === 0 ? '' : String(run)));
+        apply(write(index, 'highRun', countText(run)));
       },
       onTogglePanel: (index: number, kind: PanelKind) =>
         setPanel(open =>
@@ -77,7 +108,14 @@ export function useRacks({
         setPanel(null);
         apply(removeRack(index));
       },
-      onTrim: () => apply(fitRowsToScore),
+      onFit: () => apply(fitRowsToScore),
+      onWinner: (index: number, side: Side | null) =>
+        apply(
+          changeRack(index, (rack, rules) => withWinner(rack, side, rules)),
+        ),
+      onFirstBreaker: (side: Side) => apply(toggleFirstBreaker(side)),
+      onBreakOrder: (breakOrder: BreakOrder) => apply(() => ({breakOrder})),
+      onToggleKept: () => apply(({keepsRacks}) => ({keepsRacks: !keepsRacks})),
     };
   }, [onChange]);
 
@@ -90,7 +128,7 @@ export function useRacks({
     onToggle: () => setOpen(!isOpen),
     onUndo() {
       setSteps(steps.slice(0, -1));
-      onChange(lastStep?.before ?? {});
+      onChange(lastStep ? undo(lastStep) : {});
     },
   };
 }

@@ -1,5 +1,12 @@
+import type {Problems} from 'core/input/problems';
 import {describeProblem} from 'i18n/describeProblem';
-import type {FormControls} from './useEntryForm';
+import type {OnChange} from './formContext';
+
+export interface FormControls<Values> {
+  values: Values;
+  problems: Problems;
+  onChange: OnChange<Values>;
+}
 
 type TextName<Values> = {
   [Name in keyof Values]: string extends Values[Name] ? Name : never;

@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Input, NUMBER_INPUT} from 'components/Input';
+import {Message} from 'components/Message';
+import {chooseRace} from 'core/entry/formatChanges';
+import {usualRaces} from 'core/entry/habits';
+import {validTargets} from 'core/entry/readEntry';
+import {bestOf, rulesOf} from 'core/matches/disciplines';
+import {t} from 'i18n';
+import {raceText} from 'i18n/describeMatch';
+import {describeProblem} from 'i18n/describeProblem';
+import {layout} from 'theme/layout';
+import {useTextScale} from 'theme/textScale';
+import {styles} from './styles';
+import {useEntry, useEntryChange, useHabits} from './useEntry';
+
+const RACE_INPUT_WIDTH = 64;
+
+export function RaceChips() {
+  const habits = useHabits();
+  const onChange = useEntryChange();
+  const [isTyping, setTyping] = useState(false);
+  const width = RACE_INPUT_WIDTH * useTextScale();
+  const {game, typed, raceTo, problem} = useEntry((entry, problems) => ({
+    game: {discipline: entry.discipline, inPoints: entry.inPoints},
+    typed: entry.format === 'race' ? entry.raceTo : '',
+    raceTo: entry.format === 'race' ? validTargets(entry)?.myTarget : undefined,
+    problem: problems.raceTo,
+  }));
+  const races = usualRaces(habits, game);
+  const {raceStyle} = rulesOf(game);
+  const isTypedRace = raceTo !== undefined && !races.includes(raceTo);
+
+  return (
+    <>
+      <View style={layout.wrap}>
+        {races.map(race => (
+          <Chip
+            key={race}
+            label={raceText(game.discipline, race)}
+            text={String(raceStyle === 'bestOf' ? bestOf(race) : race)}
+            isSelected={race === raceTo}
+            onPress={() => {
+              setTyping(false);
+              onChange(chooseRace(String(race)));
+            }}
+          />
+        ))}
+        <Input
+          {...NUMBER_INPUT}
+          label={t('form.raceTo')}
+          face="label"
+          // A chip's race is not repeated here, except while it is being typed.
+          value={isTyping || raceTo === undefined || isTypedRace ? typed : ''}
+          onChangeText={text => {
+            setTyping(true);
+            onChange(chooseRace(text));
+          }}
+          onEndEditing={() => setTyping(false)}
+          placeholder={t(`form.${raceStyle}Other`)}
+          isInvalid={Boolean(problem)}
+          style={[styles.raceInput, {width}, isTypedRace && styles.typedRace]}
+        />
+      </View>
+      <Message text={describeProblem(problem)} />
+      {raceStyle === 'bestOf' && isTypedRace && (
+        <Message
+          tone="info"
+          text={t('form.framesToWin', {
+            raceTo,
+            race: raceText(game.discipline, raceTo),
+          })}
+        />
+      )}
+    </>
+  );
+}
