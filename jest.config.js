@@ -6,6 +6,7 @@ const untranspiled = [
   '@shopify/flash-list',
   '@notifee',
   '@dr.pogodin',
+  '@sayem314',
   'react-redux',
   'react-error-boundary',
   '@reduxjs',
@@ -13,8 +14,10 @@ const untranspiled = [
   'uuid',
 ];
 
-module.exports = {
+const on = platform => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -25,5 +28,10 @@ module.exports = {
     '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
       '$1/src/components/$2',
   },
+});
+
+module.exports = {
+  // Every test that draws a screen runs as both phones.
+  projects: [on('ios'), {...on('android'), testMatch: ['**/*.test.tsx']}],
   testTimeout: 60000,
 };

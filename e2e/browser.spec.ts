@@ -70,6 +70,42 @@ test('a dragged drill keeps its new place after a reload', async ({
   await expect(order()).toHaveText(dragged);
 });
 
+test.describe('with a finger', () => {
+  test.use({hasTouch: true});
+
+  for (const holdMs of [0, 300]) {
+    test(`a tap on a drill’s handle lifts nothing, and a drag after ${holdMs} ms moves it`, async ({
+      player,
+      page,
+    }) => {
+      await player.subscribe();
+      await player.restore(makeHistory({drills: 3}));
+      await player.tab('Practice');
+      const handle = player.button('Drag to reorder Line-up 1');
+      const resting = await handle.boundingBox();
+      const [x, y] = [resting.x + 20, resting.y + 20];
+      const browser = await page.context().newCDPSession(page);
+      const touch = (type, ...touchPoints) =>
+        browser.send('Input.dispatchTouchEvent', {type, touchPoints});
+
+      await handle.tap();
+      await page.waitForTimeout(600);
+      expect(await handle.boundingBox()).toEqual(resting);
+
+      await touch('touchStart', {x, y});
+      await page.waitForTimeout(holdMs);
+      for (let step = 1; step <= 15; step++) {
+        await touch('touchMove', {x, y: y + 10 * step});
+        await page.waitForTimeout(20);
+      }
+      await touch('touchEnd');
+      await expect(
+        page.getByRole('button', {name: /No scores yet$/}),
+      ).toHaveText([/^Long pots 2/, /^Stop shots 3/, /^Line-up 1/]);
+    });
+  }
+});
+
 test('the list survives filters that change faster than it draws', async ({
   player,
   page,

@@ -38,7 +38,7 @@ const PARSERS = [
   [/\.swift$/, source('swift')],
   [/\.(xml|storyboard|xcscheme|plist|xcprivacy)$/, xml],
   [/\.(plist|xcprivacy)$/, plist.parse],
-  [/\.json$/, JSON.parse],
+  [/\.(json|storekit)$/, JSON.parse],
   [/\.pbxproj$/, parseXcodeProject],
 ];
 

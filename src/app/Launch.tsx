@@ -1,12 +1,11 @@
 import {useEffect, useState} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {Provider} from 'react-redux';
+import {Spinner} from 'components/Spinner';
 import type {Opening} from 'data/openStore';
 import {PATIENCE_MS} from 'data/storage/watchedDisk';
 import {t} from 'i18n';
 import {RecoveryScene} from 'scenes/recovery';
-import {colors} from 'theme';
-import {layout} from 'theme/layout';
+
 import {DiscardNotice} from './DiscardNotice';
 import type {Launcher} from './launcher';
 import {Navigator} from './Navigator';
@@ -47,14 +46,7 @@ export function Launch({launcher}: {launcher: Launcher}) {
   };
 
   if (!opening) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.gold}
-        size="large"
-        style={layout.fill}
-      />
-    );
+    return <Spinner label={t('common.loading')} />;
   }
   return opening.status === 'open' ? (
     <Provider store={opening.store}>

@@ -1,5 +1,3 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Message} from 'components/Message';
 import {useAppSelector} from 'data/hooks';
@@ -8,15 +6,11 @@ import {t} from 'i18n';
 /** Stays above every screen until a write succeeds. */
 export function WriteAlert() {
   const isFailing = useAppSelector(state => state.device.isWriteFailing);
-  useEffect(() => {
-    if (isFailing) {
-      AccessibilityInfo.announceForAccessibility(t('recovery.writeFailing'));
-    }
-  }, [isFailing]);
+
   return (
     isFailing && (
       <Banner tone="red" isAboveScreens>
-        <Message text={t('recovery.writeFailing')} />
+        <Message isOutcome text={t('recovery.writeFailing')} />
       </Banner>
     )
   );

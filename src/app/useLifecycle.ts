@@ -5,7 +5,7 @@ import {tick} from 'data/device/thunks';
 import {useAppDispatch} from 'data/hooks';
 import {reconcileReminders} from 'data/schedule/thunks';
 import {refreshEntitlement, watchEntitlement} from 'data/subscription/thunks';
-import {clearOldExports} from 'data/transfer/thunks';
+import {keepFilesPrivate} from 'data/transfer/thunks';
 
 const TICK_MS = 15_000;
 
@@ -25,7 +25,7 @@ export function useLifecycle() {
       status === 'active' ? catchUp() : dispatch(flushChanges()),
     );
     catchUp();
-    dispatch(clearOldExports());
+    dispatch(keepFilesPrivate());
     return () => {
       stopWatching();
       clearInterval(timer);

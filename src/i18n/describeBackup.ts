@@ -1,5 +1,6 @@
 import {
   BACKUP_LIMITS,
+  type BackedUp,
   type FileFault,
   type RecordFault,
   type RecordPlace,
@@ -123,10 +124,11 @@ export const describeReplaced = (replaced: Merge['replaced']) =>
   }).join('\n');
 
 /** Empty when the restore would change nothing. */
-export function describeChanges(
-  {added, replaced}: Pick<Merge, 'added' | 'replaced'>,
-  changesPreferences: boolean,
-) {
+export function describeChanges({
+  added,
+  replaced,
+  changesPreferences,
+}: Omit<Merge, keyof BackedUp>) {
   const adding = recordCounts(list => added[list]);
   const updating = recordCounts(list => replaced[list].length);
   return [

@@ -1,3 +1,4 @@
+import {setImmediate as afterPromises} from 'node:timers/promises';
 import {PRODUCT_IDS} from 'core/entitlement';
 
 export const NOW = Date.UTC(2027, 0, 6);
@@ -33,11 +34,10 @@ export const offer = (productId, token, ...phases) => ({
   isEligible: true,
 });
 
-export const settled = () => new Promise(resolve => setImmediate(resolve));
+export const settled = () => afterPromises();
 
 const misuses = [];
 afterEach(async () => {
-  jest.useRealTimers();
   await settled();
   expect(misuses.splice(0)).toEqual([]);
 });

@@ -36,9 +36,9 @@ async function addEvent(phone, hoursAhead) {
 test('check 1: a fresh install shows the paywall, and the tabs cannot be reached', async () => {
   await launch(new Phone());
   expect(has('Yearly…')).toBe(true);
-  expect(screen.queryAllByRole('tab', {includeHiddenElements: true})).toEqual(
-    [],
-  );
+  expect(
+    screen.queryAllByLabelText('Matches', {includeHiddenElements: true}),
+  ).toEqual([]);
   await tap('Settings');
   expect([has('Restore'), has('Manage')]).toEqual([true, true]);
   expect([has('Export CSV'), has('Delete all data')]).toEqual([false, false]);

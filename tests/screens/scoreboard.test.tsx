@@ -222,7 +222,7 @@ test('each score is announced, and a tap redraws only what it changes', async ()
   const drawn = () => t.mock.calls.map(([key]) => key);
   t.mockClear();
   await tap('Foul…');
-  expect(drawn()).toContain('racks.foulColumn');
+  expect(drawn()).toContain('board.foul');
   expect(
     drawn().filter(key =>
       /Rack$|safety|board\.(details|correct|breakAndRun)/.test(key),

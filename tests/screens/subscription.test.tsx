@@ -21,12 +21,13 @@ const isLocked = () => has('Terms') && !has('Log match');
 test('the trial shows only to a player who is eligible', async () => {
   const phone = await launch(new Phone());
   expect(names(/^(Yearly|Monthly)/)).toEqual([
-    'Yearly, 7-day free trial, $19.99 a year, Billed when the trial ends, unless you cancel',
-    'Monthly, $2.99 a month, Billed today',
+    'Yearly, 7-day free trial, $19.99 a year, Billed when the trial ends, unless you cancel. Renews automatically',
+    'Monthly, $2.99 a month, Billed today. Renews automatically',
   ]);
+  expect(shows('A subscription is required to use the app.')).toBe(true);
   phone.billing.trialEligible = false;
   await launch(phone);
-  expect(has('Yearly, $19.99 a year, Billed today')).toBe(true);
+  expect(has('Yearly, $19.99 a year, Billed today…')).toBe(true);
 });
 
 test('a slow purchase shows a spinner and disables the buttons until it settles', async () => {

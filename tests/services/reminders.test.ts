@@ -14,6 +14,7 @@ function remindersOn(
   jest.resetModules();
   const {NativeModules, Platform, Linking} = require('react-native');
   Platform.OS = os;
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   const native = {
     ANDROID_API_LEVEL: 34,
     addListener() {},

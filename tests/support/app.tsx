@@ -1,5 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {AppState, Platform} from 'react-native';
 import {App} from 'app/App';
 import {createLauncher} from 'app/launcher';
 import {allItems} from 'core/paging';
@@ -111,7 +112,8 @@ export async function tapApart(...labels) {
 }
 
 export async function tab(name) {
-  fireEvent.press(screen.getByRole('tab', {name}));
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  fireEvent.press(screen.getAllByRole(role, {name}).pop());
   await wait();
 }
 
@@ -123,9 +125,21 @@ export async function type(texts) {
   }
 }
 
+/** The props of the system's picker, which Android opens from a button. */
+export function datePicker() {
+  if (Platform.OS === 'ios') {
+    return screen.UNSAFE_getAllByProps({mode: 'datetime'}).shift().props;
+  }
+  const open = jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(() => {});
+  fireEvent.press(button('Date:…'));
+  return open.mock.lastCall[0];
+}
+
 export async function pickDate(date) {
-  const picker = screen.UNSAFE_getAllByProps({mode: 'datetime'}).shift();
-  await act(async () => picker.props.onValueChange({}, date));
+  const picker = datePicker();
+  await act(async () => picker.onValueChange({}, date));
   await wait();
 }
 

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {PRODUCT_IDS} from 'core/entitlement';
 import {DAY} from 'core/time';
 import {openStore} from 'data/openStore';
@@ -8,7 +9,7 @@ import {LocalReminders} from 'services/reminders/localReminders';
 import {Disk} from './disk';
 
 class LocalFiles {
-  /** What the share sheet was opened with. */
+  /** What was shared or saved. */
   shared = [];
   cached = [];
   isDiskFull = false;
@@ -32,6 +33,13 @@ class LocalFiles {
     this.shared.push(file);
   }
 
+  async save(file) {
+    await this.share(file);
+    return true;
+  }
+
+  async keepHistoryOutOfCloud() {}
+
   async pick() {
     return this.nextPick;
   }
@@ -48,7 +56,7 @@ export class Phone {
   timeZone = 'here';
   disk = new Disk();
   billing = new LocalBilling(() => this.now);
-  reminders = new LocalReminders(() => this.now);
+  reminders = new LocalReminders(() => this.now, Platform.OS === 'android');
   files = new LocalFiles();
   isAwake = false;
   idsGiven = 0;

@@ -1,4 +1,13 @@
 import '@shopify/flash-list/jestSetup';
+import {NativeModules} from 'react-native';
+
+// Android's date dialogs look these up as they load. Tests answer for the dialog itself.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock(

@@ -49,7 +49,7 @@ export function Dialog({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.centre}>
-            <View style={styles.dialog}>
+            <View style={styles.dialog} onAccessibilityEscape={onCancel}>
               <Text role="heading" face="title">
                 {title}
               </Text>

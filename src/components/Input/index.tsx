@@ -3,6 +3,7 @@ import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {RevealContext} from 'components/ScrollArea/useReveal';
 import {colors, MIN_TARGET, radii, spacing} from 'theme';
 import {typography, type Typeface} from 'theme/typography';
+import {FocusOnTap} from './FocusOnTap';
 
 export interface InputProps extends TextInputProps {
   /** The accessible name. */
@@ -52,7 +53,7 @@ export function Input({
   const onType = (text: string) =>
     onChangeText?.([...text.slice(0, 2 * most)].slice(0, most).join(''));
 
-  return (
+  const draw = (fit: InputProps['style']) => (
     <TextInput
       maxLength={2 * most}
       onChangeText={onType}
@@ -71,11 +72,22 @@ export function Input({
         typography[face].style,
         rest.multiline && styles.multiline,
         style,
+        fit,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}
       {...rest}
     />
+  );
+  return rest.selectTextOnFocus ? (
+    <FocusOnTap
+      isFocused={isFocused}
+      inputStyle={style}
+      onTap={() => ref.current?.focus()}>
+      {draw}
+    </FocusOnTap>
+  ) : (
+    draw(null)
   );
 }
 

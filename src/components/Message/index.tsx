@@ -1,5 +1,5 @@
 import {useContext, useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {RevealContext} from 'components/ScrollArea/useReveal';
 import {Text} from 'components/Text';
@@ -16,10 +16,12 @@ export interface MessageProps {
   text: string | null | undefined;
   hint?: string;
   tone?: keyof typeof TONES;
+  /** The answer to a tap, which is spoken as it appears. iOS has no live regions. */
+  isOutcome?: boolean;
 }
 
 /** A line beside a field or action; nothing when there is no text. */
-export function Message({text, hint, tone = 'error'}: MessageProps) {
+export function Message({text, hint, tone = 'error', isOutcome}: MessageProps) {
   const ref = useRef<View>(null);
   const errors = useContext(RevealContext)?.errors;
   useEffect(() => {
@@ -32,6 +34,12 @@ export function Message({text, hint, tone = 'error'}: MessageProps) {
     }
   }, [errors, text, tone]);
 
+  useEffect(() => {
+    if (isOutcome && text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [isOutcome, text]);
+
   if (!text) {
     return null;
   }
@@ -41,7 +49,7 @@ export function Message({text, hint, tone = 'error'}: MessageProps) {
       ref={ref}
       accessible
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live={tone === 'error' ? undefined : 'polite'}
+      aria-live={tone === 'error' || isOutcome ? undefined : 'polite'}
       style={styles.message}>
       <Icon name={icon} color={color} size={18} />
       <View style={layout.fill}>

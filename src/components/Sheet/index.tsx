@@ -43,7 +43,10 @@ export function Sheet<Item>({
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={styles.scrim}
+        onAccessibilityEscape={onClose}>
         <GestureHandlerRootView style={styles.column}>
           <View
             // Takes a browser's first focus, which would scroll a sheet still sliding in.

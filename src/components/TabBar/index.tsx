@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -11,15 +12,37 @@ interface Tab {
   onPress(): void;
 }
 
+// iOS has no trait for a tab, and knows a tab bar by another name.
+const isIos = Platform.OS === 'ios';
+const BAR_ROLE = isIos
+  ? ({accessibilityRole: 'tabbar'} as const)
+  : ({role: 'tablist'} as const);
+
+function useIsKeyboardOpen() {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', () =>
+        setOpen(true),
+      ),
+      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () =>
+        setOpen(false),
+      ),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return isOpen;
+}
+
 export function TabBar({tabs}: {tabs: Tab[]}) {
-  return (
-    <View role="tablist" style={styles.bar}>
+  return useIsKeyboardOpen() ? null : (
+    <View {...BAR_ROLE} style={styles.bar}>
       {tabs.map(({label, icon, isOpen, onPress}) => {
         const color = isOpen ? 'redText' : 'muted';
         return (
           <Touchable
             key={label}
-            role="tab"
+            role={isIos ? 'button' : 'tab'}
             label={label}
             aria-selected={isOpen}
             style={styles.tab}

@@ -8,6 +8,7 @@ import {
 import {allItems, paginate, type Identified, type Paged} from 'core/paging';
 import {mergePreferences} from 'core/preferences';
 import {withoutLostResults} from 'core/schedule/event';
+import {isBackedUp, loggedThrough} from './coverage';
 import type {BackedUp, Backup} from './format';
 import {
   fitDrillsToSessions,
@@ -30,6 +31,7 @@ export interface Merge extends BackedUp {
   /** The phone's own records that change, as they are now. */
   replaced: Lists;
   clashes: NotesClash[];
+  changesPreferences: boolean;
 }
 
 const indexById = <Item extends Identified>(items: readonly Item[]) =>
@@ -111,6 +113,25 @@ export function mergeBackup(
       ? pages
       : paginate(merged.sort(ORDERS[list]));
   });
-  const preferences = mergePreferences(own.preferences, backup.preferences);
-  return {career, preferences, added, replaced, clashes};
+  const chosen = mergePreferences(own.preferences, backup.preferences);
+  const {thisPhone} = chosen;
+  // What came from a backup is in one.
+  const preferences =
+    added.matches > 0 && isBackedUp(own.career.matches, thisPhone)
+      ? {
+          ...chosen,
+          thisPhone: {
+            ...thisPhone,
+            backedUpThrough: loggedThrough(career.matches),
+          },
+        }
+      : chosen;
+  return {
+    career,
+    preferences,
+    changesPreferences: chosen !== own.preferences,
+    added,
+    replaced,
+    clashes,
+  };
 }

@@ -32,7 +32,7 @@ function writeFile(texts: PageTexts, preferences: object, now: number) {
     `"format":"${BACKUP_FORMAT}"`,
     `"version":${FORMAT_VERSION}`,
     `"exportedAt":"${isoTime(now)}"`,
-    `"preferences":${JSON.stringify(preferences)}`,
+    `"preferences":${JSON.stringify({...preferences, thisPhone: undefined})}`,
     ...CAREER_LISTS.map(list => `"${list}":[\n${texts[list].join(',\n')}]`),
   ];
   return `{${members.join(',\n')}}\n`;

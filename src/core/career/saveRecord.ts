@@ -16,11 +16,11 @@ import {
   type RecordOf,
 } from './lists';
 
-const lastCreatedOn = memoByReference((page: Page<Stamped>) =>
+export const lastCreatedOn = memoByReference((page: Page<Stamped>) =>
   page.reduce((last, {createdAt}) => Math.max(last, createdAt), 0),
 );
 
-const lastCreatedIn = memoByReference((pages: Paged<Stamped>) =>
+export const lastCreatedIn = memoByReference((pages: Paged<Stamped>) =>
   pages.reduce((last, page) => Math.max(last, lastCreatedOn(page)), 0),
 );
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {orNull} from 'core/career/fields';
 import {DAY} from 'core/time';
 
 export const EntitlementCacheSchema = v.object({
@@ -6,6 +7,8 @@ export const EntitlementCacheSchema = v.object({
   productId: v.nullable(v.string()),
   expiresAt: v.nullable(v.number()),
   checkedAt: v.number(),
+  /** When the store first answered with nothing, since it last listed the subscription. */
+  emptySince: orNull(v.number()),
 });
 
 export type EntitlementCache = v.InferOutput<typeof EntitlementCacheSchema>;
@@ -13,7 +16,10 @@ export type EntitlementCache = v.InferOutput<typeof EntitlementCacheSchema>;
 export type Entitlement = Pick<
   EntitlementCache,
   'active' | 'productId' | 'expiresAt'
->;
+> & {
+  /** The store listed nothing, which Play also does to subscribers now and then. */
+  isEmptyAnswer?: boolean;
+};
 
 export const NO_ENTITLEMENT: Entitlement = {
   active: false,
@@ -39,10 +45,33 @@ export interface Plan {
   /** The store's own string for the amount billed each period. */
   price: string;
   trialEligible: boolean;
-  trial: {count: number; unit: 'day' | 'week' | 'month' | 'year'} | null;
+  trial: {count: number; unit: 'day' | 'month' | 'year'} | null;
 }
 
 const GRACE_PERIOD = 3 * DAY;
+
+/** What is cached after the store's answer. */
+export function cacheAfter(
+  cache: EntitlementCache | null,
+  answer: Entitlement,
+  now: number,
+): EntitlementCache {
+  if (answer.isEmptyAnswer && cache?.active) {
+    const emptySince = cache.emptySince ?? now;
+    if (now - emptySince < GRACE_PERIOD) {
+      return {...cache, checkedAt: emptySince, emptySince};
+    }
+  }
+  const {active, productId, expiresAt} = answer;
+  return {active, productId, expiresAt, checkedAt: now, emptySince: null};
+}
+
+/** Locked only because the store has not answered since the subscription was due. */
+export const isUnconfirmed = (cache: EntitlementCache | null, now: number) =>
+  cache !== null &&
+  cache.active &&
+  cache.emptySince === null &&
+  !isUnlocked(cache, now);
 
 /**
  * A lapse that the store confirms is cached as inactive, so the grace period

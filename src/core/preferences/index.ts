@@ -13,7 +13,19 @@ export type Choices = v.InferOutput<typeof ChoicesSchema>;
 
 const CHOICE_NAMES = Object.keys(ChoicesSchema.entries) as (keyof Choices)[];
 
+/** What this phone has seen, which means nothing on another. */
+const PhoneNotesSchema = v.object({
+  lastBackupAt: orNull(v.number()),
+  /** Matches logged up to these times are in a backup, or their reminder was dismissed. */
+  backedUpThrough: orNull(v.number()),
+  dismissedThrough: orNull(v.number()),
+  hasAskedToNotify: v.optional(v.boolean(), false),
+});
+
+export type PhoneNotes = v.InferOutput<typeof PhoneNotesSchema>;
+
 export const PreferencesSchema = v.object({
+  thisPhone: v.optional(PhoneNotesSchema, {}),
   ...ChoicesSchema.entries,
   /** When each choice was last made. One that never was holds its default. */
   chosenAt: v.optional(

@@ -1,5 +1,9 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {DEFAULT_PREFERENCES, type Preferences} from 'core/preferences';
+import {
+  DEFAULT_PREFERENCES,
+  type PhoneNotes,
+  type Preferences,
+} from 'core/preferences';
 import {backupMerged, everythingDeleted} from 'data/career/slice';
 
 export const preferencesSlice = createSlice({
@@ -8,6 +12,12 @@ export const preferencesSlice = createSlice({
   reducers: {
     preferencesSet: (_earlier, {payload}: PayloadAction<Preferences>) =>
       payload,
+    phoneNoted: (
+      preferences,
+      {payload}: PayloadAction<Partial<PhoneNotes>>,
+    ) => {
+      Object.assign(preferences.thisPhone, payload);
+    },
   },
   extraReducers: builder =>
     builder
@@ -15,4 +25,4 @@ export const preferencesSlice = createSlice({
       .addCase(everythingDeleted, () => DEFAULT_PREFERENCES),
 });
 
-export const {preferencesSet} = preferencesSlice.actions;
+export const {preferencesSet, phoneNoted} = preferencesSlice.actions;

@@ -10,7 +10,8 @@ import {eventDeleted, remindersLinked} from 'data/career/slice';
 import {saveTo} from 'data/career/thunks';
 import {commit} from 'data/commit';
 import {reminderAccessRead, schedulingSettled} from 'data/device/slice';
-import type {AppThunk} from 'data/store';
+import {phoneNoted} from 'data/preferences/slice';
+import type {AppThunk, RootState} from 'data/store';
 import type {ReminderScheduler} from 'services/reminders/contract';
 
 const matchRemindersToEvents =
@@ -63,11 +64,20 @@ export const reconcileReminders =
     await run;
   };
 
-const askForNotifications =
+export const selectNotificationStatus = ({device, preferences}: RootState) => {
+  const {notifications} = device.reminderAccess;
+  if (notifications !== 'deniedOrUnasked') {
+    return notifications;
+  }
+  return preferences.thisPhone.hasAskedToNotify ? 'denied' : 'unasked';
+};
+
+export const askForNotifications =
   (): AppThunk =>
   async (dispatch, _getState, {reminders}) => {
     // If the prompt fails, the access that is read next still tells the truth.
     await reminders.requestAccess().catch(() => {});
+    dispatch(phoneNoted({hasAskedToNotify: true}));
     await dispatch(reconcileReminders());
   };
 
@@ -96,15 +106,10 @@ export const deleteEvent =
     ]);
   };
 
-/** The system's prompt if it still offers one, and otherwise its settings. */
-export const allowNotifications =
+export const openNotificationSettings =
   (): AppThunk =>
-  async (dispatch, getState, {reminders}) => {
-    await dispatch(askForNotifications());
-    if (getState().device.reminderAccess.notifications !== 'allowed') {
-      await reminders.openNotificationSettings();
-    }
-  };
+  (_dispatch, _getState, {reminders}) =>
+    reminders.openNotificationSettings();
 
 export const allowExactAlarms =
   (): AppThunk =>

@@ -1,4 +1,10 @@
-import {isUnlocked, type Entitlement, type Plan} from 'core/entitlement';
+import {
+  cacheAfter,
+  isUnconfirmed,
+  isUnlocked,
+  type Entitlement,
+  type Plan,
+} from 'core/entitlement';
 import type {AppThunk, RootState} from 'data/store';
 import {BillingError, type BillingErrorCode} from 'services/billing/contract';
 import {storeAnswered} from './slice';
@@ -7,6 +13,9 @@ export type BillingOutcome = 'active' | 'inactive' | BillingErrorCode;
 
 export const selectIsUnlocked = ({entitlement, device}: RootState) =>
   isUnlocked(entitlement, device.now);
+
+export const selectIsUnconfirmed = ({entitlement, device}: RootState) =>
+  isUnconfirmed(entitlement, device.now);
 
 /** Caches the store's answer. A call that fails leaves the cache as it is. */
 const ask =
@@ -19,7 +28,7 @@ const ask =
       // A slow check must not undo a purchase that finished meanwhile.
       const isStale = !answer.active && cache !== before && cache?.active;
       if (!isStale) {
-        dispatch(storeAnswered({...answer, checkedAt: clock.now()}));
+        dispatch(storeAnswered(cacheAfter(cache, answer, clock.now())));
       }
       return answer.active ? 'active' : 'inactive';
     } catch (error) {

@@ -1,5 +1,6 @@
 import moment from 'moment';
-import type {Backup} from 'core/backup/format';
+import {loggedThrough} from 'core/backup/coverage';
+import type {BackedUp, Backup} from 'core/backup/format';
 import {checkBackupSize} from 'core/backup/limits';
 import {mergeBackup, type Merge} from 'core/backup/merge';
 import type {NotesChoices} from 'core/backup/notesJoiner';
@@ -10,8 +11,10 @@ import {writeCsv} from 'core/csv';
 import type {Match} from 'core/matches/match';
 import {backupMerged} from 'data/career/slice';
 import {commit} from 'data/commit';
+import {phoneNoted} from 'data/preferences/slice';
 import {reconcileReminders} from 'data/schedule/thunks';
 import type {AppThunk} from 'data/store';
+import type {OutgoingFile} from 'services/files/contract';
 import {letScreenDraw, runInSlices, type OnProgress} from './runInSlices';
 
 const fileName = (kind: string, now: number, extension: string) =>
@@ -29,28 +32,47 @@ export const exportCsv =
     });
   };
 
-export const saveBackup =
-  (onProgress: OnProgress): AppThunk =>
-  async (_dispatch, getState, {files, clock, verified}) => {
+const backupFiles =
+  (onProgress: OnProgress): AppThunk<Promise<OutgoingFile[]>> =>
+  async (_dispatch, getState, {clock, verified}) => {
     await verified;
     const now = clock.now();
-    const writing = writeBackup(getState(), now);
-    const parts = await runInSlices(writing, onProgress);
-    for (const [index, text] of parts.entries()) {
+    const parts = await runInSlices(writeBackup(getState(), now), onProgress);
+    return parts.map((text, index) => {
       const part =
         parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : '';
-      await files.share({
+      return {
         name: fileName(`backup${part}`, now, 'json'),
         mimeType: 'application/json',
         text,
-      });
+      };
+    });
+  };
+
+/** False if the player cancels before every part is saved. */
+export const saveBackup =
+  (onProgress: OnProgress): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {files, clock}) => {
+    const backedUpThrough = loggedThrough(getState().career.matches);
+    for (const file of await dispatch(backupFiles(onProgress))) {
+      if (!(await files.save(file))) {
+        return false;
+      }
+    }
+    dispatch(phoneNoted({lastBackupAt: clock.now(), backedUpThrough}));
+    return true;
+  };
+
+/** A share sheet does not say whether anything arrived, so this counts as no backup. */
+export const shareBackup =
+  (onProgress: OnProgress): AppThunk =>
+  async (dispatch, _getState, {files}) => {
+    for (const file of await dispatch(backupFiles(onProgress))) {
+      await files.share(file);
     }
   };
 
-export interface RestorePreview
-  extends Reading, Pick<Merge, 'added' | 'replaced' | 'clashes'> {
-  changesPreferences: boolean;
-}
+export type RestorePreview = Reading & Omit<Merge, keyof BackedUp>;
 
 /** Reads a file of the player's choice and changes nothing. Null on cancel. */
 export const previewRestore =
@@ -64,18 +86,7 @@ export const previewRestore =
     onProgress(0);
     const text = await file.readText();
     const reading = await runInSlices(readBackup(text, file.bytes), onProgress);
-    const state = getState();
-    const {added, replaced, clashes, preferences} = mergeBackup(
-      state,
-      reading.backup,
-    );
-    return {
-      ...reading,
-      added,
-      replaced,
-      clashes,
-      changesPreferences: preferences !== state.preferences,
-    };
+    return {...reading, ...mergeBackup(getState(), reading.backup)};
   };
 
 /**
@@ -105,8 +116,8 @@ export const restoreBackup =
   };
 
 /** At launch, when no other app can still be reading an earlier export. */
-export const clearOldExports =
-  (): AppThunk =>
+export const keepFilesPrivate =
+  (): AppThunk<Promise<unknown>> =>
   (_dispatch, _getState, {files}) =>
-    // The system empties the cache in time, and the next launch tries again.
-    files.clearCopies().catch(() => {});
+    // The next launch tries again.
+    Promise.allSettled([files.clearCopies(), files.keepHistoryOutOfCloud()]);

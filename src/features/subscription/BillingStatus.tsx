@@ -21,7 +21,7 @@ export function BillingStatus({isBusy, message}: Props) {
   return (
     message && (
       <Revealed>
-        <Message {...message} />
+        <Message isOutcome {...message} />
       </Revealed>
     )
   );

@@ -1,10 +1,12 @@
 import {View} from 'react-native';
+import {Banner} from 'components/Banner';
 import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {Message} from 'components/Message';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
+import {Spinner} from 'components/Spinner';
 import {Text} from 'components/Text';
 import {PLAN_PERIODS} from 'core/entitlement';
 import {t} from 'i18n';
@@ -16,12 +18,17 @@ import {PlanCard} from './PlanCard';
 import {styles} from './styles';
 import {useBilling} from './useBilling';
 import {usePlans} from './usePlans';
+import {useRenewalWait} from './useRenewalWait';
 
 const BENEFITS = ['logging', 'records', 'rivals', 'privacy'] as const;
 
 export function PaywallScene({navigation}: SceneProps<'Paywall'>) {
   const {isBusy, message, onPurchase, onRestore} = useBilling();
   const {plans, onRetry} = usePlans();
+  const renewal = useRenewalWait();
+  if (renewal.isWaiting) {
+    return <Spinner label={t('paywall.waiting')} />;
+  }
   return (
     <Screen
       title={t('common.appName')}
@@ -34,6 +41,12 @@ export function PaywallScene({navigation}: SceneProps<'Paywall'>) {
         />
       }>
       <ScrollArea>
+        {renewal.isUnconfirmed && (
+          <Banner>
+            <Message isOutcome tone="warning" text={t('paywall.unconfirmed')} />
+            <Chip label={t('paywall.checkAgain')} onPress={renewal.onRetry} />
+          </Banner>
+        )}
         <View style={styles.card}>
           <View style={styles.glow} />
           <View>
@@ -44,6 +57,7 @@ export function PaywallScene({navigation}: SceneProps<'Paywall'>) {
               {t('paywall.headline')}
             </Text>
           </View>
+          <Text face="label">{t('paywall.required')}</Text>
           <View style={layout.stack}>
             {BENEFITS.map(benefit => (
               <View key={benefit} style={layout.row}>

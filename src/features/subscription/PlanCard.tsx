@@ -21,7 +21,7 @@ export function PlanCard({plan, ...touch}: Props) {
     trialEligible &&
     trial &&
     t(`paywall.${trial.unit}Trial`, {count: trial.count});
-  const billing = t(offer ? 'paywall.afterTrial' : 'paywall.billedNow');
+  const billing = `${t(offer ? 'paywall.afterTrial' : 'paywall.billedNow')}. ${t('paywall.renews')}`;
   return (
     <Touchable
       label={[name, offer, amount, billing].filter(Boolean).join(', ')}

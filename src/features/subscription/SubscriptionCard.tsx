@@ -4,7 +4,7 @@ import {Chip} from 'components/Chip';
 import {Figure} from 'components/Figure';
 import {periodOf} from 'core/entitlement';
 import {useAppSelector} from 'data/hooks';
-import {selectIsUnlocked} from 'data/subscription/thunks';
+import {selectIsUnconfirmed, selectIsUnlocked} from 'data/subscription/thunks';
 import {t} from 'i18n';
 import {layout} from 'theme/layout';
 import {BillingStatus} from './BillingStatus';
@@ -14,6 +14,9 @@ import {useBilling} from './useBilling';
 export function SubscriptionCard() {
   const {isBusy, message, onManage, onRestore} = useBilling();
   const isUnlocked = useAppSelector(selectIsUnlocked);
+  const lockedStatus = useAppSelector(selectIsUnconfirmed)
+    ? 'settings.unconfirmed'
+    : 'settings.inactive';
   const period = useAppSelector(state =>
     periodOf(state.entitlement?.productId),
   );
@@ -22,7 +25,7 @@ export function SubscriptionCard() {
       <Figure
         variant="line"
         label={t('settings.status')}
-        value={t(isUnlocked ? 'settings.active' : 'settings.inactive')}
+        value={t(isUnlocked ? 'settings.active' : lockedStatus)}
         detail={isUnlocked && period ? t(`paywall.${period}`) : null}
       />
       <View style={layout.wrap}>

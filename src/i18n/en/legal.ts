@@ -12,11 +12,11 @@ Your history is yours, and is stored only on your phone. Deleting the app or los
 The app is licensed to you under your store’s standard terms. On the App Store, that is Apple’s Licensed Application End User License Agreement.`,
   privacyText: `Billiards Stats collects nothing. It has no account, server, advertising or analytics.
 
-Your matches, rivals, drills and events are stored on this phone, and are left out of cloud backups. They go elsewhere only when you export a CSV file or save a backup, and then only where you send the file. Android can also copy them directly to a new phone while you set it up.
+Your matches, rivals, drills and events are stored on this phone, and are left out of cloud backups. They go elsewhere only when you export a CSV file or save or share a backup, and then only where you send the file. Android can also copy them directly to a new phone while you set it up.
 
 Purchases are handled by Apple or Google under their own privacy policies. The app learns only whether a subscription is active.
 
 Reminders are scheduled on the phone itself.
 
-“Delete all data” in Settings removes everything that you have logged.`,
+Deleting the app removes everything that you have logged. While you are subscribed, “Delete all data” in Settings does the same.`,
 };

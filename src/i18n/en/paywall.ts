@@ -10,11 +10,16 @@ export const paywall = {
   yearlyPrice: '%{price} a year',
   monthlyPrice: '%{price} a month',
   dayTrial: '%{count}-day free trial',
-  weekTrial: '%{count}-week free trial',
+
   monthTrial: '%{count}-month free trial',
   yearTrial: '%{count}-year free trial',
   afterTrial: 'Billed when the trial ends, unless you cancel',
   billedNow: 'Billed today',
+  required: 'A subscription is required to use the app.',
+  renews: 'Renews automatically',
+  unconfirmed:
+    'You seem to be offline, so your subscription could not be confirmed. Connect to the internet and the app opens again. Your history is safe.',
+  checkAgain: 'Check again',
   renewal:
     'A subscription renews automatically at the price shown, until you cancel it in your store’s settings at least 24 hours before the period or trial ends.',
   restore: 'Restore',

@@ -4,6 +4,7 @@ export const settings = {
   status: 'Status',
   active: 'Active',
   inactive: 'Not subscribed',
+  unconfirmed: 'Offline, not confirmed',
   manage: 'Manage',
   notifications: 'Notifications',
   permission: 'Permission',

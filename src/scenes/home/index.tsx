@@ -14,6 +14,7 @@ import {bestRunUnit} from 'i18n/describeRacks';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {layout} from 'theme/layout';
+import {BackupReminder} from './BackupReminder';
 import {Drafts} from './Drafts';
 import {RecentForm} from './RecentForm';
 import {RecordsCard} from './RecordsCard';
@@ -40,6 +41,7 @@ export function HomeScene() {
       footer={<LogMatchButton />}>
       <ScrollArea isReadOnly>
         <Drafts />
+        <BackupReminder />
         <View style={layout.wrap}>
           <Figure
             label={t('home.winRate')}

@@ -1,9 +1,11 @@
-import {View} from 'react-native';
+import {useRef} from 'react';
+import {View, type GestureResponderEvent} from 'react-native';
 import {useReorderableDrag} from 'react-native-reorderable-list';
 import {IconButton} from 'components/IconButton';
 import {Row} from 'components/Row';
 import {t} from 'i18n';
 import {layout} from 'theme/layout';
+import {handleStyle} from './handleStyle';
 import {styles} from './styles';
 
 interface Props {
@@ -13,8 +15,18 @@ interface Props {
   onMove(places: number): void;
 }
 
+const HOLD_MS = 150;
+const LEAST_DRAG = 4;
+
 export function DrillRow({onMove, ...row}: Props) {
   const onDrag = useReorderableDrag();
+  // The list drops a row when the finger lifts, so a tap that is already over must not raise one.
+  const startY = useRef(0);
+  const onHandleMove = ({nativeEvent}: GestureResponderEvent) => {
+    if (Math.abs(nativeEvent.pageY - startY.current) > LEAST_DRAG) {
+      onDrag();
+    }
+  };
   const moves = {
     accessibilityActions: [
       {name: 'moveUp', label: t('practice.moveUp')},
@@ -31,7 +43,11 @@ export function DrillRow({onMove, ...row}: Props) {
         label={t('practice.reorder', {name: row.title})}
         icon="drag-horizontal-variant"
         color="muted"
-        onPressIn={onDrag}
+        style={handleStyle}
+        delayLongPress={HOLD_MS}
+        onLongPress={onDrag}
+        onPressIn={({nativeEvent}) => (startY.current = nativeEvent.pageY)}
+        onPressMove={onHandleMove}
       />
     </View>
   );

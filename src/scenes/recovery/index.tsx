@@ -45,7 +45,7 @@ export function RecoveryScene({fault, onReopen}: Props) {
         />
         {fault.status === 'damaged' && (
           <>
-            <Message text={describeDamage(fault)} />
+            <Message isOutcome text={describeDamage(fault)} />
             <Chip
               label={t('recovery.goOn')}
               style={styles.goOn}

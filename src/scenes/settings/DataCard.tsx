@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
+import {Figure} from 'components/Figure';
 import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
 import {Meter} from 'components/Meter';
@@ -11,6 +12,7 @@ import {Text} from 'components/Text';
 import {selectMatches} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
+import {formatDate} from 'i18n/dates';
 import {colors, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {DeleteAllDialog} from './DeleteAllDialog';
@@ -21,6 +23,7 @@ export function DataCard() {
   const tasks = useDataTasks();
   const {progress, outcome, preview} = tasks;
   const hasMatches = useAppSelector(selectMatches).length > 0;
+  const {lastBackupAt} = useAppSelector(state => state.preferences.thisPhone);
   const [isDeleting, setDeleting] = useState(false);
   const rows = [
     {
@@ -34,6 +37,12 @@ export function DataCard() {
       hint: 'backup.saveHint',
       icon: 'content-save-outline',
       onPress: tasks.onBackup,
+    },
+    {
+      title: 'backup.share',
+      hint: 'backup.shareHint',
+      icon: 'share-variant-outline',
+      onPress: tasks.onShareBackup,
     },
     {
       title: 'backup.restore',
@@ -52,6 +61,13 @@ export function DataCard() {
   return (
     <Card title={t('settings.data')}>
       <Text color="muted">{t('settings.dataNote')}</Text>
+      <Figure
+        variant="line"
+        label={t('backup.last')}
+        value={
+          lastBackupAt === null ? t('backup.never') : formatDate(lastBackupAt)
+        }
+      />
       <View>
         {rows.map(({title, hint, icon, onPress}) => (
           <View key={title}>
@@ -92,7 +108,7 @@ export function DataCard() {
       )}
       {outcome && (
         <Revealed>
-          <Message {...outcome} />
+          <Message isOutcome {...outcome} />
           {outcome.onRetry && (
             <Chip label={t('common.tryAgain')} onPress={outcome.onRetry} />
           )}

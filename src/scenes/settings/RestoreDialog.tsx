@@ -57,7 +57,7 @@ export function RestoreDialog({preview, onRestore, onCancel}: Props) {
   return (
     <Dialog
       title={t('backup.previewTitle')}
-      message={`${describeChanges(preview, preview.changesPreferences)} ${outcome}`.trim()}
+      message={`${describeChanges(preview)} ${outcome}`.trim()}
       actions={[
         {
           label: t('backup.confirm'),

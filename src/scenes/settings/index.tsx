@@ -3,6 +3,7 @@ import {Figure} from 'components/Figure';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {useAppSelector} from 'data/hooks';
+import {selectNotificationStatus} from 'data/schedule/thunks';
 import {selectIsUnlocked} from 'data/subscription/thunks';
 import {LegalLinks} from 'features/subscription/LegalLinks';
 import {SubscriptionCard} from 'features/subscription/SubscriptionCard';
@@ -13,9 +14,7 @@ import {DataCard} from './DataCard';
 
 export function SettingsScene({navigation}: SceneProps<'Settings'>) {
   const isUnlocked = useAppSelector(selectIsUnlocked);
-  const notifications = useAppSelector(
-    state => state.device.reminderAccess.notifications,
-  );
+  const notifications = useAppSelector(selectNotificationStatus);
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <ScrollArea>

@@ -9,6 +9,7 @@ import {
   previewRestore,
   restoreBackup,
   saveBackup,
+  shareBackup,
   type RestorePreview,
 } from 'data/transfer/thunks';
 import {t, type TextKey} from 'i18n';
@@ -55,11 +56,7 @@ export function useDataTasks() {
 
   async function pick() {
     const picked = await dispatch(previewRestore(setProgress));
-    if (
-      !picked ||
-      picked.clashes.length > 0 ||
-      describeChanges(picked, picked.changesPreferences)
-    ) {
+    if (!picked || picked.clashes.length > 0 || describeChanges(picked)) {
       return setPreview(picked);
     }
     return picked.leftOut.count > 0
@@ -83,7 +80,15 @@ export function useDataTasks() {
         dispatch(exportCsv(opponentLabel, setProgress)),
       ),
     onBackup: () =>
-      runBusy('settings.exportFailed', () => dispatch(saveBackup(setProgress))),
+      runBusy('settings.exportFailed', async () =>
+        (await dispatch(saveBackup(setProgress)))
+          ? success('backup.saved')
+          : undefined,
+      ),
+    onShareBackup: () =>
+      runBusy('settings.exportFailed', () =>
+        dispatch(shareBackup(setProgress)),
+      ),
     // Not busy until a file is chosen: the picker may stay open for long.
     onPick: () => run('backup.unreadable', pick),
     onCancelRestore: () => setPreview(null),

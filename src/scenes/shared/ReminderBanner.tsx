@@ -4,14 +4,16 @@ import {Message} from 'components/Message';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {
   allowExactAlarms,
-  allowNotifications,
+  askForNotifications,
+  openNotificationSettings,
   reconcileReminders,
+  selectNotificationStatus,
 } from 'data/schedule/thunks';
 import {t} from 'i18n';
 
 const OBSTACLES = {
-  denied: {action: 'schedule.openSettings', mend: allowNotifications},
-  unasked: {action: 'schedule.allow', mend: allowNotifications},
+  denied: {action: 'schedule.openSettings', mend: openNotificationSettings},
+  unasked: {action: 'schedule.allow', mend: askForNotifications},
   failed: {action: 'common.tryAgain', mend: reconcileReminders},
   inexact: {action: 'schedule.allowAlarms', mend: allowExactAlarms},
 } as const;
@@ -19,8 +21,10 @@ const OBSTACLES = {
 /** Whatever stands between an event and its reminder, with the way to mend it. */
 export function ReminderBanner() {
   const dispatch = useAppDispatch();
-  const obstacle = useAppSelector(({device}) => {
-    const {notifications, exactAlarms} = device.reminderAccess;
+  const obstacle = useAppSelector(state => {
+    const {device} = state;
+    const {exactAlarms} = device.reminderAccess;
+    const notifications = selectNotificationStatus(state);
     if (notifications !== 'allowed') {
       return notifications;
     }

@@ -1,9 +1,14 @@
-import {PRODUCT_IDS, type Plan, type PlanPeriod} from 'core/entitlement';
+import {
+  periodOf,
+  PLAN_PERIODS,
+  PRODUCT_IDS,
+  type Plan,
+  type PlanPeriod,
+} from 'core/entitlement';
 import {BillingError} from './contract';
 import type {StoreOffer} from './NativeStoreBridge';
 
 const RENEWS_EVERY = {yearly: ['P1Y', 'P12M'], monthly: ['P1M']};
-const PERIODS: PlanPeriod[] = ['yearly', 'monthly'];
 
 function trialOf({phases: [first, ...rest]}: StoreOffer): Plan['trial'] {
   const parts = /^P(?:(\d+)Y|(\d+)M|(?:(\d+)W)?(?:(\d+)D)?)$/.exec(
@@ -38,7 +43,7 @@ function offerFor(period: PlanPeriod, offers: StoreOffer[]) {
 
 /** Rejects an empty shop, so that the paywall offers a retry. */
 export function plansFrom(offers: StoreOffer[]): Plan[] {
-  const plans = PERIODS.flatMap(period => {
+  const plans = PLAN_PERIODS.flatMap(period => {
     const offer = offerFor(period, offers);
     const renewal = offer?.phases.at(-1);
     if (!offer || !renewal) {
@@ -57,7 +62,7 @@ export function plansFrom(offers: StoreOffer[]): Plan[] {
 
 /** The token of the very offer that `plansFrom` shows for this product. */
 export function offerTokenFor(productId: string, offers: StoreOffer[]) {
-  const period = PERIODS.find(name => PRODUCT_IDS[name] === productId);
+  const period = periodOf(productId);
   const offer = period && offerFor(period, offers);
   if (!offer) {
     throw new BillingError('failed');

@@ -12,8 +12,8 @@ const isPaid = ({state}: StorePurchase) => state === 'purchased';
 const isPending = ({state}: StorePurchase) => state === 'pending';
 
 /**
- * Play lists a subscription while it is paid up or in its grace period, so an
- * answer without one is a lapse. Paused and on-hold ones are marked suspended.
+ * Play lists a subscription while it is paid up or in its grace period, and
+ * marks paused and on-hold ones as suspended. An empty list proves less.
  */
 export class PlayBilling implements BillingService {
   private listedProductId: string | null = null;
@@ -46,13 +46,8 @@ export class PlayBilling implements BillingService {
     throw new BillingError(purchases.some(isPending) ? 'pending' : 'failed');
   }
 
-  async restore() {
-    const entitlement = await this.getEntitlement();
-    if (!entitlement.active) {
-      // That answer may be Play's cache. Asking for prices tests the network.
-      await this.store.offers();
-    }
-    return entitlement;
+  restore() {
+    return this.getEntitlement();
   }
 
   async getEntitlement() {
@@ -75,6 +70,9 @@ export class PlayBilling implements BillingService {
     this.listedProductId = (live ?? paid[0])?.productId ?? null;
     return live
       ? {active: true, productId: live.productId, expiresAt: this.now() + LEASE}
-      : NO_ENTITLEMENT;
+      : {
+          ...NO_ENTITLEMENT,
+          ...(purchases.length === 0 && {isEmptyAnswer: true}),
+        };
   }
 }

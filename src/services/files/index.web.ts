@@ -1,15 +1,20 @@
-import type {FileService} from './contract';
+import type {FileService, OutgoingFile} from './contract';
 
 let downloads: string[] = [];
 
+async function download({name, mimeType, text}: OutgoingFile) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+  link.download = name;
+  link.click();
+  downloads.push(link.href);
+}
+
 export const files: FileService = {
-  async share({name, mimeType, text}) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], {type: mimeType}));
-    link.download = name;
-    link.click();
-    downloads.push(link.href);
-  },
+  share: download,
+  save: file => download(file).then(() => true),
+  // A browser has no cloud backup.
+  keepHistoryOutOfCloud: async () => {},
 
   pick: () =>
     new Promise(resolve => {

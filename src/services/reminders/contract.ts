@@ -6,7 +6,8 @@ export interface Reminder {
 }
 
 export interface ReminderAccess {
-  notifications: 'allowed' | 'denied' | 'unasked';
+  /** Android 13 and later answer alike before the prompt and after a refusal. */
+  notifications: 'allowed' | 'denied' | 'unasked' | 'deniedOrUnasked';
   /** Without this, Android may deliver a reminder up to an hour late. */
   exactAlarms: boolean;
 }

@@ -10,15 +10,29 @@ import type {ReminderAccess, ReminderScheduler} from './contract';
 
 const CHANNEL_ID = 'league-reminders';
 
+const FIRST_ANDROID_TO_ASK = 33;
+
+function readStatus(
+  status: AuthorizationStatus,
+): ReminderAccess['notifications'] {
+  if (status === AuthorizationStatus.DENIED) {
+    const isUnclear =
+      Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_TO_ASK;
+    return isUnclear ? 'deniedOrUnasked' : 'denied';
+  }
+  return status === AuthorizationStatus.NOT_DETERMINED ? 'unasked' : 'allowed';
+}
+
+/** A reminder needs no work in the background, but Notifee warns without a handler. */
+export const ignoreBackgroundEvents = () =>
+  notifee.onBackgroundEvent(async () => {});
+
 async function getAccess(): Promise<ReminderAccess> {
   const {authorizationStatus, android} =
     await notifee.getNotificationSettings();
-  const isRefused =
-    authorizationStatus === AuthorizationStatus.DENIED ||
-    (await notifee.isChannelBlocked(CHANNEL_ID));
-  const isUnasked = authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
+  const isBlocked = await notifee.isChannelBlocked(CHANNEL_ID);
   return {
-    notifications: isRefused ? 'denied' : isUnasked ? 'unasked' : 'allowed',
+    notifications: isBlocked ? 'denied' : readStatus(authorizationStatus),
     exactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
   };
 }
@@ -34,9 +48,6 @@ export function createReminders(
   _now: () => number,
   channelName: string,
 ): ReminderScheduler {
-  // A reminder needs no work in the background, but Notifee warns without a handler.
-  notifee.onBackgroundEvent(async () => {});
-
   return {
     getAccess,
     async requestAccess() {

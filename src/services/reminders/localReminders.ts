@@ -10,7 +10,10 @@ export class LocalReminders implements ReminderScheduler {
   readonly pending = new Map<string, Reminder>();
   readonly calls: string[] = [];
 
-  constructor(private readonly now: () => number) {}
+  constructor(
+    private readonly now: () => number,
+    private readonly isAndroid = false,
+  ) {}
 
   /** Delivers the reminders whose time has come. */
   fireDue() {
@@ -19,8 +22,10 @@ export class LocalReminders implements ReminderScheduler {
     return due;
   }
 
-  async getAccess() {
-    return this.access;
+  async getAccess(): Promise<ReminderAccess> {
+    return this.isAndroid && this.access.notifications !== 'allowed'
+      ? {...this.access, notifications: 'deniedOrUnasked'}
+      : this.access;
   }
 
   async requestAccess() {

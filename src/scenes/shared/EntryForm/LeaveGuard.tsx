@@ -44,6 +44,12 @@ export function LeaveGuard<Values>({
   const hasChanges = !dequal(values, unchanged);
   usePreventRemove(hasChanges, ({data}) => setBlockedExit(data.action));
 
+  // iOS reports a refused swipe before it has ended, and a dialog opened then can freeze.
+  useEffect(
+    () => navigation.setOptions({gestureEnabled: !hasChanges}),
+    [hasChanges, navigation],
+  );
+
   const reportChange = useEffectEvent(() =>
     events.onChanged?.(values, hasChanges),
   );

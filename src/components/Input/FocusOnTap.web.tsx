@@ -1,0 +1,3 @@
+import type {FocusOnTapProps} from './props';
+
+export const FocusOnTap = ({children}: FocusOnTapProps) => children(null);
