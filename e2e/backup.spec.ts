@@ -5,6 +5,8 @@ import {expect, playerOn, test} from './player';
 
 const {CAREERS_DIR} = process.env;
 const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
+const written = value =>
+  /^\d+$/.test(value) ? Number(value).toLocaleString('en') : value;
 const careers = CAREERS_DIR ? readJson(join(CAREERS_DIR, 'expected.json')) : {};
 
 for (const [file, figures] of Object.entries(careers)) {
@@ -16,7 +18,9 @@ for (const [file, figures] of Object.entries(careers)) {
     await player.tap('Settings');
     await player.chooseBackup(join(CAREERS_DIR, file));
     await expect(
-      page.getByText(`${figures.rivals} rivals, ${figures.matches} matches`),
+      page.getByText(
+        `${figures.rivals} rivals, ${written(figures.matches)} matches`,
+      ),
     ).toBeVisible();
     await player.tap('Add to my data');
     await expect(page.getByText('The backup was restored.')).toBeVisible();
@@ -24,19 +28,19 @@ for (const [file, figures] of Object.entries(careers)) {
     for (let visit = 0; visit < 2; visit++) {
       for (const [name, value] of Object.entries(figures)) {
         if (/^[A-Z]/.test(name)) {
-          await player.sees(new RegExp(`^${name}: ${value}($|[, ])`));
+          await player.sees(new RegExp(`^${name}: ${written(value)}($|[, ])`));
         }
       }
       await player.sees(
         new RegExp(
-          `^Win rate: .* ${figures.wins} won, ${figures.matches - figures.wins} lost`,
+          `^Win rate: .* ${written(figures.wins)} won, ${figures.matches - figures.wins} lost`,
         ),
       );
       if (figures.frames) {
         await player.tap('Records');
         for (const length of [50, 100]) {
           await player.sees(
-            `Breaks of ${length}+: ${figures[`frames with ${length}+`]} in ${figures.frames} frames`,
+            `Breaks of ${length}+: ${written(figures[`frames with ${length}+`])} in ${written(figures.frames)} frames`,
           );
         }
       }
@@ -114,6 +118,27 @@ test('damaged and newer data reach the recovery screen', async ({
 });
 
 if (CAREERS_DIR) {
+  test.describe('in Warsaw', () => {
+    test.use({timezoneId: 'Europe/Warsaw'});
+
+    test('a real career’s 2025 is set against 2024', async ({
+      player,
+      page,
+    }, testInfo) => {
+      await player.subscribe();
+      await player.restore(join(CAREERS_DIR, 'pool-career.json'));
+      await page.screenshot({path: testInfo.outputPath('career.png')});
+      await player.tap('Period…', '2025');
+      await player.sees(
+        'Win rate: 85%…',
+        'Change: up 9…',
+        'Racks won: 67%',
+        'Deciders: 51–18',
+        'Total racks: 2,003',
+      );
+      await page.screenshot({path: testInfo.outputPath('year.png')});
+    });
+  });
   test('a real player’s racks give their rate per break', async ({player}) => {
     await player.subscribe();
     await player.restore(join(CAREERS_DIR, 'rack-by-rack.json'));

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {parse} from 'csv-parse/sync';
 import {makeHistory} from '../tests/support/history';
+import {at, backup, match} from '../tests/support/records';
 import {expect, test} from './player';
 
 for (const [mode, message] of [
@@ -125,4 +126,41 @@ test('the list survives filters that change faster than it draws', async ({
     }
   }
   await expect(player.button(/(Win|Loss)$/).first()).toBeVisible();
+});
+
+test('Matches keeps its search in view and its place across tabs, and its tab goes to the top', async ({
+  player,
+  page,
+}) => {
+  await player.subscribe();
+  await player.restore(makeHistory({seed: 5, matches: 250}));
+  await player.tab('Matches');
+  await player.type('Search matches', 'a');
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 3000);
+  await expect(player.button('Wins')).not.toBeInViewport();
+  await player.tab('Rivals');
+  await player.tab('Matches');
+  await expect(player.field('Search matches')).toHaveValue('a');
+  await expect(player.field('Search matches')).toBeInViewport();
+  await expect(player.button('Wins')).not.toBeInViewport();
+  await page.waitForTimeout(400);
+  await player.tab('Matches');
+  await expect(player.button('Wins')).toBeInViewport();
+});
+
+test('a tap on the weekly chart reads that week out', async ({
+  player,
+  page,
+}) => {
+  await player.subscribe();
+  await player.restore(
+    backup({
+      matches: [match('loss', at(2026, 12, 1)), match('win', at(2026, 12, 9))],
+    }),
+  );
+  await player
+    .figure('Weekly win rate chart…')
+    .click({position: {x: 50, y: 60}});
+  await expect(page.getByText('Week of 30 Nov 2026: 0%, 0–1')).toBeVisible();
 });

@@ -83,6 +83,13 @@ export async function tourFull(player, look) {
   await look('delete-all');
   await tap('Cancel', 'Back');
   await look('home');
+  await tap('Period…');
+  await look('periods');
+  await tap('Season…');
+  await look('season');
+  await tap('Show this season');
+  await look('home-season');
+  await tap('Period…', 'Career');
   await tap('Discipline filter…');
   await look('discipline-sheet');
   await tap('Close', 'Records', '9-ball');

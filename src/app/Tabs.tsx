@@ -3,9 +3,9 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import type {ComponentType, ReactNode} from 'react';
+import {useState, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {SceneBoundary} from 'components/SceneBoundary';
+
 import {TabBar} from 'components/TabBar';
 import {t} from 'i18n';
 import {HomeScene} from 'scenes/home';
@@ -14,6 +14,7 @@ import {PracticeScene} from 'scenes/practice';
 import {RivalsScene} from 'scenes/rivals';
 import {ScheduleScene} from 'scenes/schedule';
 import {layout} from 'theme/layout';
+import {TabPage} from './TabPage';
 
 const TABS = [
   {name: 'home', icon: 'home-variant', scene: HomeScene},
@@ -23,24 +24,41 @@ const TABS = [
   {name: 'schedule', icon: 'calendar-clock', scene: ScheduleScene},
 ] as const;
 
-/** Draws only the open tab, so that a save updates one screen and not five. */
+/** A tab is drawn at its first visit, and kept. */
 function TabNavigator({children}: {children: ReactNode}) {
   const {state, descriptors, navigation, NavigationContent} =
     useNavigationBuilder(TabRouter, {children});
-  const openKey = state.routes[state.index]?.key ?? '';
+  // By visited tab: how often it was tapped while open.
+  const [visited, setVisited] = useState<Record<string, number>>({});
+  const openName = state.routes[state.index]?.name ?? '';
+  if (!(openName in visited)) {
+    setVisited({...visited, [openName]: 0});
+  }
+  const onTab = (name: string) =>
+    name === openName
+      ? setVisited({...visited, [name]: (visited[name] ?? 0) + 1})
+      : navigation.navigate(name);
   return (
     <NavigationContent>
       <View style={layout.fill}>
-        <SceneBoundary key={openKey}>
-          {descriptors[openKey]?.render()}
-        </SceneBoundary>
+        {state.routes.map(
+          ({key, name}) =>
+            name in visited && (
+              <TabPage
+                key={key}
+                isOpen={name === openName}
+                topRequests={visited[name] ?? 0}>
+                {descriptors[key]?.render()}
+              </TabPage>
+            ),
+        )}
       </View>
       <TabBar
         tabs={TABS.map(({name, icon}, index) => ({
           icon,
           label: t(`${name}.title`),
           isOpen: index === state.index,
-          onPress: () => navigation.navigate(name),
+          onPress: () => onTab(name),
         }))}
       />
     </NavigationContent>

@@ -4,6 +4,7 @@ import type {MatchEntry} from 'core/entry/matchEntry';
 import {careerSlice} from './career/slice';
 import {deviceSlice} from './device/slice';
 import {discardedDraftSlice, draftsSlice} from './drafts/slice';
+import {scopeSlice} from './figures/slice';
 import {preferencesSlice} from './preferences/slice';
 import {entitlementSlice} from './subscription/slice';
 
@@ -13,6 +14,7 @@ const reduceSlices = combineReducers({
   discardedDraft: discardedDraftSlice.reducer,
   preferences: preferencesSlice.reducer,
   entitlement: entitlementSlice.reducer,
+  scope: scopeSlice.reducer,
   device: deviceSlice.reducer,
 });
 

@@ -13,6 +13,12 @@ export const formatDate = (instant: number) =>
 export const formatDateTime = (instant: number) =>
   `${formatDate(instant)}, ${formatTime(instant)}`;
 
+export const formatFullDate = (instant: number) =>
+  moment(instant).format('D MMM YYYY');
+
+export const formatFullMonth = (instant: number) =>
+  moment(instant).format('MMMM YYYY');
+
 export const formatMonth = (instant: number) =>
   moment(instant).format('MMM YYYY');
 

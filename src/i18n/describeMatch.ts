@@ -11,6 +11,7 @@ import type {LeagueEvent} from 'core/schedule/event';
 import {winRate, type WinLoss} from 'core/stats/rates';
 import {t} from '.';
 import {formatDateTime} from './dates';
+import {formatNumber} from './numbers';
 
 export const disciplineName = (discipline: Discipline) =>
   t(`disciplines.${discipline}`);
@@ -21,7 +22,11 @@ export const scoreText = ({myScore, oppScore}: Score) =>
 export const resultText = (result: Result, score: Score) =>
   t(`match.${result}Score`, {score: scoreText(score)});
 
-export const recordText = ({wins, losses}: WinLoss) => `${wins}-${losses}`;
+export const recordText = ({wins, losses}: WinLoss) =>
+  `${formatNumber(wins)}-${formatNumber(losses)}`;
+
+export const wonLostText = ({wins, losses}: WinLoss) =>
+  `${formatNumber(wins)}–${formatNumber(losses)}`;
 
 export const percentText = (percent: number | null) =>
   percent === null ? null : `${percent}%`;

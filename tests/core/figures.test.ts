@@ -1,19 +1,12 @@
 import fc from 'fast-check';
-import moment from 'moment';
+
 import {toEntry} from 'core/entry/matchEntry';
-import {DISCIPLINES, RULES} from 'core/matches/disciplines';
+import {DISCIPLINES} from 'core/matches/disciplines';
 import {allItems} from 'core/paging';
 import {personalBests} from 'core/records/personalBests';
-import {sumOfRates} from 'core/records/breakAndRunRate';
-import {racksWithRun, runBands} from 'core/records/runLengths';
-import {weeklyResults} from 'core/stats/trends';
-import {DAY, weekKey} from 'core/time';
-import {
-  selectMatches,
-  selectOverview,
-  selectRecentForm,
-  selectRecords,
-} from 'data/career/selectors';
+import {CAREER} from 'core/stats/scope';
+import {DAY} from 'core/time';
+import {selectMatches} from 'data/career/selectors';
 import {matchDeleted} from 'data/career/slice';
 import {saveMatch} from 'data/career/thunks';
 import {commit} from 'data/commit';
@@ -27,83 +20,7 @@ import {
 } from '../support/history';
 import {Phone} from '../support/phone';
 import {inOrder, recountBests, recountHome, recountRecords} from './recount';
-
-const withInstants = match => ({
-  ...match,
-  playedAt: Date.parse(match.playedAt),
-  createdAt: Date.parse(match.createdAt),
-  updatedAt: Date.parse(match.updatedAt),
-});
-
-function homeOf(state) {
-  const overview = selectOverview(state);
-  const {
-    byDiscipline,
-    longestWinStreak,
-    totalRacks,
-    breakAndRuns,
-    streak,
-    bestRun,
-  } = overview;
-  return {
-    byDiscipline,
-    longestWinStreak,
-    totalRacks,
-    breakAndRuns,
-    streak: streak?.result[0].repeat(streak.length),
-    recentForm: selectRecentForm(state)
-      .map(result => result[0])
-      .join(''),
-    bestRun: bestRun ? [bestRun.length, bestRun.match.id] : undefined,
-    biggestWin: overview.biggestWin?.id,
-    rivals: Object.fromEntries(
-      [...overview.rivals].map(([id, {wins, losses}]) => [id, {wins, losses}]),
-    ),
-    mostPlayed: overview.mostPlayed?.opponentId,
-    weeks: Object.fromEntries(
-      weeklyResults(overview.weeks, null).map(({start, results}) => [
-        weekKey(start),
-        results,
-      ]),
-    ),
-  };
-}
-
-function recordsOf(state, discipline) {
-  const records = selectRecords(state, discipline);
-  const best = found => (found ? [found.count, found.match.id] : undefined);
-  const history = ({recent, months, ...totals}) => ({
-    ...totals,
-    recent: sumOfRates(recent),
-    months: Object.fromEntries(
-      months.map(month => [
-        moment(month.start).format('YYYY-MM'),
-        sumOfRates([month]),
-      ]),
-    ),
-  });
-  return {
-    ...records,
-    racksByRun: undefined,
-    perRack: history(records.perRack),
-    perBreak: history(records.perBreak),
-    mostRacksInARow: best(records.mostRacksInARow),
-    biggestComeback: best(records.biggestComeback),
-    topRuns: records.topRuns.map(run => [
-      run.length,
-      run.match.id,
-      run.rackIndex,
-    ]),
-    mostInAMatch: best(records.mostInAMatch),
-    mostInARow: best(records.mostInARow),
-    racksWithARun: runBands(records, RULES[discipline]).reduce(
-      (sum, band) => sum + band.racks,
-      0,
-    ),
-    fifties: racksWithRun(records, 50),
-    biggestWin: records.biggestWin?.id,
-  };
-}
+import {homeOf, recordsOf, withInstants} from './shown';
 
 /** Plays random changes on the real store and on a plain list, comparing after each. */
 async function compareAfterChanges(seed, size, changes) {
@@ -146,9 +63,9 @@ async function compareAfterChanges(seed, size, changes) {
     const state = store.getState();
     model = inOrder(model);
     const counted = model.filter(match => countsSolo || !match.isSolo);
-    expect(homeOf(state)).toEqual(recountHome(counted));
+    expect(homeOf(state, CAREER)).toEqual(recountHome(counted));
     for (const discipline of DISCIPLINES) {
-      expect(recordsOf(state, discipline)).toEqual(
+      expect(recordsOf(state, CAREER, discipline)).toEqual(
         recountRecords(counted, discipline),
       );
     }

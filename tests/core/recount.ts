@@ -162,7 +162,67 @@ export const inOrder = matches =>
       (a.id < b.id ? -1 : 1),
   );
 
+function wentToTheHill({
+  discipline,
+  inPoints,
+  raceTo,
+  handicap,
+  myScore,
+  oppScore,
+  result,
+}) {
+  const {myTarget, oppTarget} = handicap ?? {
+    myTarget: raceTo,
+    oppTarget: raceTo,
+  };
+  const isOneShort =
+    result === 'win' ? oppScore === oppTarget - 1 : myScore === myTarget - 1;
+  return (
+    discipline !== 'straight_pool' &&
+    !inPoints &&
+    Math.max(myTarget, oppTarget) > 1 &&
+    isOneShort
+  );
+}
+
+/** `before` is null under Career. `rateOf` is in tenths, so that it subtracts exactly. */
+function changeOf(own, before, rateOf) {
+  const sides = before ? [own, before] : [own.slice(-20), own.slice(-40, -20)];
+  const [now, then] = sides.map(side => (side.length < 5 ? NaN : rateOf(side)));
+  return Number.isNaN(now - then) ? null : (now - then) / 10;
+}
+
+export const recountWinRateChange = (own, before) =>
+  changeOf(
+    own,
+    before,
+    side => 10 * Math.round((100 * winsAndLosses(side).wins) / side.length),
+  );
+
+export function recountBreakAndRunChange(own, before, discipline) {
+  const kind =
+    recountRecords(own, discipline).perBreak.chances > 0
+      ? 'perBreak'
+      : 'perRack';
+  const counting = side =>
+    side?.filter(
+      match =>
+        match.discipline === discipline &&
+        (kind === 'perBreak'
+          ? ownBreaksOf(match) !== null
+          : match.racks.length > 0),
+    );
+  return changeOf(counting(own), counting(before), side => {
+    const {breakAndRuns, chances} = recountRecords(side, discipline)[kind];
+    return Math.round((1000 * breakAndRuns) / chances);
+  });
+}
+
 export function recountHome(matches) {
+  const inRacks = matches.filter(
+    match =>
+      POOL.includes(match.discipline) && !match.inPoints && !match.forfeit,
+  );
   const letters = lettersOf(matches);
   const rivalled = matches.filter(match => match.opponentId !== null);
   const rivals = groups(rivalled, match => match.opponentId, winsAndLosses);
@@ -178,6 +238,10 @@ export function recountHome(matches) {
         (match.inPoints ? match.racks.length : match.myScore + match.oppScore),
     ),
     breakAndRuns: sum(matches, MEASURES.breakAndRuns),
+    racksWon: sum(inRacks, match => match.myScore),
+    racksLost: sum(inRacks, match => match.oppScore),
+    deciders: winsAndLosses(matches.filter(wentToTheHill)),
+    soloEntries: sum(matches, match => match.isSolo),
     bestRun: runsOf(matches)[0]?.slice(0, 2),
     biggestWin: biggestWin(matches),
     rivals,

@@ -22,7 +22,10 @@ const career = () =>
         venue: 'Café Carom',
         racks: [rack({breakAndRun: true, highRun: 9})],
       }),
-      match('loss', at(2026, 12, 3), {discipline: 'eight_ball'}),
+      match('loss', at(2026, 12, 3), {
+        discipline: 'eight_ball',
+        notes: 'Æsa Þórs’s cœur',
+      }),
       match('win', at(2026, 12, 2), {opponentId: 'Łukasz Zoë'}),
     ],
   });
@@ -53,10 +56,17 @@ describe('Matches', () => {
     ['cafe', [1]],
     ['sam', [3, 1]],
     ['.*', []],
-  ])('a search for "%s" finds opponents and venues', async (query, days) => {
-    await type({'Search matches': query});
-    expect(listedDays()).toEqual(days);
-  });
+    ['carom sam', [1]],
+    ['carom zoe', []],
+    ['aesa thors', [3]],
+    ['COEUR sam', [3]],
+  ])(
+    'a search for "%s" finds opponents, venues and notes',
+    async (query, days) => {
+      await type({'Search matches': query});
+      expect(listedDays()).toEqual(days);
+    },
+  );
 
   test('a search follows each letter, and a deletion', async () => {
     const found = [];

@@ -126,14 +126,16 @@ export async function type(texts) {
 }
 
 /** The props of the system's picker, which Android opens from a button. */
-export function datePicker() {
+export function datePicker(label) {
   if (Platform.OS === 'ios') {
-    return screen.UNSAFE_getAllByProps({mode: 'datetime'}).shift().props;
+    return screen
+      .UNSAFE_getAllByProps({accessibilityLabel: label ?? 'Date and time'})
+      .shift().props;
   }
   const open = jest
     .spyOn(DateTimePickerAndroid, 'open')
     .mockImplementation(() => {});
-  fireEvent.press(button('Date:…'));
+  fireEvent.press(button(`${label ?? 'Date'}:…`));
   return open.mock.lastCall[0];
 }
 

@@ -40,6 +40,9 @@ export function arbitraryOf(schema, name = '') {
     case 'boolean':
       return fc.boolean();
     case 'string':
+      if (schema.pipe?.some(step => step.type === 'iso_date')) {
+        return fc.constantFrom('2025-09-01', '2026-05-31');
+      }
       return fc.string({
         unit: fc.constantFrom('a', '"', '\\', '丁', '🎱', '\ud83c'),
       });

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Text} from 'react-native-svg';
 import {colors, type Color} from 'theme';
 
@@ -8,9 +8,10 @@ interface Props {
   description: string;
   height: number;
   draw(width: number): ReactNode;
+  onTap(x: number, width: number): void;
 }
 
-export function Canvas({description, height, draw}: Props) {
+export function Canvas({description, height, draw, onTap}: Props) {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -18,7 +19,12 @@ export function Canvas({description, height, draw}: Props) {
       role="img"
       aria-label={description}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-      style={{height}}>
+
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({nativeEvent}) =>
+        onTap(nativeEvent.locationX, width)
+      }
+      style={[styles.wholeChart, {height}]}>
       {width > 0 && (
         <Svg width={width} height={height}>
           {draw(width)}
@@ -27,6 +33,9 @@ export function Canvas({description, height, draw}: Props) {
     </View>
   );
 }
+
+// A tap's place is measured from the chart, not from a shape in it.
+const styles = StyleSheet.create({wholeChart: {pointerEvents: 'box-only'}});
 
 interface LabelProps {
   x: number;

@@ -12,7 +12,12 @@ import type {DateTimeInputProps} from './props';
 // Hermes keeps the zone that it started in, so the picker must too, or they disagree.
 const ZONE_AT_LAUNCH = getTimeZone();
 
-export function DateTimeInput({label, value, onChange}: DateTimeInputProps) {
+export function DateTimeInput({
+  label,
+  value,
+  isDayOnly,
+  onChange,
+}: DateTimeInputProps) {
   const picker = {
     value: new Date(value),
     timeZoneName: ZONE_AT_LAUNCH,
@@ -23,7 +28,7 @@ export function DateTimeInput({label, value, onChange}: DateTimeInputProps) {
       <DateTimePicker
         {...picker}
         accessibilityLabel={label}
-        mode="datetime"
+        mode={isDayOnly ? 'date' : 'datetime'}
         display="compact"
         themeVariant="dark"
         accentColor={colors.redText}
@@ -34,17 +39,19 @@ export function DateTimeInput({label, value, onChange}: DateTimeInputProps) {
   return (
     <>
       <Chip
-        label={t('common.dateIs', {date: formatDate(value)})}
+        label={`${isDayOnly ? label : t('common.date')}: ${formatDate(value)}`}
         text={formatDate(value)}
         icon="calendar-outline"
         onPress={() => DateTimePickerAndroid.open({...picker, mode: 'date'})}
       />
-      <Chip
-        label={t('common.timeIs', {time: formatTime(value)})}
-        text={formatTime(value)}
-        icon="clock-outline"
-        onPress={() => DateTimePickerAndroid.open({...picker, mode: 'time'})}
-      />
+      {!isDayOnly && (
+        <Chip
+          label={t('common.timeIs', {time: formatTime(value)})}
+          text={formatTime(value)}
+          icon="clock-outline"
+          onPress={() => DateTimePickerAndroid.open({...picker, mode: 'time'})}
+        />
+      )}
     </>
   );
 }

@@ -4,18 +4,25 @@ import {colors, MIN_TARGET, radii, spacing} from 'theme';
 import {textSize} from 'theme/textScale';
 import type {DateTimeInputProps} from './props';
 
-const FORMAT = 'YYYY-MM-DDTHH:mm';
+const DAY = {type: 'date', format: 'YYYY-MM-DD', max: '9999-12-31'};
+const MINUTE = {
+  type: 'datetime-local',
+  format: 'YYYY-MM-DDTHH:mm',
+  max: '9999-12-31T23:59',
+};
 
 export function DateTimeInput({
   label,
   value,
+  isDayOnly,
   isInvalid,
   onChange,
 }: DateTimeInputProps) {
+  const {type, format, max} = isDayOnly ? DAY : MINUTE;
   // A half-typed date is no date, so it lives here until the field is left.
   const [typed, setTyped] = useState<string | null>(null);
   const onType = (text: string) => {
-    const date = moment(text, FORMAT, true);
+    const date = moment(text, format, true);
     setTyped(date.isValid() ? null : text);
     if (date.isValid()) {
       onChange(date.valueOf());
@@ -23,11 +30,11 @@ export function DateTimeInput({
   };
   return (
     <input
-      type="datetime-local"
+      type={type}
       aria-label={label}
       aria-invalid={isInvalid || undefined}
-      max="9999-12-31T23:59"
-      value={typed ?? moment(value).format(FORMAT)}
+      max={max}
+      value={typed ?? moment(value).format(format)}
       onChange={event => onType(event.target.value)}
       onBlur={() => setTyped(null)}
       style={{

@@ -1,10 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {cardStyles} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
-import {colors, spacing} from 'theme';
+import {formatNumber} from 'i18n/numbers';
+import {colors, COLUMN_WIDTH, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
 
@@ -17,12 +19,16 @@ interface Props {
   isUnit?: boolean;
   /** A hero's small print. */
   note?: string;
+  /** Sits under a hero's detail, and is spoken by itself. */
+  aside?: ReactNode;
   variant?: 'half' | 'third' | 'hero' | 'line';
   onPress?(): void;
 }
 
 const LONGEST_NUMERAL = 7;
 const TILE_WIDTHS = {half: 132, third: 90};
+// Of the column's width, so that a wide one takes no extra tile into a row.
+const SHARES = {half: 0.33, third: 0.25};
 
 /** A statistic, spoken as "Win rate: 62%, 41–25". */
 export function Figure({
@@ -31,18 +37,28 @@ export function Figure({
   detail,
   isUnit,
   note,
+  aside,
   variant = 'half',
   onPress,
 }: Props) {
   const scale = useTextScale();
-  const shown = value ?? t('common.notRecorded');
+  const {width} = useWindowDimensions();
+  const shown =
+    typeof value === 'number'
+      ? formatNumber(value)
+      : (value ?? t('common.notRecorded'));
   const name = `${label}: ${shown}${detail ? `${isUnit ? '' : ','} ${detail}` : ''}${note ? `. ${note}` : ''}`;
   const style =
     variant === 'half' || variant === 'third'
       ? [
           cardStyles.card,
           styles.tile,
-          {flexBasis: TILE_WIDTHS[variant] * scale},
+          {
+            flexBasis: Math.max(
+              TILE_WIDTHS[variant] * scale,
+              SHARES[variant] * Math.min(width, COLUMN_WIDTH),
+            ),
+          },
         ]
       : styles[variant];
 
@@ -65,7 +81,7 @@ export function Figure({
           face={
             variant === 'hero'
               ? 'hero'
-              : String(shown).length > LONGEST_NUMERAL
+              : shown.length > LONGEST_NUMERAL
                 ? 'title'
                 : 'figure'
           }
@@ -93,6 +109,16 @@ export function Figure({
       </>
     );
 
+  if (aside) {
+    return (
+      <View style={style}>
+        <View accessible role="group" aria-label={name} style={layout.centered}>
+          {content}
+        </View>
+        {aside}
+      </View>
+    );
+  }
   return onPress ? (
     <Touchable label={name} onPress={onPress} style={style}>
       {content}

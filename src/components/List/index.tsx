@@ -1,14 +1,24 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState, type ReactElement} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {spacing} from 'theme';
+import {Cell, RowCountContext} from './Cell';
 
 const FIRST_ROWS = 100;
 
 interface Props<Item> {
   items: readonly Item[];
   keyOf(item: Item): string;
-  renderItem(item: Item): ReactElement;
+  renderItem(item: Item, index: number): ReactElement;
+  /** What the list is of, such as its filter. A new one starts at the top. */
+  subject?: unknown;
   /** Rows of different kinds are not recycled into each other. */
   kindOf?(item: Item): string;
   header?: ReactElement;
@@ -22,29 +32,43 @@ export function List<Item>({
   items,
   keyOf,
   renderItem,
+  subject,
   kindOf,
   header,
   empty,
 }: Props<Item>) {
   const [limit, setLimit] = useState(FIRST_ROWS);
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    subject,
+  );
   const data = useMemo(() => items.slice(0, limit), [items, limit]);
+  const rowCount = useRef(0);
+  useLayoutEffect(() => {
+    rowCount.current = data.length;
+  });
   return (
-    <FlashList
-      data={data}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({item}) => renderItem(item)}
-      onEndReached={() => limit < items.length && setLimit(limit * 4)}
-      onEndReachedThreshold={3}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty}
-      // Otherwise a new match would land above the viewport.
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <RowCountContext value={rowCount}>
+      <FlashList
+        CellRendererComponent={Cell}
+        ref={list}
+        data={data}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({item, index}) => renderItem(item, index)}
+        onEndReached={() => limit < items.length && setLimit(limit * 4)}
+        onEndReachedThreshold={3}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={empty}
+        // Otherwise a new match would land above the viewport.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </RowCountContext>
   );
 }
 

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {RevealContext, useReveal} from './useReveal';
+import {useScrollToTop} from './useScrollToTop';
 
 interface Props {
   failedSaves?: number;
@@ -13,6 +14,7 @@ interface Props {
 
 export function ScrollArea({failedSaves = 0, isReadOnly, children}: Props) {
   const {scrollRef, contentRef, controls} = useReveal(failedSaves);
+  useScrollToTop(() => scrollRef.current?.scrollTo({y: 0}));
   return (
     <ScrollView
       ref={scrollRef}

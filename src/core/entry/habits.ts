@@ -1,4 +1,4 @@
-import {nameKey, searchKey} from 'core/input/text';
+import {nameKey, searchKey, searchWords} from 'core/input/text';
 import {
   DISCIPLINES,
   rulesOf,
@@ -178,10 +178,12 @@ export const rivalsByRecency = (opponents: Paged<Opponent>, habits: Habits) =>
 const searchKeyOfRival = memoByReference(({name}: Opponent) => searchKey(name));
 
 export function searchRivals(rivals: readonly Opponent[], query: string) {
-  const wanted = searchKey(query);
-  return wanted === ''
+  const words = searchWords(query);
+  return words.length === 0
     ? rivals
-    : rivals.filter(rival => searchKeyOfRival(rival).includes(wanted));
+    : rivals.filter(rival =>
+        words.every(word => searchKeyOfRival(rival).includes(word)),
+      );
 }
 
 /** Spellings that differ only in case or spacing are one venue, spelt as last time. */

@@ -8,6 +8,7 @@ export type ProblemCode =
   | 'tooLarge'
   | 'tooLong'
   | 'dateOutOfRange'
+  | 'endsBeforeStart'
   | 'nameRequired'
   | 'nameTaken'
   | 'disciplineRequired'

@@ -1,3 +1,5 @@
+import deburr from 'lodash/deburr';
+
 /** One line as a player meant it: composed, trimmed, with single spaces. */
 export const cleanLine = (text: string) =>
   text.normalize('NFC').replace(/\s+/g, ' ').trim();
@@ -5,21 +7,16 @@ export const cleanLine = (text: string) =>
 /** Two names are the same when their keys are. */
 export const nameKey = (name: string) => cleanLine(name).toLowerCase();
 
-// Letters whose accent Unicode does not split off, and keyboards' curly quotes.
-const PLAIN_FORMS: Record<string, string> = {
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  ı: 'i',
-  ß: 'ss',
-  '’': "'",
-};
+const NOT_ASCII = /[^ -~\s]/;
 
+/** Without accents, with æ as ae, and with a keyboard's curly apostrophe made straight. */
 export const searchKey = (text: string) =>
-  nameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[łøđıß’]/g, letter => PLAIN_FORMS[letter] ?? letter);
+  NOT_ASCII.test(text)
+    ? deburr(nameKey(text).normalize('NFD')).replace(/’/g, "'")
+    : text.toLowerCase().replace(/\s+/g, ' ').trim();
+
+export const searchWords = (query: string) =>
+  searchKey(query).split(' ').filter(Boolean);
 
 /**
  * Null for an empty field and NaN for anything but a number. A comma is a

@@ -26,6 +26,14 @@ export function paginate<Item>(sorted: readonly Item[]): Paged<Item> {
 export const allItems = <Item>(pages: Paged<Item>): Item[] =>
   ([] as Item[]).concat(...pages);
 
+export const lastItems = <Item>(pages: Paged<Item>, count: number) => {
+  let first = pages.length;
+  for (let found = 0; first > 0 && found < count;) {
+    found += pages[--first]!.length;
+  }
+  return allItems(pages.slice(first)).slice(-count);
+};
+
 export const countItems = (pages: Paged<unknown>) =>
   pages.reduce((count, page) => count + page.length, 0);
 

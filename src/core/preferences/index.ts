@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import {orNull, timeAfter} from 'core/career/fields';
 import {EIGHT_BALL_LEVELS, NINE_BALL_LEVELS} from 'core/matches/skillLevels';
+import {SeasonSchema} from 'core/stats/scope';
 
 /** The choices that change figures or defaults, and so go into a backup. */
 const ChoicesSchema = v.object({
   countsSolo: v.optional(v.boolean(), true),
+  season: orNull(SeasonSchema),
   eightBallLevel: orNull(v.picklist(EIGHT_BALL_LEVELS)),
   nineBallLevel: orNull(v.picklist(NINE_BALL_LEVELS)),
 });

@@ -3,6 +3,8 @@ import type {Match} from 'core/matches/match';
 import {percent} from 'core/stats/rates';
 import {monthOf, type Period} from 'core/time';
 
+// Enough for the last 20 against the 20 before.
+const KEPT_MATCHES = 40;
 const RECENT_MATCHES = 10;
 
 /** Break-and-runs, out of own breaks or out of logged racks. */
@@ -47,7 +49,7 @@ function addTo(total: Rate, {breakAndRuns, chances}: Rate) {
 export function countRate(history: RateHistory, rate: Rate, playedAt: number) {
   addTo(history, rate);
   history.matches++;
-  if (history.recent.push(rate) > RECENT_MATCHES) {
+  if (history.recent.push(rate) > KEPT_MATCHES) {
     history.recent.shift();
   }
   const month = history.months[history.months.length - 1];
@@ -66,3 +68,6 @@ export const copyHistory = (history: RateHistory): RateHistory => ({
 
 export const sumOfRates = (rates: readonly Rate[]) =>
   rates.reduce(addTo, {breakAndRuns: 0, chances: 0});
+
+export const recentRate = ({recent}: RateHistory) =>
+  sumOfRates(recent.slice(-RECENT_MATCHES));

@@ -1,7 +1,7 @@
 import {inPlayOrder, type Match} from 'core/matches/match';
 import {totalRacks} from 'core/matches/rackTotals';
 import {sequenceOf} from 'core/matches/sequence';
-import {findLast, type Paged} from 'core/paging';
+import {findById, findLast, type Paged} from 'core/paging';
 
 // The least that is worth a badge: one break-and-run is not yet "in a row".
 const LEAST = {highRun: 1, breakAndRuns: 1, breakAndRunsInARow: 2};
@@ -16,11 +16,14 @@ const measure = (match: Match, kind: PersonalBest['kind']) =>
     ? sequenceOf(match)[kind]
     : totalRacks(match.racks)[kind];
 
-/** What the match did better than every earlier one in its discipline. */
+/** What the match did better than every earlier one in its discipline, if it counts at all. */
 export function personalBests(
   pages: Paged<Match>,
   match: Match,
 ): PersonalBest[] {
+  if (!findById(pages, match.id)) {
+    return [];
+  }
   const wasEqualled = ({kind, count}: PersonalBest) =>
     findLast(
       pages,

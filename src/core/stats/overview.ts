@@ -2,7 +2,13 @@ import {RULES, type Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
 import type {Tally} from 'core/paging/runningTally';
 import {weekOf, type Period} from 'core/time';
-import {NO_RESULTS, played, withResult, type WinLoss} from './rates';
+import {
+  addResults,
+  NO_RESULTS,
+  played,
+  withResult,
+  type WinLoss,
+} from './rates';
 
 export type ResultsByDiscipline = Partial<Record<Discipline, WinLoss>>;
 
@@ -21,6 +27,12 @@ export interface Overview {
   streak: {result: Result; length: number; since: number} | null;
   longestWinStreak: number;
   totalRacks: number;
+  /** In matches scored in racks, without forfeits. */
+  racksWon: number;
+  racksLost: number;
+  /** Races in which both players stood one rack or frame from their target. */
+  deciders: WinLoss;
+  soloEntries: number;
   breakAndRuns: number;
   bestRun: {length: number; match: Match} | null;
   biggestWin: Match | null;
@@ -44,13 +56,7 @@ function countResult(results: ResultsByDiscipline, match: Match) {
 }
 
 export const overallResults = (results: ResultsByDiscipline) =>
-  Object.values(results).reduce(
-    (sum, {wins, losses}) => ({
-      wins: sum.wins + wins,
-      losses: sum.losses + losses,
-    }),
-    NO_RESULTS,
-  );
+  Object.values(results).reduce(addResults, NO_RESULTS);
 
 function countStreak(overview: Overview, {result, playedAt}: Match) {
   if (overview.streak?.result !== result) {
@@ -62,12 +68,32 @@ function countStreak(overview: Overview, {result, playedAt}: Match) {
   }
 }
 
-function countRacks(overview: Overview, match: Match) {
-  if (RULES[match.discipline].rowUnit === 'rack') {
-    overview.totalRacks += match.inPoints
-      ? match.racks.length
-      : match.myScore + match.oppScore;
+function isDecider({raceTo, handicap, myScore, oppScore}: Match) {
+  const bothTargets = handicap
+    ? handicap.myTarget + handicap.oppTarget
+    : 2 * (raceTo ?? 0);
+  return bothTargets > 2 && myScore + oppScore === bothTargets - 1;
+}
+
+function countScore(overview: Overview, match: Match) {
+  const {scoreUnit} = RULES[match.discipline];
+  if (match.inPoints) {
+    overview.totalRacks += match.racks.length;
+    return;
   }
+  if (scoreUnit === 'racks') {
+    overview.totalRacks += match.myScore + match.oppScore;
+    if (!match.forfeit) {
+      overview.racksWon += match.myScore;
+      overview.racksLost += match.oppScore;
+    }
+  }
+  if (scoreUnit !== 'points' && isDecider(match)) {
+    overview.deciders = withResult(overview.deciders, match.result);
+  }
+}
+
+function countRacks(overview: Overview, match: Match) {
   const {racks} = match;
   let toEqual = overview.bestRun?.length ?? 1;
   for (let index = 0; index < racks.length; index++) {
@@ -112,6 +138,10 @@ export const overviewTally: Tally<Match, Overview> = {
     streak: null,
     longestWinStreak: 0,
     totalRacks: 0,
+    racksWon: 0,
+    racksLost: 0,
+    deciders: NO_RESULTS,
+    soloEntries: 0,
     breakAndRuns: 0,
     bestRun: null,
     biggestWin: null,
@@ -122,7 +152,9 @@ export const overviewTally: Tally<Match, Overview> = {
   add(overview, match) {
     countResult(overview.byDiscipline, match);
     countStreak(overview, match);
+    countScore(overview, match);
     countRacks(overview, match);
+    overview.soloEntries += match.isSolo ? 1 : 0;
     countRival(overview, match);
     countWeek(overview, match);
     overview.biggestWin = biggerWin(overview.biggestWin, match);

@@ -12,6 +12,19 @@ export const played = ({wins, losses}: WinLoss) => wins + losses;
 export const withResult = ({wins, losses}: WinLoss, result: Result): WinLoss =>
   result === 'win' ? {wins: wins + 1, losses} : {wins, losses: losses + 1};
 
+export const addResults = (first: WinLoss, second: WinLoss): WinLoss => ({
+  wins: first.wins + second.wins,
+  losses: first.losses + second.losses,
+});
+
+export function resultsOf(matches: readonly {result: Result}[]): WinLoss {
+  let wins = 0;
+  for (let index = 0; index < matches.length; index++) {
+    wins += matches[index]!.result === 'win' ? 1 : 0;
+  }
+  return {wins, losses: matches.length - wins};
+}
+
 /** Null when there is nothing to divide by: an unrecorded rate is not 0. */
 export function ratio(part: number, whole: number, decimals: number) {
   const scale = 10 ** decimals;

@@ -1,20 +1,19 @@
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
-import {allItems, memoByReference, type Page, type Paged} from 'core/paging';
+import {lastItems, memoByReference, type Page, type Paged} from 'core/paging';
+import type {Period} from 'core/time';
 import {overallResults, type Week} from './overview';
-import type {WinLoss} from './rates';
+import {resultsOf, winRate, type WinLoss} from './rates';
 
 const RECENT_FORM_LENGTH = 10;
 
-/** Newest first. No page is empty, so ten pages hold enough. */
+/** Newest first. */
 export const recentForm = (pages: Paged<Match>): Result[] =>
-  allItems(pages.slice(-RECENT_FORM_LENGTH))
-    .slice(-RECENT_FORM_LENGTH)
+  lastItems(pages, RECENT_FORM_LENGTH)
     .reverse()
     .map(match => match.result);
 
-export interface WeekResults {
-  start: number;
+export interface WeekResults extends Period {
   results: WinLoss;
 }
 
@@ -31,18 +30,51 @@ export function weeklyResults(
       ? week.results[discipline]
       : wholeWeek(week.results);
     if (results) {
-      plotted.push({start: week.start, results});
+      plotted.push({start: week.start, end: week.end, results});
     }
   }
   return plotted;
 }
 
-const pageWithoutSolo = memoByReference((page: Page<Match>) =>
-  page.some(match => match.isSolo) ? page.filter(match => !match.isSolo) : page,
+/** The win rate over the ten matches up to each week's end. The weeks are in order. */
+export function rollingRates(
+  pages: Paged<Match>,
+  weeks: readonly Period[],
+  discipline: Discipline | null,
+) {
+  const start = weeks[0]?.start ?? Infinity;
+  const end = weeks[weeks.length - 1]?.end ?? -Infinity;
+  const newestFirst: Match[] = [];
+  let earlier = 0;
+  for (
+    let index = pages.length - 1;
+    index >= 0 && earlier < RECENT_FORM_LENGTH;
+    index--
+  ) {
+    const page = pages[index]!;
+    for (
+      let row = page[0]!.playedAt < end ? page.length - 1 : -1;
+      row >= 0;
+      row--
+    ) {
+      const match = page[row]!;
+      if (discipline === null || match.discipline === discipline) {
+        newestFirst.push(match);
+        earlier += match.playedAt < start ? 1 : 0;
+      }
+    }
+  }
+  return weeks.map(week => {
+    const last = newestFirst.findIndex(match => match.playedAt < week.end);
+    return (
+      winRate(resultsOf(newestFirst.slice(last, last + RECENT_FORM_LENGTH))) ??
+      0
+    );
+  });
+}
+
+const pageHasSolo = memoByReference((page: Page<Match>) =>
+  page.some(match => match.isSolo),
 );
 
-export const withoutSolo = (pages: Paged<Match>): Paged<Match> =>
-  pages.map(pageWithoutSolo).filter(page => page.length > 0);
-
-export const hasSolo = (pages: Paged<Match>) =>
-  pages.some(page => pageWithoutSolo(page) !== page);
+export const hasSolo = (pages: Paged<Match>) => pages.some(pageHasSolo);

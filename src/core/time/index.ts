@@ -26,11 +26,10 @@ export const weekKey = (instant: number) =>
   moment(instant).format('GGGG-[W]WW');
 
 export function monthOf(instant: number): Period {
-  const month = moment(instant);
-  return {
-    start: month.startOf('month').valueOf(),
-    end: month.endOf('month').valueOf() + 1,
-  };
+  const date = new Date(instant);
+  const startOf = (month: number) =>
+    new Date(date.getFullYear(), month, 1).getTime();
+  return {start: startOf(date.getMonth()), end: startOf(date.getMonth() + 1)};
 }
 
 /** The same time of day, whatever the clocks did in between. */

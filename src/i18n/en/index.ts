@@ -15,6 +15,7 @@ import {records} from './records';
 import {recovery} from './recovery';
 import {rivals} from './rivals';
 import {schedule} from './schedule';
+import {scope} from './scope';
 import {settings} from './settings';
 
 export const en = {
@@ -35,5 +36,6 @@ export const en = {
   recovery,
   rivals,
   schedule,
+  scope,
   settings,
 };

@@ -1,8 +1,8 @@
 export const matches = {
   title: 'Matches',
-  count: {one: '1 match', other: '%{count} matches'},
+  count: {one: '1 match', other: '%{#count} matches'},
   search: 'Search matches',
-  searchPlaceholder: 'Opponent or venue',
+  searchPlaceholder: 'Opponent, venue or notes',
   winFilter: 'Wins',
   lossFilter: 'Losses',
   emptyMessage: 'Every match that you log is listed here, newest first.',

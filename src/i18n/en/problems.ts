@@ -13,6 +13,7 @@ const messages: Record<ProblemCode, string> = {
   tooLarge: "This can't be more than %{max}",
   tooLong: 'Use at most %{max} characters',
   dateOutOfRange: 'Choose a date from %{first} to %{last}',
+  endsBeforeStart: "The last day can't be before the first",
   nameRequired: 'Enter a name',
   nameTaken: 'You already have a rival named %{name}',
   disciplineRequired: 'Choose a discipline',

@@ -4,7 +4,7 @@ export const records = {
   runHighest: 'Highest run',
   knownMatches: {
     one: 'From the 1 match whose breaks you recorded',
-    other: 'From the %{known} of %{count} matches whose breaks you recorded',
+    other: 'From the %{#known} of %{#count} matches whose breaks you recorded',
   },
   noBreaksKnown: 'Say who broke first in a match to get your rate per break',
   mostRacksInARow: 'Most %{rows} in a row',

@@ -21,5 +21,5 @@ export const rivals = {
   deleteUnplayedMessage: 'Their notes are deleted too.',
   deleteConfirm: 'Delete rival',
   keepMatches: 'Keep matches',
-  deleteMatches: {one: 'Delete 1 match', other: 'Delete %{count} matches'},
+  deleteMatches: {one: 'Delete 1 match', other: 'Delete %{#count} matches'},
 };

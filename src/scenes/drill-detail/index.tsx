@@ -52,8 +52,7 @@ export function DrillDetailScene(props: SceneProps<'DrillDetail'>) {
           <LineChart
             title={t('practice.scoreOverTime')}
             items={sessions}
-            unit="sessions"
-            pointOf={({score}) => ({value: score, weight: 1})}
+            valueOf={({score}) => score}
             labelOf={dayOf}
             describe={describe}
             max={drill.maxScore ?? (isPercent ? 100 : undefined)}

@@ -3,17 +3,24 @@ import {Card} from 'components/Card';
 import {LineChart} from 'components/Chart/LineChart';
 import {Message} from 'components/Message';
 import type {Discipline} from 'core/matches/disciplines';
+import type {Match} from 'core/matches/match';
+import type {Paged} from 'core/paging';
 import type {Week} from 'core/stats/overview';
-import {played, winRate} from 'core/stats/rates';
-import {weeklyResults} from 'core/stats/trends';
+import {winRate} from 'core/stats/rates';
+import {rollingRates, weeklyResults} from 'core/stats/trends';
 import {weekKey} from 'core/time';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {formatShortDate} from 'i18n/dates';
-import {winRateText} from 'i18n/describeMatch';
+import {winRateText, wonLostText} from 'i18n/describeMatch';
 import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
 
-export function WeeklyTrend({weeks}: {weeks: readonly Week[]}) {
+interface Props {
+  weeks: readonly Week[];
+  matches: Paged<Match>;
+}
+
+export function WeeklyTrend({weeks, matches}: Props) {
   const now = useNow();
   const [discipline, setDiscipline] = useState<Discipline | null>(null);
   const plotted = weeklyResults(weeks, discipline);
@@ -25,13 +32,22 @@ export function WeeklyTrend({weeks}: {weeks: readonly Week[]}) {
         <Message tone="info" text={t('home.noWeeks')} />
       ) : (
         <LineChart
+          // Another selection starts again at its latest weeks.
+          key={`${discipline}/${plotted[0]?.start}/${plotted.length}`}
           title={t('home.weekly')}
           items={plotted}
-          unit="weeks"
-          pointOf={({results}) => ({
-            value: winRate(results) ?? 0,
-            weight: played(results),
-          })}
+          valueOf={({results}) => winRate(results) ?? 0}
+          trend={{
+            label: t('home.rolling'),
+            valuesOf: shown => rollingRates(matches, shown, discipline),
+          }}
+          readOut={({start, results}) =>
+            t('home.weekReadOut', {
+              date: formatShortDate(start, now),
+              rate: winRateText(results),
+              results: wonLostText(results),
+            })
+          }
           labelOf={({start}) => formatShortDate(start, now)}
           describe={({start, results}) =>
             `${weekKey(start)} ${winRateText(results)}`

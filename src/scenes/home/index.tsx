@@ -1,32 +1,24 @@
-import {View} from 'react-native';
 import {EmptyState} from 'components/EmptyState';
-import {Figure} from 'components/Figure';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
-import {Switch} from 'components/Switch';
 import {played} from 'core/stats/rates';
-import {useNow} from 'data/hooks';
 import {t} from 'i18n';
-import {formatShortDate} from 'i18n/dates';
-import {winRateText} from 'i18n/describeMatch';
-import {bestRunUnit} from 'i18n/describeRacks';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
+import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
-import {layout} from 'theme/layout';
 import {BackupReminder} from './BackupReminder';
 import {Drafts} from './Drafts';
-import {RecentForm} from './RecentForm';
 import {RecordsCard} from './RecordsCard';
+import {Tiles} from './Tiles';
 import {useHome} from './useHome';
 import {WeeklyTrend} from './WeeklyTrend';
+import {SoloSwitch, WinRateCard} from './WinRateCard';
 
 export function HomeScene() {
   const home = useHome();
-  const now = useNow();
-  const {overview, overall} = home;
-  const {streak, bestRun, breakAndRuns} = overview;
-  const hasResults = played(overall) > 0;
+  const {overview, isEmpty} = home;
+  const hasResults = played(home.overall) > 0;
 
   return (
     <Screen
@@ -41,60 +33,31 @@ export function HomeScene() {
       footer={<LogMatchButton />}>
       <ScrollArea isReadOnly>
         <Drafts />
-        <BackupReminder />
-        <View style={layout.wrap}>
-          <Figure
-            label={t('home.winRate')}
-            value={winRateText(overall)}
-            detail={hasResults ? t('home.wonLost', {...overall}) : null}
-          />
-          <Figure
-            label={t('home.streak')}
-            value={
-              streak && `${t(`match.${streak.result}Letter`)}${streak.length}`
-            }
-            detail={
-              streak &&
-              t('home.since', {date: formatShortDate(streak.since, now)})
-            }
-          />
-          <Figure
-            label={t('home.bestRun')}
-            value={bestRun?.length}
-            isUnit
-            detail={bestRunUnit(bestRun)}
-          />
-          <Figure
-            label={t('home.totalRacks')}
-            value={hasResults ? overview.totalRacks : null}
-            detail={
-              breakAndRuns > 0
-                ? t('home.breakAndRuns', {count: breakAndRuns})
-                : null
-            }
-          />
-        </View>
-        {hasResults && (
+        {!isEmpty && <FigureScope />}
+        {(hasResults || isEmpty) && (
           <>
-            <RecentForm results={home.recentForm} />
-            <WeeklyTrend weeks={overview.weeks} />
+            <WinRateCard {...home} />
+            <Tiles overview={overview} />
+          </>
+        )}
+        <BackupReminder />
+        {hasResults ? (
+          <>
+            <WeeklyTrend weeks={overview.weeks} matches={home.matches} />
             <RecordsCard overview={overview} />
             <DisciplineRates results={overview.byDiscipline} />
           </>
-        )}
-        {home.hasSolo && (
-          <Switch
-            label={t('home.countSolo')}
-            isOn={home.countsSolo}
-            onToggle={home.onToggleSolo}
-          />
-        )}
-        {home.isEmpty && (
+        ) : isEmpty ? (
           <EmptyState
             icon="billiards-rack"
             title={t('home.emptyTitle')}
             message={t('home.emptyMessage')}
           />
+        ) : (
+          <>
+            {home.hasSolo && <SoloSwitch {...home} />}
+            <NothingInScope />
+          </>
         )}
       </ScrollArea>
     </Screen>

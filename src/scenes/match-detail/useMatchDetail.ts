@@ -2,7 +2,8 @@ import {useMemo, useState} from 'react';
 import {carriedOver} from 'core/entry/matchEntry';
 import type {Match} from 'core/matches/match';
 import {personalBests} from 'core/records/personalBests';
-import {selectMatches} from 'data/career/selectors';
+import {CAREER} from 'core/stats/scope';
+import {selectCountedMatches} from 'data/figures/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
 import {useAppNavigation} from 'navigation';
 import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
@@ -10,7 +11,7 @@ import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 export function useMatchDetail(match: Match, isJustLogged: boolean) {
   const now = useNow();
   const navigation = useAppNavigation();
-  const matches = useAppSelector(selectMatches);
+  const matches = useAppSelector(state => selectCountedMatches(state, CAREER));
   const [isDeleting, setDeleting] = useState(false);
   const {opponentId} = match;
   return {

@@ -1,16 +1,18 @@
-import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {EmptyState} from 'components/EmptyState';
-import {Input} from 'components/Input';
 import {List} from 'components/List';
 import {Screen} from 'components/Screen';
-import {Section} from 'components/Section';
-import {MATCH_LIMITS, RESULTS} from 'core/matches/match';
+import {SearchBox} from 'components/SearchBox';
+import {Text} from 'components/Text';
+import type {Match} from 'core/matches/match';
+import {monthStartingAt} from 'core/matches/search';
 import {t} from 'i18n';
+import {formatFullMonth} from 'i18n/dates';
+import {wonLostText} from 'i18n/describeMatch';
 import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
-import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
+
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
-import {layout} from 'theme/layout';
+import {Filters} from './Filters';
 import {styles} from './styles';
 import {SwipeableMatch} from './SwipeableMatch';
 import {useMatches} from './useMatches';
@@ -19,49 +21,42 @@ export function MatchesScene() {
   const view = useMatches();
   const {filter, onFilter, found, deleting, setDeleting} = view;
 
-  const filters = (
-    <View style={styles.filters}>
-      <Input
-        label={t('matches.search')}
-        placeholder={t('matches.searchPlaceholder')}
-        limit={MATCH_LIMITS.venue}
-        autoCorrect={false}
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        value={filter.query}
-        onChangeText={query => onFilter({query})}
-      />
-      <View style={layout.wrap}>
-        <DisciplineFilter
-          chosen={filter.discipline}
-          onChoose={discipline => onFilter({discipline})}
-        />
-        {RESULTS.map(result => (
-          <Chip
-            key={result}
-            label={t(`matches.${result}Filter`)}
-            isSelected={filter.result === result}
-            onPress={() =>
-              onFilter({result: filter.result === result ? null : result})
-            }
-          />
-        ))}
-      </View>
-      <Section title={t('matches.count', {count: found.length})} />
-    </View>
-  );
+  const renderMatch = (match: Match, index: number) => {
+    const month = monthStartingAt(found, index);
+    return (
+      <>
+        {month && (
+          <Text
+            role="heading"
+            face="eyebrow"
+            color="muted"
+            style={styles.month}>
+            {formatFullMonth(month.start)} · {wonLostText(month.results)}
+          </Text>
+        )}
+        <SwipeableMatch match={match} onAskDelete={setDeleting} />
+      </>
+    );
+  };
 
   return (
     <Screen
       title={t('matches.title')}
       footer={view.isEmpty && <LogMatchButton />}>
+      {!view.isEmpty && (
+        <SearchBox
+          label={t('matches.search')}
+          placeholder={t('matches.searchPlaceholder')}
+          value={filter.query}
+          onChangeText={query => onFilter({query})}
+        />
+      )}
       <List
         items={found}
+        subject={filter}
         keyOf={match => match.id}
-        renderItem={match => (
-          <SwipeableMatch match={match} onAskDelete={setDeleting} />
-        )}
-        header={view.isEmpty ? undefined : filters}
+        renderItem={renderMatch}
+        header={view.isEmpty ? undefined : <Filters {...view} />}
         empty={
           view.isEmpty ? (
             <EmptyState

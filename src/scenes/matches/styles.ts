@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  filters: {gap: 6},
+  month: {paddingTop: spacing.xxs, paddingBottom: 6},
   deleteAction: {
     width: 88,
     marginLeft: 6,

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import type {FlatList} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import {Chip} from 'components/Chip';
 import {EmptyState} from 'components/EmptyState';
@@ -6,7 +7,9 @@ import {IconButton} from 'components/IconButton';
 import {MainButton} from 'components/MainButton';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {Sheet} from 'components/Sheet';
+import type {Drill} from 'core/drills/drill';
 import {t} from 'i18n';
 import {DrillRow} from './DrillRow';
 import {styles} from './styles';
@@ -15,6 +18,8 @@ import {usePractice} from './usePractice';
 export function PracticeScene() {
   const {routine, archived, rowOf, onMove, onAdd, onStart} = usePractice();
   const [showsArchive, setShowsArchive] = useState(false);
+  const list = useRef<FlatList<Drill>>(null);
+  useScrollToTop(() => list.current?.scrollToOffset({offset: 0}));
   const add = {label: t('practice.add'), icon: 'plus', onPress: onAdd} as const;
   const hasRoutine = routine.length > 0;
 
@@ -34,6 +39,7 @@ export function PracticeScene() {
         )
       }>
       <ReorderableList
+        ref={list}
         data={routine}
         keyExtractor={drill => drill.id}
         renderItem={({item, index}) => (

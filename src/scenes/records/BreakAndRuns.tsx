@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {LineChart} from 'components/Chart/LineChart';
 import {Figure} from 'components/Figure';
-import {percentOf, sumOfRates, type Rate} from 'core/records/breakAndRunRate';
+import {percentOf, recentRate, type Rate} from 'core/records/breakAndRunRate';
 import {headlineOf} from 'core/records/records';
 import {played} from 'core/stats/rates';
 import {t} from 'i18n';
@@ -13,6 +13,7 @@ import {
   rateText,
   rowCount,
 } from 'i18n/describeRacks';
+import {Change} from 'scenes/shared/Change';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
@@ -32,7 +33,10 @@ function headline({records, rules}: RecordsView) {
 export function BreakAndRunFigures(view: RecordsView) {
   const {records, rules, whereOf, opener} = view;
   const {isPerBreak, history, amountText} = headline(view);
-  const recent = sumOfRates(history.recent);
+  const recent = recentRate(history);
+  const change = view.change !== null && (
+    <Change amount={view.change} period={view.scope.period} />
+  );
   const isTotalHero = !isPerBreak && !rules.hasLongRuns;
   const total = (
     <Figure
@@ -44,6 +48,7 @@ export function BreakAndRunFigures(view: RecordsView) {
         rows: rowCount(records.racks, rules),
         rate: rateText(records.perRack) ?? '',
       })}
+      aside={isTotalHero && change}
       note={isTotalHero ? t('records.noBreaksKnown') : undefined}
     />
   );
@@ -55,6 +60,7 @@ export function BreakAndRunFigures(view: RecordsView) {
           label={t('racks.breakAndRunRate')}
           value={rateText(history)}
           detail={amountText(history)}
+          aside={change}
           note={t('records.knownMatches', {
             known: history.matches,
             count: played(records.results),
@@ -90,11 +96,7 @@ export function BreakAndRunTrend(view: RecordsView) {
       <LineChart
         title={t('records.byMonth')}
         items={history.months}
-        unit="months"
-        pointOf={month => ({
-          value: percentOf(month) ?? 0,
-          weight: month.chances,
-        })}
+        valueOf={month => percentOf(month) ?? 0}
         labelOf={month => formatMonth(month.start)}
         describe={month =>
           `${formatMonth(month.start)} ${rateText(month)} (${amountText(month)})`

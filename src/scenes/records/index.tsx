@@ -5,6 +5,7 @@ import {ScrollArea} from 'components/ScrollArea';
 import {t} from 'i18n';
 import {disciplineName} from 'i18n/describeMatch';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
+import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {BreakAndRunFigures, BreakAndRunTrend} from './BreakAndRuns';
 import {MatchRecords} from './MatchRecords';
 import {HighestRun, RunLengths, TopRuns} from './Runs';
@@ -53,15 +54,8 @@ export function RecordsScene() {
           chosen={view.discipline}
           onChoose={view.onChoose}
         />
-        {view.hasMatches ? (
-          <DisciplineRecords {...view} />
-        ) : (
-          <EmptyState
-            icon="trophy-outline"
-            title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}
-          />
-        )}
+        <FigureScope />
+        {view.hasMatches ? <DisciplineRecords {...view} /> : <NothingInScope />}
         {!view.countsSolo && (
           <Message tone="info" text={t('records.soloLeftOut')} />
         )}

@@ -4,10 +4,12 @@ import type {Match} from 'core/matches/match';
 import {findLast} from 'core/paging';
 import {played} from 'core/stats/rates';
 import {
+  selectBreakAndRunChange,
   selectCountedMatches,
   selectOverview,
   selectRecords,
-} from 'data/career/selectors';
+  selectScope,
+} from 'data/figures/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
@@ -21,8 +23,9 @@ export function useRecords() {
   const navigation = useAppNavigation();
   const now = useNow();
   const opponentLabel = useOpponentLabel();
-  const matches = useAppSelector(selectCountedMatches);
-  const {byDiscipline} = useAppSelector(selectOverview);
+  const scope = useAppSelector(selectScope);
+  const matches = useAppSelector(state => selectCountedMatches(state, scope));
+  const {byDiscipline} = useAppSelector(state => selectOverview(state, scope));
   // It opens on the game that the player last logged racks in.
   const [first] = useState(
     () =>
@@ -37,7 +40,9 @@ export function useRecords() {
   );
   const discipline =
     disciplines.find(own => own === chosen) ?? disciplines[0] ?? DISCIPLINES[0];
-  const records = useAppSelector(state => selectRecords(state, discipline));
+  const records = useAppSelector(state =>
+    selectRecords(state, scope, discipline),
+  );
   const dayOf = (match: Match) => formatDay(match.playedAt, now);
   const againstOf = (match: Match) =>
     t('match.against', {opponent: opponentLabel(match)});
@@ -46,6 +51,10 @@ export function useRecords() {
     discipline,
     rules: RULES[discipline],
     records,
+    scope,
+    change: useAppSelector(state =>
+      selectBreakAndRunChange(state, scope, discipline),
+    ),
     hasMatches: played(records.results) > 0,
     countsSolo: useAppSelector(state => state.preferences.countsSolo),
     dayOf,

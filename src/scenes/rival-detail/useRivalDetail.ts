@@ -1,9 +1,11 @@
 import {useMemo, useState} from 'react';
 import type {Match} from 'core/matches/match';
 import {rivalry} from 'core/rivals/standings';
-import {selectMatches, selectRival} from 'data/career/selectors';
+import {CAREER} from 'core/stats/scope';
+import {selectRival} from 'data/career/selectors';
 import {rivalDeleted} from 'data/career/slice';
 import {commit} from 'data/commit';
+import {selectCountedMatches} from 'data/figures/selectors';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import type {SceneProps} from 'navigation';
 import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
@@ -12,7 +14,7 @@ export function useRivalDetail({navigation, route}: SceneProps<'RivalDetail'>) {
   const {id} = route.params;
   const dispatch = useAppDispatch();
   const rival = useAppSelector(state => selectRival(state, id));
-  const pages = useAppSelector(selectMatches);
+  const pages = useAppSelector(state => selectCountedMatches(state, CAREER));
   const [isDeleting, setDeleting] = useState(false);
   useLeaveWhenGone(rival);
   return {

@@ -6,7 +6,7 @@ import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import type {Standing} from 'core/rivals/standings';
-import {selectStandings} from 'data/career/selectors';
+import {selectStandings} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {recordText, winRateText} from 'i18n/describeMatch';

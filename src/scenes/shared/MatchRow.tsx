@@ -1,6 +1,8 @@
+import {Ball} from 'components/Ball';
 import {ResultBadge} from 'components/ResultBadge';
 import {Row} from 'components/Row';
 import type {TouchableProps} from 'components/Touchable';
+import {RULES} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
@@ -27,6 +29,7 @@ export function MatchRow({match, ...touch}: Props) {
     scoreMarks(match),
     formatDay(match.playedAt, now),
     match.venue,
+    match.isLeague && t('match.league'),
   );
   return (
     <Row
@@ -41,7 +44,8 @@ export function MatchRow({match, ...touch}: Props) {
         highlight,
         t(`match.${match.result}`),
       )}
-      leading={<ResultBadge result={match.result} />}
+      leading={<Ball number={RULES[match.discipline].ball} size={26} />}
+      trailing={<ResultBadge result={match.result} />}
       {...touch}
     />
   );

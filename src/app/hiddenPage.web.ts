@@ -1,0 +1,2 @@
+// Keeps its layout, and takes no focus.
+export const hiddenPage = {visibility: 'hidden'};

@@ -1,0 +1,73 @@
+import type {Match} from 'core/matches/match';
+import {lastItems, memoByReference, type Page, type Paged} from 'core/paging';
+import {
+  percentOf,
+  sumOfRates,
+  type RateHistory,
+} from 'core/records/breakAndRunRate';
+import {
+  addResults,
+  NO_RESULTS,
+  played,
+  resultsOf,
+  winRate,
+  type WinLoss,
+} from './rates';
+
+/** Under Career, this many of the last matches are set against as many before. */
+export const COMPARED_MATCHES = 20;
+export const FEWEST_TO_COMPARE = 5;
+
+const resultsOnPage = memoByReference((page: Page<Match>) => resultsOf(page));
+
+const resultsIn = (pages: Paged<Match>) =>
+  pages.map(resultsOnPage).reduce(addResults, NO_RESULTS);
+
+const halves = <Item>(last: readonly Item[]) =>
+  [
+    last.slice(-COMPARED_MATCHES),
+    last.slice(-2 * COMPARED_MATCHES, -COMPARED_MATCHES),
+  ] as const;
+
+interface Side {
+  matches: number;
+  rate: number | null;
+}
+
+/** The difference of the rates as shown; null while either side is too small. */
+const difference = (own: Side, before: Side) =>
+  Math.min(own.matches, before.matches) < FEWEST_TO_COMPARE ||
+  own.rate === null ||
+  before.rate === null
+    ? null
+    : Math.round((own.rate - before.rate) * 10) / 10;
+
+/** `before` is null under Career. */
+export function winRateChange(own: Paged<Match>, before: Paged<Match> | null) {
+  const side = (results: WinLoss) => ({
+    matches: played(results),
+    rate: winRate(results),
+  });
+  const [latest, earlier] = halves(lastItems(own, 2 * COMPARED_MATCHES));
+  return before
+    ? difference(side(resultsIn(own)), side(resultsIn(before)))
+    : difference(side(resultsOf(latest)), side(resultsOf(earlier)));
+}
+
+export function breakAndRunChange(
+  own: RateHistory,
+  before: RateHistory | null,
+) {
+  if (before) {
+    const side = (history: RateHistory) => ({
+      matches: history.matches,
+      rate: percentOf(history),
+    });
+    return difference(side(own), side(before));
+  }
+  const [latest, earlier] = halves(own.recent).map(rates => ({
+    matches: rates.length,
+    rate: percentOf(sumOfRates(rates)),
+  }));
+  return difference(latest!, earlier!);
+}

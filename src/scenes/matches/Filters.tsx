@@ -1,0 +1,46 @@
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Text} from 'components/Text';
+import {RESULTS} from 'core/matches/match';
+import {t} from 'i18n';
+import {joinParts} from 'i18n/describeMatch';
+import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
+import {ScopeChips} from 'scenes/shared/ScopeChips';
+import {layout} from 'theme/layout';
+import type {MatchesView} from './useMatches';
+
+export function Filters({filter, onFilter, found, results}: MatchesView) {
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrap}>
+        <ScopeChips
+          scope={filter.scope}
+          onChange={scope => onFilter({scope})}
+        />
+        <DisciplineFilter
+          chosen={filter.discipline}
+          onChoose={discipline => onFilter({discipline})}
+        />
+        {RESULTS.map(result => (
+          <Chip
+            key={result}
+            isQuiet
+            label={t(`matches.${result}Filter`)}
+            isSelected={filter.result === result}
+            onPress={() =>
+              onFilter({result: filter.result === result ? null : result})
+            }
+          />
+        ))}
+      </View>
+      {found.length > 0 && (
+        <Text face="label">
+          {joinParts(
+            t('matches.count', {count: found.length}),
+            t('home.wonLost', {...results}),
+          )}
+        </Text>
+      )}
+    </View>
+  );
+}

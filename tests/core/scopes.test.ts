@@ -1,0 +1,147 @@
+/** @jest-environment ./tests/support/zonedEnvironment.js */
+import fc from 'fast-check';
+import {toEntry} from 'core/entry/matchEntry';
+import {rollingRates, weeklyResults} from 'core/stats/trends';
+import {DAY, HOUR} from 'core/time';
+import {saveMatch} from 'data/career/thunks';
+import {
+  selectBreakAndRunChange,
+  selectCountedMatches,
+  selectOverview,
+  selectWinRateChange,
+} from 'data/figures/selectors';
+import {saveChoices} from 'data/preferences/thunks';
+import {makeHistory, makeMatch, seeded, withPlay} from '../support/history';
+import {Phone} from '../support/phone';
+import {
+  inOrder,
+  recountBreakAndRunChange,
+  recountHome,
+  recountRecords,
+  recountWinRateChange,
+} from './recount';
+import {homeOf, recordsOf, withInstants} from './shown';
+
+// Calendar days as plain numbers, which no clock change can stretch.
+const dayNumber = text => Date.parse(text) / DAY;
+const localDay = instant =>
+  Math.floor((instant - new Date(instant).getTimezoneOffset() * 60_000) / DAY);
+
+// New Year, and days on which the four zones' clocks change.
+const EDGES = [
+  '2026-01-01',
+  '2026-03-29',
+  '2026-09-06',
+  '2026-10-04',
+  '2026-10-07',
+  '2026-11-01',
+  '2027-01-01',
+];
+
+function daysOf(period) {
+  if (typeof period === 'number') {
+    const year = number => [
+      dayNumber(`${number}-01-01`),
+      dayNumber(`${number}-12-31`),
+    ];
+    return [year(period), year(period - 1)];
+  }
+  const [from, to] = (
+    period === 'recent'
+      ? ['2026-10-07', '2027-01-06']
+      : [period.from, period.to]
+  ).map(dayNumber);
+  return [
+    [from, to],
+    [2 * from - to - 1, from - 1],
+  ];
+}
+
+const anyScope = fc.record({
+  leagueOnly: fc.boolean(),
+  period: fc.oneof(
+    fc.constantFrom('career', 'recent', 2024, 2025, 2026, 2027),
+    fc
+      .tuple(fc.constantFrom(...EDGES), fc.constantFrom(...EDGES))
+      .map(days => days.sort())
+      .map(([from, to]) => ({from, to})),
+  ),
+});
+
+function expectRecount(state, scope, model, countsSolo) {
+  const counted = inOrder(model).filter(
+    match =>
+      (countsSolo || !match.isSolo) && (match.isLeague || !scope.leagueOnly),
+  );
+  const during = ([from, to]) =>
+    counted.filter(
+      ({playedAt}) => localDay(playedAt) >= from && localDay(playedAt) <= to,
+    );
+  const [own, before] =
+    scope.period === 'career'
+      ? [counted, null]
+      : daysOf(scope.period).map(during);
+  const weeks = weeklyResults(
+    selectOverview(state, scope).weeks,
+    'nine_ball',
+  ).slice(-40, -3);
+  const rolling = weeks.map(({end}) => {
+    const last = own
+      .filter(match => match.discipline === 'nine_ball' && match.playedAt < end)
+      .slice(-10);
+    return Math.round(
+      (100 * last.filter(match => match.result === 'win').length) / last.length,
+    );
+  });
+  expect([
+    homeOf(state, scope),
+    recordsOf(state, scope, 'nine_ball'),
+    selectWinRateChange(state, scope),
+    selectBreakAndRunChange(state, scope, 'nine_ball'),
+    rollingRates(selectCountedMatches(state, scope), weeks, 'nine_ball'),
+  ]).toEqual([
+    recountHome(own),
+    recountRecords(own, 'nine_ball'),
+    recountWinRateChange(own, before),
+    recountBreakAndRunChange(own, before, 'nine_ball'),
+    rolling,
+  ]);
+}
+
+test.each([
+  'Europe/London',
+  'America/Los_Angeles',
+  'Australia/Lord_Howe',
+  'America/Santiago',
+])(
+  'in %s, every scoped figure equals a plain recount, also after a save',
+  async zone => {
+    setTimeZone(zone);
+    const random = seeded(zone.length);
+    const history = makeHistory({seed: 7, matches: 150, rivals: 5, days: 700});
+    const nearAnEdge = () =>
+      Date.parse(`${random.pick(EDGES)}T00:00`) +
+      random.pick([-1, 0, -HOUR, HOUR, DAY - 1, DAY]);
+    const made = () =>
+      withPlay(random, makeMatch(random, nearAnEdge(), history.opponents));
+    history.matches = [
+      ...history.matches.map(match => withPlay(random, match)),
+      ...Array.from({length: 100}, made),
+    ];
+    const phone = Object.assign(new Phone(), {timeZone: zone});
+    const store = await phone.restore(history);
+    const model = history.matches.map(withInstants);
+
+    await fc.assert(
+      fc.asyncProperty(anyScope, fc.boolean(), async (scope, countsSolo) => {
+        await store.dispatch(saveChoices({countsSolo}));
+        expectRecount(store.getState(), scope, model, countsSolo);
+        const added = {...withInstants(made()), createdAt: ++phone.now};
+        model.push(added);
+        await store.dispatch(saveMatch(toEntry(added, 'Found by id')));
+        expectRecount(store.getState(), scope, model, countsSolo);
+      }),
+      {seed: 2027, numRuns: 30, endOnFailure: true},
+    );
+  },
+);
