@@ -165,7 +165,7 @@ if (CAREERS_DIR) {
     ]) {
       player.taps = 1;
       await player.tap('Log match', ...steps);
-      await rival.click();
+      await player.click(rival);
       await expect(player.button('Racks…')).toBeInViewport({ratio: 1});
       await expect(player.button('10-ball')).toBeInViewport({ratio: 1});
       await player.page.screenshot({path: testInfo.outputPath('form.png')});

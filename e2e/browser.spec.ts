@@ -51,7 +51,7 @@ test('Export CSV downloads every match', async ({player, page}) => {
   expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(
     parse(bytes, {bom: true, columns: true}).map(row => row.result),
-  ).toEqual(history.matches.map(match => match.result));
+  ).toEqual(history.matches.map(({result}) => result));
 });
 
 test('a dragged drill keeps its new place after a reload', async ({

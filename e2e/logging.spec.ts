@@ -23,7 +23,9 @@ test('a player subscribes, logs a match, reloads, edits it and swipes it away', 
   await player.tap('Done');
 
   await player.drag(player.button('Sam T.…'), -160, 0);
-  await page.getByRole('dialog').getByRole('button', {name: 'Cancel'}).click();
+  await player.click(
+    page.getByRole('dialog').getByRole('button', {name: 'Cancel'}),
+  );
   await expect(
     page.getByRole('heading', {name: 'Matches', exact: true}),
   ).toBeVisible();
@@ -227,7 +229,9 @@ test('the opponent sheet finds a rival without accents, and adds a new one', asy
   );
   await player.tap('Log another', 'Search rivals');
   await player.type('Search rivals', 'zoe lu');
-  await page.getByRole('dialog').getByRole('button', {name: 'Zoë Łuk'}).click();
+  await player.click(
+    page.getByRole('dialog').getByRole('button', {name: 'Zoë Łuk'}),
+  );
   await page.getByLabel('Date and time').fill('2026-11-02T20:15');
   await player.tap('Lost 1–3', 'Save…');
   await expect(page.getByText('Mon 2 Nov 2026, 20:15')).toBeVisible();

@@ -1,5 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 
+const DOUBLE_TAP_MS = 360;
 const NOW = new Date('2027-01-06T21:40:00Z');
 
 /** A name that ends in "…" matches any name that starts that way. */
@@ -12,7 +13,22 @@ const named = name =>
 export function playerOn(page) {
   const button = name => page.getByRole('button', named(name));
   const field = name => page.getByRole('textbox', named(name));
+  let last = {x: 0, y: 0, at: 0};
+  /** A player does not tap one spot twice in a blink, unless by mistake. */
+  async function click(control) {
+    await control.scrollIntoViewIfNeeded();
+    const box = await control.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (Math.hypot(x - last.x, y - last.y) < 60) {
+      await page.waitForTimeout(
+        Math.max(0, last.at + DOUBLE_TAP_MS - Date.now()),
+      );
+    }
+    await control.click();
+    last = {x, y, at: Date.now()};
+  }
   const player = {
+    click,
     page,
     taps: 0,
     button,
@@ -25,17 +41,17 @@ export function playerOn(page) {
     async tap(...names) {
       for (const name of names) {
         player.taps++;
-        await button(name).click();
+        await click(button(name));
       }
     },
     /** Slowly enough that no tap is taken for a double one. */
     async tapApart(...names) {
       for (const name of names) {
         await player.tap(name);
-        await page.waitForTimeout(360);
+        await page.waitForTimeout(DOUBLE_TAP_MS);
       }
     },
-    tab: name => page.getByRole('tab', {name}).click(),
+    tab: name => click(page.getByRole('tab', {name})),
     type: (name, text) => field(name).fill(text),
     async sees(...names) {
       for (const name of names) {

@@ -52,7 +52,7 @@ export async function tourEmpty(player, look) {
   await tap('Add rival');
   await player.type('Rival name', 'Sam T.');
   await look('rival-form');
-  await tap('Save', 'Sam T.…');
+  await tap('Save');
   await look('empty-rival');
   await tap('Back');
   await tab('Practice');
@@ -63,11 +63,11 @@ export async function tourEmpty(player, look) {
   await look('empty-drill');
   await tap('Back');
   await tab('Schedule');
-  await tap('Add event');
+  await tap('Add event', 'Repeat weekly');
   await player.type('Opponent or team', 'The Kings Arms');
   await look('event-form');
   await tap('Save');
-  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await expect(page.getByText('Notifications are off, so')).toBeVisible();
   await look('schedule-denied');
 }
 
@@ -98,7 +98,9 @@ export async function tourFull(player, look) {
   await look('records-snooker');
   await tap('Back', 'Log match', '9-ball', 'Search rivals');
   await look('opponent-sheet');
-  await page.getByRole('dialog').getByRole('button', {name: LONG_NAME}).click();
+  await player.click(
+    page.getByRole('dialog').getByRole('button', {name: LONG_NAME}),
+  );
   await tap('Race to 7', 'Won 7–5');
   await look('form');
   await tap('Racks…', 'Rack 2 break-and-run', 'Rack 3 break-and-run');
@@ -132,7 +134,11 @@ export async function tourFull(player, look) {
   await look('rivals');
   await tap(`${LONG_NAME}…`);
   await look('rival');
-  await tap('Delete');
+  await tap('Edit');
+  await player.type('Rival name', 'Sam T.');
+  await tap('Save');
+  await look('merge');
+  await tap('Cancel', 'Discard', 'Delete');
   await look('delete-rival');
   await tap('Cancel', 'Back');
   await tab('Practice');
@@ -145,9 +151,11 @@ export async function tourFull(player, look) {
   await look('session-form');
   await tap('Cancel', 'Back', 'Start routine');
   await look('routine');
-  await tap('Cancel');
+  await player.type('Score', '15');
+  await tap('Save and go on', 'Skip', 'Skip', 'Skip');
+  await look('routine-done');
+  await tap('Done');
   await tab('Schedule');
-  await tap('Past events…');
   await look('schedule');
 }
 
@@ -182,7 +190,9 @@ export async function tourLive(player, look) {
   await player.sees('Done');
   await look('detail-live');
   await tap('Log another', 'Search rivals');
-  await page.getByRole('dialog').getByRole('button', {name: LONG_NAME}).click();
+  await player.click(
+    page.getByRole('dialog').getByRole('button', {name: LONG_NAME}),
+  );
   await tap('APA skill levels', 'My level 5', 'Opponent level 6', 'Keep score');
   await look('board-points-start');
   await tap('Points to me…', '1', '2');

@@ -22,3 +22,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* As on a phone, a box for notes grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -23,7 +23,7 @@ export const deleteAllData =
     ]);
     const remains: Record<Remains, boolean> = {
       copies: !arePagesGone || others.includes(false),
-      reminders: getState().device.isSchedulingFailing,
+      reminders: getState().device.reminderFault !== null,
     };
     return (['copies', 'reminders'] as const).filter(kind => remains[kind]);
   };

@@ -3,7 +3,7 @@ import type {DrillProgress} from 'core/drills/progress';
 import {t} from '.';
 import {joinParts} from './describeMatch';
 
-export const drillScoreText = ({unit}: Drill, score: number) =>
+export const drillScoreText = ({unit}: Pick<Drill, 'unit'>, score: number) =>
   t(`practice.${unit}Score`, {count: score});
 
 export const scoringText = ({unit, maxScore}: Drill) =>

@@ -16,10 +16,10 @@ export type Routes = {
   MatchDetail: {id: string; isJustLogged?: boolean};
   Records: undefined;
   RivalDetail: {id: string};
-  RivalForm: {id?: string};
+  RivalForm: {id?: string; startsInNotes?: boolean};
   DrillDetail: {id: string};
   DrillForm: {id?: string};
-  SessionForm: {drillId: string};
+  SessionForm: {drillId: string; sessionId?: string};
   Routine: undefined;
   EventForm: {id?: string};
   Paywall: undefined;

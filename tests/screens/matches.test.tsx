@@ -2,7 +2,10 @@ import {fireEvent} from '@testing-library/react-native';
 import {
   alerts,
   button,
+  field,
   has,
+  isDisabled,
+  isSelected,
   launch,
   launchWith,
   names,
@@ -122,13 +125,20 @@ describe('Rivals', () => {
       '8-ball: 0%, 0 won, 1 lost',
     ];
     expect(figures.filter(has)).toEqual(figures);
-    expect(names('Sam T. ·…')).toHaveLength(2);
+    expect([
+      has('Recent form: L W'),
+      names(/^\d-ball · /).length,
+      names('Sam T. ·…'),
+    ]).toEqual([true, 2, []]);
+    await tap('Log match');
+    expect(isSelected('Sam T.')).toBe(true);
   });
 
   test('a taken name is refused by name, and a free one renames the history', async () => {
     await launchWith(career());
     await tab('Rivals');
     await tap('Sam T.…', 'Edit notes');
+    expect(field('Scouting notes').props.autoFocus).toBe(true);
     await type({'Rival name': ' BEA', 'Scouting notes': 'Soft break'});
     await tap('Save');
     expect(alerts()).toEqual(['You already have a rival named Bea']);
@@ -149,9 +159,64 @@ describe('Rivals', () => {
     expect(alerts()).toEqual(['Enter a name', 'Use at most 2000 characters']);
     await type({'Rival name': 'Kit', 'Scouting notes': ''});
     await tap('Save');
+    expect(shows('Matches against Kit will be listed here.')).toBe(true);
+    await tap('Back');
     await tab('Home');
     await tap('Log match');
     expect(has('Kit')).toBe(true);
+  });
+
+  test('can be searched', async () => {
+    await launchWith(career());
+    await tab('Rivals');
+    await type({'Search rivals': 'zoe luk'});
+    expect(names(/, \d-\d, /)).toEqual(['Łukasz Zoë, 1-0, 100%']);
+  });
+
+  const twoMikes = notes =>
+    backup({
+      opponents: [
+        rival('Mike R.', {notes: 'Soft break'}),
+        rival('Mike Reynolds', {notes}),
+      ],
+      matches: ['Mike R.', 'Mike Reynolds'].map((opponentId, day) =>
+        match('win', at(2026, 12, day + 1), {opponentId}),
+      ),
+    });
+
+  async function renameMike() {
+    await tab('Rivals');
+    await tap('Mike R.…', 'Edit');
+    await type({'Rival name': 'mike reynolds'});
+    await tap('Save');
+  }
+
+  test('a merge moves matches and drafts, keeps both notes, and outlives an older backup', async () => {
+    const older = twoMikes('Rushes');
+    const phone = await launchWith(older);
+    await tap('Log match', 'Mike R.', 'Won 5–0', 'Cancel', 'Keep as a draft');
+    await renameMike();
+    await tap('Merge with Mike Reynolds', 'Merge rivals');
+    expect([has('Head-to-head: 2-0…'), shows('Rushes Soft break')]).toEqual([
+      true,
+      true,
+    ]);
+    await launch(phone);
+    expect(shows(/Mike Reynolds · 5–0/)).toBe(true);
+    phone.files.choose(older);
+    await tap('Settings', 'Restore backup');
+    expect(shows('Everything in this backup is already here.')).toBe(true);
+  });
+
+  test('a merge waits until both notes fit', async () => {
+    await launchWith(twoMikes('n'.repeat(1995)));
+    await renameMike();
+    expect([isDisabled('Merge…'), shows('To merge, shorten…')]).toEqual([
+      true,
+      true,
+    ]);
+    await type({'Scouting notes': ''});
+    expect(isDisabled('Merge…')).toBe(false);
   });
 
   test('deleting a rival with their matches leaves everyone else’s', async () => {

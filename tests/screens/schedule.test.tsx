@@ -13,8 +13,11 @@ import {
   tab,
   tap,
   type,
+  names,
+  wait,
 } from '../support/app';
-import {at, backup, event, rival} from '../support/records';
+import {never} from '../support/disk';
+import {at, backup, event, match, rival} from '../support/records';
 
 const pendingTimes = phone =>
   [...phone.reminders.pending.values()].map(({at: time}) =>
@@ -109,6 +112,8 @@ test('opening the app does not cancel a reminder that is merely late', async () 
   phone.now = Date.parse(at(2027, 1, 7, 18, 10));
   await comeToForeground();
   expect(phone.reminders.fireDue()).toHaveLength(1);
+  await comeToForeground();
+  expect(shows('Reminded: 1 hour before')).toBe(true);
 });
 
 test('restored events ask for permission, and inexact alarms get their own banner', async () => {
@@ -117,6 +122,7 @@ test('restored events ask for permission, and inexact alarms get their own banne
   );
   phone.reminders.access = {notifications: 'unasked', exactAlarms: false};
   await tab('Schedule');
+  expect(shows('No reminder while notifications are off')).toBe(true);
   await tap('Allow notifications', 'Allow alarms');
   expect(phone.reminders.calls).toEqual([
     'create event-Final',
@@ -135,7 +141,10 @@ test('a scheduler that fails loses no event, and can be tried again', async () =
   await tap('Add event');
   await type({'Opponent or team': 'Final'});
   await tap('Save');
-  expect(shows('A reminder could not be set…')).toBe(true);
+  expect([
+    shows('A reminder could not be set…'),
+    shows('No reminder: it could not be set'),
+  ]).toEqual([true, true]);
   await tap('Try again');
   expect([pendingTimes(phone), has('Try again')]).toEqual([
     [at(2027, 1, 7, 18)],
@@ -148,8 +157,7 @@ test('Log result fills the form from a past event; deleting the match clears the
   await openSchedule([
     event('sam t.', startsAt, {venue: 'Union Hall', discipline: 'eight_ball'}),
   ]);
-  expect(has('Log result')).toBe(false);
-  await tap('Past events…', 'Log result');
+  await tap('Log result');
   expect(['8-ball', 'Sam T.', 'League'].map(isSelected)).toEqual([
     true,
     true,
@@ -160,13 +168,14 @@ test('Log result fills the form from a past event; deleting the match clears the
   expect(await stored('matches')).toMatchObject([
     {playedAt: Date.parse(startsAt)},
   ]);
-  await tap('View result', 'Delete', 'Delete match');
+  await tap('Past events…', 'View result', 'Delete', 'Delete match');
   expect(has('Log result')).toBe(true);
 });
 
 test.each([
-  ['Cup: vs Sam T. (away)', ['Sam T.']],
-  ['Sam at home', ['Sam']],
+  ['VS. sam t.', ['Sam T.']],
+  ['v Sam', ['Sam']],
+  ['Sam Jones', []],
   ['Samson Arms', []],
   ['Ana or Sam', []],
 ])('the title "%s" names %j', async (title, chosen) => {
@@ -177,4 +186,86 @@ test.each([
   );
   await tap('Past events…', 'Log result');
   expect(rivals.filter(isSelected)).toEqual(chosen);
+});
+
+test('an unknown title is shown on the form, and offered as the new rival', async () => {
+  await openSchedule([
+    event('vs Sam Jones', at(2027, 1, 4, 19), {discipline: 'nine_ball'}),
+  ]);
+  await tap('Log result');
+  expect(shows('Result of “vs Sam Jones”')).toBe(true);
+  await tap('Add “Sam Jones” as a new rival', 'Race to 3', 'Won 3–0', 'Save…');
+  expect(has('Head-to-head with Sam Jones')).toBe(true);
+});
+
+const beforeSam = () =>
+  backup({
+    opponents: [rival('Sam T.', {notes: 'Slow starter'})],
+    matches: [match('win', at(2026, 12, 1), {id: 'old', venue: 'Union Hall'})],
+    leagueEvents: [
+      event('Cup', at(2026, 12, 1), {loggedMatchId: 'old', venue: 'Red Lion'}),
+      event('Semi', at(2027, 1, 5)),
+      event('v Sam T.', at(2027, 1, 7, 19)),
+      event('Final', at(2027, 1, 9)),
+    ],
+  });
+
+test('Home and the event’s card lead to the next rival’s notes', async () => {
+  await launchWith(beforeSam());
+  await tap('Next match: Sam T. · 1-0 · Thu 7 Jan 2027, 19:00 · Slow starter');
+  expect(has('Edit notes')).toBe(true);
+  await tap('Back');
+  await tab('Schedule');
+  expect(names(/, \w+ \d+ \w+ 202/).map(name => name.split(',')[0])).toEqual([
+    'Semi',
+    'v Sam T.',
+    'Final',
+  ]);
+  await tap('Head-to-head with Sam T.');
+  expect(has('Edit notes')).toBe(true);
+});
+
+test('an event moved to the future lets go of its result', async () => {
+  await launchWith(beforeSam());
+  await tab('Schedule');
+  await tap('Past events…', 'Cup…');
+  await pickDate(new Date(2027, 1, 1, 19));
+  await tap('Save');
+  expect((await stored('leagueEvents')).pop()).toMatchObject({
+    title: 'Cup',
+    loggedMatchId: null,
+  });
+  expect(await stored('matches')).toHaveLength(1);
+});
+
+test('the form suggests rivals, and venues from matches and events', async () => {
+  await launchWith(beforeSam());
+  await tab('Schedule');
+  await tap('Add event', 'Sam T.', 'Red Lion');
+  expect([
+    field('Opponent or team').props.value,
+    field('Venue').props.value,
+    has('Union Hall'),
+  ]).toEqual(['Sam T.', 'Red Lion', true]);
+});
+
+test('a scheduler that hangs neither holds the form nor blocks a later cancel', async () => {
+  const phone = await openSchedule([event('Final', at(2027, 1, 9, 19))]);
+  jest.spyOn(phone.reminders, 'schedule').mockImplementation(never);
+  await tap('Add event');
+  await type({'Opponent or team': 'Semi'});
+  await tap('Save', 'Final…', 'Delete', 'Delete event');
+  await wait(4000);
+  expect(pendingTimes(phone)).toEqual([]);
+});
+
+test('a failed cancel is named as one', async () => {
+  const phone = await openSchedule([event('Final', at(2027, 1, 9, 19))]);
+  jest
+    .spyOn(phone.reminders, 'cancel')
+    .mockRejectedValueOnce(new Error('Refused'));
+  await tap('Final…', 'Delete', 'Delete event');
+  expect(shows('An old reminder could not be cancelled…')).toBe(true);
+  await tap('Try again');
+  expect(pendingTimes(phone)).toEqual([]);
 });

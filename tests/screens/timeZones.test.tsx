@@ -2,7 +2,16 @@
 import {parse} from 'csv-parse/sync';
 import moment from 'moment';
 import {HOUR, weekOf} from 'core/time';
-import {comeToForeground, launchWith, names, stored, tap} from '../support/app';
+import {
+  alerts,
+  comeToForeground,
+  launchWith,
+  names,
+  stored,
+  tab,
+  tap,
+  type,
+} from '../support/app';
 import {Phone} from '../support/phone';
 import {at, backup, match} from '../support/records';
 
@@ -67,6 +76,21 @@ describe.each([
     expect((await stored('matches'))[0].playedAt).toBe(
       Date.parse(at(2026, month, day - 1, 20)),
     );
+  });
+
+  test('a weekly event keeps its local hour all year', async () => {
+    await launchWith(backup(), phoneIn(zone));
+    await tab('Schedule');
+    await tap('Add event', 'Repeat weekly');
+    await type({'Opponent or team': 'League', Weeks: 53});
+    await tap('Save');
+    expect(alerts()).toEqual(["This can't be more than 52"]);
+    await type({Weeks: 52});
+    await tap('Save');
+    const starts = (await stored('leagueEvents')).map(({startsAt}) =>
+      moment(startsAt).format('ddd HH:mm'),
+    );
+    expect(starts).toEqual(Array(52).fill('Thu 19:00'));
   });
 
   test('week boundaries agree with moment all year', () => {

@@ -3,10 +3,15 @@ import {toEntry} from 'core/entry/matchEntry';
 import {newRival} from 'core/rivals/opponent';
 import {newEvent} from 'core/schedule/event';
 import {DAY} from 'core/time';
-import {matchDeleted, rivalDeleted, sessionDeleted} from 'data/career/slice';
-import {saveMatch, saveTo} from 'data/career/thunks';
+import {
+  drillDeleted,
+  matchDeleted,
+  rivalDeleted,
+  sessionDeleted,
+} from 'data/career/slice';
+import {mergeRivalInto, saveMatch, saveTo} from 'data/career/thunks';
 import {deleteAllData} from 'data/deleteAllData';
-import {commit} from 'data/commit';
+import {commit, flushChanges} from 'data/commit';
 import {draftChanged} from 'data/drafts/slice';
 import {saveChoices} from 'data/preferences/thunks';
 import {saveEvent} from 'data/schedule/thunks';
@@ -68,12 +73,20 @@ export const ACTIONS = {
     ),
   'delete a rival and keep the matches': deletingRival(true),
   'delete a rival and the matches': deletingRival(false),
+  'merge two rivals': ({opponents: [from, into]}) =>
+    into ? mergeRivalInto({...from, notes: ''}, into) : flushChanges(),
+  'delete a drill': (content, random) =>
+    commit(drillDeleted(random.pick(content.drills)?.id ?? 'none')),
   'add a drill': (content, random) =>
     saveTo('drills', {...newDrill(random.uuid(), content.drills), name: 'L'}),
   'delete a session': (content, random) =>
     commit(sessionDeleted(random.pick(content.drillSessions)?.id ?? 'none')),
   'add an event': (_content, random) =>
-    saveEvent({...newEvent(random.uuid(), someTime(random)), title: 'Cup'}),
+    saveEvent({
+      ...newEvent(random.uuid(), someTime(random)),
+      title: 'Cup',
+      weeks: '3',
+    }),
   'change a draft': (_content, random) =>
     commit(draftChanged(entryFor(random.uuid(), someTime(random), 'Kit'))),
   'change a preference': ({preferences}) =>

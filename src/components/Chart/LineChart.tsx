@@ -135,6 +135,7 @@ export function LineChart<Item>(props: Props<Item>) {
   };
   const pager = (direction: 'earlier' | 'later', to: number) => (
     <Chip
+      repeats
       label={t(`common.${direction}`)}
       icon={direction === 'earlier' ? 'chevron-left' : 'chevron-right'}
       face="boardLabel"

@@ -41,8 +41,15 @@ export function Input({
   const ref = useRef<TextInput>(null);
   const revealer = useContext(RevealContext);
   const [isFocused, setFocused] = useState(false);
+  // A note that opens for typing has the cursor after its last word.
+  const [firstCursor, setFirstCursor] = useState(
+    rest.autoFocus && rest.multiline
+      ? {start: rest.value?.length ?? 0, end: rest.value?.length ?? 0}
+      : undefined,
+  );
   useEffect(() => {
     if (isFocused) {
+      setFirstCursor(undefined);
       revealer?.keepInView(ref.current);
       return () => revealer?.keepInView(null);
     }
@@ -65,6 +72,7 @@ export function Input({
       maxFontSizeMultiplier={typography[face].maxScale}
       placeholderTextColor={colors.muted}
       selectionColor={colors.redText}
+      selection={firstCursor}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       style={[
@@ -106,7 +114,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {minHeight: 72, maxHeight: 180, textAlignVertical: 'top'},
+  multiline: {minHeight: 72, textAlignVertical: 'top'},
   focused: {borderColor: colors.text},
   invalid: {borderWidth: 2, borderColor: colors.redText},
 });

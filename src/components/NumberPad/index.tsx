@@ -23,6 +23,7 @@ export function NumberPad({value, onChange}: Props) {
       <View style={layout.wrap}>
         {DIGITS.map(digit => (
           <Chip
+            repeats
             key={digit}
             label={String(digit)}
             face="cell"
@@ -31,6 +32,7 @@ export function NumberPad({value, onChange}: Props) {
           />
         ))}
         <Chip
+          repeats
           label={t('common.backspace')}
           text=""
           icon="backspace-outline"

@@ -12,6 +12,8 @@ interface Props extends Omit<TouchableProps, 'label'> {
   value?: string;
   subtitle?: string;
   highlight?: string | false;
+  /** The first lines of a longer text. */
+  note?: string;
   /** The accessible name, when the title and subtitle do not say it all. */
   label?: string;
   leading?: ReactNode;
@@ -25,6 +27,7 @@ export function Row({
   value,
   subtitle,
   highlight,
+  note,
   label = subtitle ? `${title}, ${subtitle}` : title,
   leading,
   trailing,
@@ -57,6 +60,7 @@ export function Row({
             ) : null}
           </View>
         ) : null}
+        {note ? <Text numberOfLines={3}>{note}</Text> : null}
       </View>
       {trailing}
     </Touchable>

@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
+import {acceptTap} from 'components/Touchable/doubleTap';
 import {t} from 'i18n';
 import {colors, COLUMN_WIDTH, radii, spacing} from 'theme';
 import {layout} from 'theme/layout';
@@ -53,7 +54,9 @@ export function Sheet<Item>({
             tabIndex={-1}
             style={styles.backdrop}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={event =>
+              acceptTap(event, styles.backdrop) && onClose()
+            }
           />
           <BottomSheet
             accessible={false}

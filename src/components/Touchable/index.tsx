@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {MIN_TARGET} from 'theme';
+import {acceptTap} from './doubleTap';
 import {selectionProps} from './selection';
 
 export interface TouchableProps extends Omit<
@@ -16,24 +17,34 @@ export interface TouchableProps extends Omit<
   /** The accessible name. */
   label: string;
   isSelected?: boolean;
+  /** Counts both halves of a double tap, as a stepper does. Choices and switches do too. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   /** How it looks while disabled; by default, faded. */
   disabledStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: named, thumb-sized, and visibly pressed. */
+/** The base of every control: named, thumb-sized, visibly pressed, and safe from a double tap. */
 export function Touchable({
   label,
   isSelected,
   style,
   disabledStyle = styles.disabled,
+  repeats,
+  onPress,
   ...rest
 }: TouchableProps) {
+  const identity = useRef(null);
+  const isToggle =
+    (isSelected ?? rest['aria-checked'] ?? rest['aria-expanded']) !== undefined;
   return (
     <Pressable
       role="button"
       aria-label={label}
+      onPress={event =>
+        acceptTap(event, identity, repeats ?? isToggle) && onPress?.(event)
+      }
       {...selectionProps(isSelected)}
       style={({pressed}) => [
         styles.target,

@@ -1,5 +1,6 @@
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {toMatch} from 'core/entry/readEntry';
+import {joinNotes} from 'core/input/notes';
 import type {Match} from 'core/matches/match';
 import {findById, removeById, revise, type Paged} from 'core/paging';
 import {
@@ -7,6 +8,7 @@ import {
   findByName,
   newRival,
   type Opponent,
+  type RivalEntry,
 } from 'core/rivals/opponent';
 import {withoutLostResults} from 'core/schedule/event';
 import type {Career} from './lists';
@@ -88,3 +90,46 @@ export function deleteRival(
       }
     : deleteMatches(remaining, match => match.opponentId === id);
 }
+
+/** The rival who is left when `from`, as typed in their form, joins `into`. */
+export const joinedRival = (from: RivalEntry, into: Opponent): RivalEntry => ({
+  ...into,
+  notes: joinNotes(into.notes, from.notes),
+  mergedIds: [...into.mergedIds, from.id, ...from.mergedIds],
+});
+
+export interface RivalMerging {
+  from: RivalEntry;
+  into: Opponent;
+  now: number;
+}
+
+/** Moving a match is no edit of it: `mergedIds` moves it again after a restore. */
+export function mergeRival(
+  career: Career,
+  {from, into, now}: RivalMerging,
+): Career {
+  const moved = {
+    ...career,
+    opponents: removeById(career.opponents, from.id),
+    matches: revise(career.matches, match =>
+      match.opponentId === from.id ? {...match, opponentId: into.id} : match,
+    ),
+  };
+  // Later than both, so that neither's older name comes back from a backup.
+  const fromUpdatedAt = findById(career.opponents, from.id)?.updatedAt ?? 0;
+  return saveRecord(
+    moved,
+    'opponents',
+    joinedRival(from, into),
+    Math.max(now, fromUpdatedAt),
+  );
+}
+
+export const deleteDrill = (career: Career, id: string): Career => ({
+  ...career,
+  drills: removeById(career.drills, id),
+  drillSessions: revise(career.drillSessions, session =>
+    session.drillId === id ? null : session,
+  ),
+});

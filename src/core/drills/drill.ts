@@ -109,6 +109,11 @@ export function checkDrill(drill: DrillFields, bestScore = 0): Problems {
   });
 }
 
+export const toSessionEntry = (session: DrillSession): SessionEntry => ({
+  ...session,
+  score: numberText(session.score),
+});
+
 export const toSession = (entry: SessionEntry): SessionFields => ({
   ...entry,
   score: parseNumber(entry.score) ?? NaN,

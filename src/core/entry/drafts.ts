@@ -1,7 +1,8 @@
 import {dequal} from 'dequal';
 import {chosenRival} from 'core/career';
 import type {Career} from 'core/career/lists';
-import {findById, findLast} from 'core/paging';
+import {findById} from 'core/paging';
+import {findRival} from 'core/rivals/opponent';
 import {rivalChoice, type MatchEntry} from './matchEntry';
 
 function followRival({opponent}: MatchEntry, before: Career, after: Career) {
@@ -9,10 +10,7 @@ function followRival({opponent}: MatchEntry, before: Career, after: Career) {
   if (id === undefined) {
     return opponent;
   }
-  const rival = findLast(
-    after.opponents,
-    other => other.id === id || other.mergedIds.includes(id),
-  );
+  const rival = findRival(after.opponents, id);
   return rival ? rivalChoice(rival) : ({kind: 'unknown'} as const);
 }
 

@@ -177,31 +177,41 @@ export const rivalsByRecency = (opponents: Paged<Opponent>, habits: Habits) =>
 
 const searchKeyOfRival = memoByReference(({name}: Opponent) => searchKey(name));
 
+export const hasWords = (rival: Opponent, words: string[]) =>
+  words.every(word => searchKeyOfRival(rival).includes(word));
+
 export function searchRivals(rivals: readonly Opponent[], query: string) {
   const words = searchWords(query);
-  return words.length === 0
-    ? rivals
-    : rivals.filter(rival =>
-        words.every(word => searchKeyOfRival(rival).includes(word)),
-      );
+  return rivals.filter(rival => hasWords(rival, words));
 }
 
 /** Spellings that differ only in case or spacing are one venue, spelt as last time. */
-const recentVenues = memoByReference((habits: Habits) => {
+function byKey(newestFirst: readonly {venue: string}[]) {
   const venues = new Map<string, {venue: string; key: string}>();
-  [...habits.byVenue.values()]
-    .sort((first, second) => second.createdAt - first.createdAt)
-    .forEach(({venue}) => {
-      if (!venues.has(nameKey(venue))) {
-        venues.set(nameKey(venue), {venue, key: searchKey(venue)});
-      }
-    });
+  for (const {venue} of newestFirst) {
+    if (venue !== '' && !venues.has(nameKey(venue))) {
+      venues.set(nameKey(venue), {venue, key: searchKey(venue)});
+    }
+  }
   return venues;
-});
+}
+
+export type Venues = ReturnType<typeof byKey>;
+
+/** Where matches were played, the last logged first, and then any others. */
+export const knownVenues = (
+  habits: Habits,
+  others: readonly {venue: string}[] = [],
+) =>
+  byKey([
+    ...[...habits.byVenue.values()].sort(
+      (first, second) => second.createdAt - first.createdAt,
+    ),
+    ...others,
+  ]);
 
 /** Past venues that fit what is typed; the others, once it is one of them. */
-export function suggestVenues(habits: Habits, typed: string) {
-  const venues = recentVenues(habits);
+export function suggestVenues(venues: Venues, typed: string) {
   const wanted =
     venues.get(nameKey(typed))?.venue === typed ? '' : searchKey(typed);
   return [...venues.values()]

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {orNull, timeAfter} from 'core/career/fields';
+import {RoutineRunSchema} from 'core/drills/routine';
 import {EIGHT_BALL_LEVELS, NINE_BALL_LEVELS} from 'core/matches/skillLevels';
 import {SeasonSchema} from 'core/stats/scope';
 
@@ -21,6 +22,7 @@ const PhoneNotesSchema = v.object({
   /** Matches logged up to these times are in a backup, or their reminder was dismissed. */
   backedUpThrough: orNull(v.number()),
   dismissedThrough: orNull(v.number()),
+  routineRun: orNull(RoutineRunSchema),
   hasAskedToNotify: v.optional(v.boolean(), false),
 });
 

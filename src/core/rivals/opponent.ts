@@ -33,6 +33,10 @@ export function findByName(opponents: Paged<Opponent>, name: string) {
   return findLast(opponents, opponent => keyOfRival(opponent) === key);
 }
 
+/** The rival that an id stands for now, which after a merge is another's. */
+export const findRival = (opponents: Paged<Opponent>, id: string) =>
+  findLast(opponents, rival => rival.id === id || rival.mergedIds.includes(id));
+
 export function checkRival(
   {id, name, notes}: RivalEntry,
   others: Paged<Opponent>,

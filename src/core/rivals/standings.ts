@@ -3,6 +3,7 @@ import {allItems, type Paged} from 'core/paging';
 import {runningTally} from 'core/paging/runningTally';
 import {overviewTally, type HeadToHead} from 'core/stats/overview';
 import {NO_RESULTS, played, type WinLoss} from 'core/stats/rates';
+import {recentForm} from 'core/stats/trends';
 import {keyOfRival, type Opponent} from './opponent';
 
 export interface Standing {
@@ -36,6 +37,7 @@ export function rivalry(pages: Paged<Match>, opponentId: string) {
   );
   return {
     overview: runningTally(overviewTally)([matches]),
+    recentForm: recentForm([matches]),
     hasRacks: matches.some(match => match.racks.length > 0),
     matches: [...matches].reverse(),
   };

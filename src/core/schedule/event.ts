@@ -9,12 +9,12 @@ import {
 import {rivalChoice, type MatchEntry} from 'core/entry/matchEntry';
 import {checkDate, checkLength} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
-import {cleanLine, searchKey} from 'core/input/text';
+import {cleanLine} from 'core/input/text';
 import {DISCIPLINES} from 'core/matches/disciplines';
 import {checkVenue} from 'core/matches/validate';
 import {allItems, byId, type Order, type Paged} from 'core/paging';
 import {findByName, type Opponent} from 'core/rivals/opponent';
-import {nextEvening} from 'core/time';
+import {DAY, nextEvening} from 'core/time';
 
 export const REMINDER_LEADS = [0, 30, 60, 120, 1440] as const;
 
@@ -35,6 +35,7 @@ export type LeagueEvent = v.InferOutput<typeof EventSchema>;
 export type EventEntry = Unstamped<LeagueEvent>;
 
 export const MAX_TITLE = 120;
+const RESULT_DUE_FOR = 7 * DAY;
 
 export const inStartOrder: Order<LeagueEvent> = (first, second) =>
   first.startsAt - second.startsAt || byId(first, second);
@@ -48,12 +49,6 @@ export const newEvent = (id: string, now: number): EventEntry => ({
   reminderMinutes: 60,
   notificationId: null,
   loggedMatchId: null,
-});
-
-export const cleanEvent = (event: EventEntry): EventEntry => ({
-  ...event,
-  title: cleanLine(event.title),
-  venue: cleanLine(event.venue),
 });
 
 export const checkEvent = ({title, venue, startsAt}: EventEntry): Problems =>
@@ -74,40 +69,43 @@ export const withoutLostResults =
 export const isUpcoming = (event: EventEntry, now: number) =>
   event.startsAt > now;
 
-/** Each half starts with the event nearest to now. */
+/** Each list starts with the event nearest to now. */
 export function splitEvents(events: Paged<LeagueEvent>, now: number) {
   const all = allItems(events);
+  const past = all.filter(event => !isUpcoming(event, now)).reverse();
   return {
     upcoming: all.filter(event => isUpcoming(event, now)),
-    past: all.filter(event => !isUpcoming(event, now)).reverse(),
+    past,
+    // Older ones that were never logged would crowd out what is coming.
+    awaitingResult: past.filter(
+      (event, index) =>
+        event.loggedMatchId === null &&
+        (index === 0 || now - event.startsAt < RESULT_DUE_FOR),
+    ),
   };
 }
 
-const spacedWords = (text: string) =>
-  ` ${cleanLine(searchKey(text).replace(/[.,:;!?()/–—-]/g, ' '))} `;
+export const nextEvent = (events: Paged<LeagueEvent>, now: number) =>
+  events
+    .find(page => isUpcoming(page[page.length - 1]!, now))
+    ?.find(event => isUpcoming(event, now));
 
-/** The title is a rival's name, or holds one name (and its parts) as whole words. */
-function rivalNamedIn(title: string, opponents: Paged<Opponent>) {
-  const words = spacedWords(title);
-  const named = allItems(opponents).filter(({name}) =>
-    words.includes(spacedWords(name)),
-  );
-  const fullest = named.filter(rival =>
-    named.every(({name}) =>
-      spacedWords(rival.name).includes(spacedWords(name)),
-    ),
-  );
-  return (
-    findByName(opponents, title) ?? (fullest.length === 1 ? fullest[0] : null)
-  );
-}
+/** The title without a leading "v" or "vs". */
+export const opponentIn = (title: string) =>
+  cleanLine(title).replace(/^vs?(\. ?| )(?=\S)/i, '');
+
+/** Only a whole name counts: "Sam Jones" is not the rival Sam. */
+export const rivalOf = (
+  {title}: Pick<LeagueEvent, 'title'>,
+  opponents: Paged<Opponent>,
+) => findByName(opponents, title) ?? findByName(opponents, opponentIn(title));
 
 /** What "Log result" fills in. */
 export function resultEntry(
   event: LeagueEvent,
   opponents: Paged<Opponent>,
 ): Partial<MatchEntry> {
-  const rival = rivalNamedIn(event.title, opponents);
+  const rival = rivalOf(event, opponents);
   return {
     eventId: event.id,
     playedAt: event.startsAt,

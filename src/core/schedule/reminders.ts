@@ -14,6 +14,25 @@ export const reminderId = (event: LeagueEvent) => `event-${event.id}`;
 export const isTooLateToRemind = (event: EventEntry, now: number) =>
   isUpcoming(event, now) && reminderTime(event) <= now;
 
+export const hasBeenReminded = (event: LeagueEvent, now: number) =>
+  isTooLateToRemind(event, now) && event.notificationId !== null;
+
+/** What an upcoming event's card says of its reminder. */
+export function reminderStateOf(
+  event: LeagueEvent,
+  now: number,
+  isAllowed: boolean,
+  isFailing: boolean,
+) {
+  if (isTooLateToRemind(event, now)) {
+    return hasBeenReminded(event, now) ? 'reminded' : 'tooLate';
+  }
+  if (!isAllowed) {
+    return 'notAllowed';
+  }
+  return isFailing && event.notificationId === null ? 'notSet' : 'set';
+}
+
 /** The events whose reminders should be pending now, soonest first. */
 export const eventsToRemind = (events: Paged<LeagueEvent>, now: number) =>
   allItems(events)

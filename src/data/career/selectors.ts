@@ -6,6 +6,7 @@ import {habitsTally} from 'core/entry/habits';
 import {allItems, findById} from 'core/paging';
 import {runningTally} from 'core/paging/runningTally';
 
+import {findRival} from 'core/rivals/opponent';
 import type {RootState} from 'data/store';
 
 export const selectMatches = (state: RootState) => state.career.matches;
@@ -19,7 +20,7 @@ const selectId = (_state: RootState, id: string) => id;
 export const selectMatch = createSelector([selectMatches, selectId], findById);
 export const selectRival = createSelector(
   [selectOpponents, selectId],
-  findById,
+  findRival,
 );
 export const selectDrill = createSelector(
   [selectDrillPages, selectId],

@@ -5,7 +5,13 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {BackedUp} from 'core/backup/format';
-import {deleteMatch, deleteRival, saveMatch} from 'core/career';
+import {
+  deleteDrill,
+  deleteMatch,
+  deleteRival,
+  mergeRival,
+  saveMatch,
+} from 'core/career';
 import {EMPTY_CAREER, type Career} from 'core/career/lists';
 import {removeById, revise} from 'core/paging';
 
@@ -31,8 +37,10 @@ export const careerSlice = createSlice({
   reducers: {
     matchSaved: change(saveMatch),
     matchDeleted: change(deleteMatch),
-    recordSaved: change((_career, saved: Career) => saved),
+    recordsSaved: change((_career, saved: Career) => saved),
     rivalDeleted: change(deleteRival),
+    rivalMerged: change(mergeRival),
+    drillDeleted: change(deleteDrill),
     drillsReordered: change(({drills}, ids: string[]) => ({
       drills: revise(drills, drill =>
         ids.includes(drill.id)
@@ -63,8 +71,10 @@ export const careerSlice = createSlice({
 export const {
   matchSaved,
   matchDeleted,
-  recordSaved,
+  recordsSaved,
   rivalDeleted,
+  rivalMerged,
+  drillDeleted,
   drillsReordered,
   sessionDeleted,
   eventDeleted,

@@ -3,13 +3,15 @@ import {MINUTE} from 'core/time';
 import type {Clock} from 'services/clock/contract';
 import type {ReminderAccess} from 'services/reminders/contract';
 
+export type ReminderFault = 'notSet' | 'notCancelled' | 'noAnswer';
+
 /** What the phone last told us. None of it is stored. */
 interface DeviceState {
   now: number;
   timeZone: string;
   isWriteFailing: boolean;
   reminderAccess: ReminderAccess;
-  isSchedulingFailing: boolean;
+  reminderFault: ReminderFault | null;
 }
 
 const initialState: DeviceState = {
@@ -17,7 +19,7 @@ const initialState: DeviceState = {
   timeZone: '',
   isWriteFailing: false,
   reminderAccess: {notifications: 'unasked', exactAlarms: true},
-  isSchedulingFailing: false,
+  reminderFault: null,
 };
 
 export const deviceSlice = createSlice({
@@ -37,8 +39,8 @@ export const deviceSlice = createSlice({
     reminderAccessRead(state, {payload}: PayloadAction<ReminderAccess>) {
       state.reminderAccess = {...payload};
     },
-    schedulingSettled(state, {payload}: PayloadAction<{hasFailed: boolean}>) {
-      state.isSchedulingFailing = payload.hasFailed;
+    schedulingSettled(state, {payload}: PayloadAction<ReminderFault | null>) {
+      state.reminderFault = payload;
     },
   },
 });

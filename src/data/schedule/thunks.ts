@@ -1,8 +1,8 @@
 import {allItems, findById} from 'core/paging';
-import {cleanEvent, type EventEntry} from 'core/schedule/event';
+import {toEvents, type EventForm} from 'core/schedule/eventForm';
 import {
   eventsToRemind,
-  isTooLateToRemind,
+  hasBeenReminded,
   reminderId,
   reminderTime,
 } from 'core/schedule/reminders';
@@ -12,42 +12,56 @@ import {commit} from 'data/commit';
 import {reminderAccessRead, schedulingSettled} from 'data/device/slice';
 import {phoneNoted} from 'data/preferences/slice';
 import type {AppThunk, RootState} from 'data/store';
+import {inTime} from 'services/inTime';
 import type {ReminderScheduler} from 'services/reminders/contract';
+
+const ANSWER_WITHIN_MS = 4000;
+
+/** A scheduler that hangs must not hold up the next run. */
+const promptly = <Answer>(call: Promise<Answer>) =>
+  inTime(call, ANSWER_WITHIN_MS);
+
+const anyFails = async (calls: Promise<unknown>[]) =>
+  (await Promise.allSettled(calls.map(promptly))).some(
+    ({status}) => status === 'rejected',
+  );
 
 const matchRemindersToEvents =
   (): AppThunk =>
   async (dispatch, getState, {reminders, clock, describeEvent}) => {
-    const access = await reminders.getAccess();
+    const access = await promptly(reminders.getAccess());
     dispatch(reminderAccessRead(access));
-    const pending = await reminders.pendingIds();
+    const pending = await promptly(reminders.pendingIds());
     const events = getState().career.leagueEvents;
     const now = clock.now();
     const wanted =
       access.notifications === 'allowed' ? eventsToRemind(events, now) : [];
-    // Android may still deliver a reminder that is a little overdue.
-    const overdue = allItems(events).filter(
-      event =>
-        isTooLateToRemind(event, now) &&
-        pending.some(id => id === event.notificationId),
-    );
+    // Their reminders have fired, or Android may still deliver them a little late.
+    const due = allItems(events).filter(event => hasBeenReminded(event, now));
 
-    const links = new Map(overdue.map(event => [event.id, reminderId(event)]));
-    const kept = [...wanted, ...overdue].map(reminderId);
-    for (const id of pending.filter(other => !kept.includes(other))) {
-      await reminders.cancel(id);
-    }
+    const links = new Map(due.map(event => [event.id, reminderId(event)]));
+    const kept = [...wanted, ...due].map(reminderId);
+    const isOneLeft = await anyFails(
+      pending.filter(id => !kept.includes(id)).map(id => reminders.cancel(id)),
+    );
     // All are set again, because the zone or the alarm permission may have changed.
-    const outcomes = await Promise.allSettled(
+    const isOneMissing = await anyFails(
       wanted.map(async event => {
         const id = reminderId(event);
-        const at = reminderTime(event);
-        await reminders.schedule({id, at, ...describeEvent(event)});
+        await reminders.schedule({
+          id,
+          at: reminderTime(event),
+          ...describeEvent(event),
+        });
         links.set(event.id, id);
       }),
     );
     dispatch(remindersLinked(links));
-    const hasFailed = outcomes.some(({status}) => status === 'rejected');
-    dispatch(schedulingSettled({hasFailed}));
+    dispatch(
+      schedulingSettled(
+        isOneMissing ? 'notSet' : isOneLeft ? 'notCancelled' : null,
+      ),
+    );
   };
 
 const lastRuns = new WeakMap<ReminderScheduler, Promise<unknown>>();
@@ -59,7 +73,7 @@ export const reconcileReminders =
     // One at a time, or an older run could set what a newer one has cancelled.
     const run = Promise.resolve(lastRuns.get(reminders))
       .then(() => dispatch(matchRemindersToEvents()))
-      .catch(() => dispatch(schedulingSettled({hasFailed: true})));
+      .catch(() => dispatch(schedulingSettled('noAnswer')));
     lastRuns.set(reminders, run);
     await run;
   };
@@ -81,17 +95,19 @@ export const askForNotifications =
     await dispatch(reconcileReminders());
   };
 
+/** Resolves once the events are stored. Their reminders follow, and a banner tells of trouble. */
 export const saveEvent =
-  (entry: EventEntry): AppThunk =>
+  (form: EventForm): AppThunk =>
   async (dispatch, getState, {clock}) => {
-    const before = findById(getState().career.leagueEvents, entry.id);
-    const keepsReminder =
-      before && reminderTime(before) === reminderTime(entry);
-    const notificationId = keepsReminder ? before.notificationId : null;
-    const event = {...cleanEvent(entry), notificationId};
-    await dispatch(saveTo('leagueEvents', event));
-    await dispatch(
-      reminderTime(event) > clock.now()
+    const now = clock.now();
+    const events = toEvents(
+      form,
+      findById(getState().career.leagueEvents, form.id),
+      now,
+    );
+    await dispatch(saveTo('leagueEvents', ...events));
+    dispatch(
+      events.some(event => reminderTime(event) > now)
         ? askForNotifications()
         : reconcileReminders(),
     );

@@ -2,6 +2,7 @@ import {backup} from './backup';
 import {board} from './board';
 import {common} from './common';
 import {disciplines} from './disciplines';
+import {drills} from './drills';
 import {form} from './form';
 import {home} from './home';
 import {legal} from './legal';
@@ -23,6 +24,7 @@ export const en = {
   board,
   common,
   disciplines,
+  drills,
   form,
   home,
   legal,

@@ -15,6 +15,15 @@ export const rivals = {
   noMatches: 'Matches against %{name} will be listed here.',
   emptyTitle: 'No rivals yet',
   emptyMessage: 'Add one here, or name one when you log a match.',
+
+  noneFound: 'No rival has that name.',
+  mergeWith: 'Merge with %{into}',
+  mergeTitle: 'Merge %{from} into %{into}?',
+  mergeMessage:
+    'All matches against %{from} move to %{into}, who keeps both sets of notes. This cannot be undone.',
+  mergeConfirm: 'Merge rivals',
+  mergeTooLong:
+    'To merge, shorten these notes until both sets fit in %{#max} characters.',
   deleteTitle: 'Delete %{name}?',
   deleteMessage:
     'Their notes are deleted. Matches that you keep will show “Unknown opponent”.',

@@ -9,7 +9,15 @@ export const schedule = {
   lead60: '1 hour before',
   lead120: '2 hours before',
   lead1440: '1 day before',
-  reminderAt: 'Reminder: %{lead}',
+  set: 'Reminder: %{lead}',
+  reminded: 'Reminded: %{lead}',
+  notAllowed: 'No reminder while notifications are off',
+  notSet: 'No reminder: it could not be set',
+  repeat: 'Repeat weekly',
+  weeks: 'Weeks',
+  upcoming: 'Coming up',
+  next: 'Next match: %{title}',
+  resultOf: 'Result of “%{title}”',
   tooLate: 'The reminder time has passed, so no reminder is scheduled',
   inThePast: 'This time has passed, so the event goes under Past events',
   past: 'Past events',
@@ -26,6 +34,10 @@ export const schedule = {
   allow: 'Allow notifications',
   inexactBanner: 'Reminders may be up to an hour late until you allow alarms.',
   allowAlarms: 'Allow alarms',
-  failedBanner: 'A reminder could not be set. Your events are saved.',
+  notCancelledBanner:
+    'An old reminder could not be cancelled, so it may still appear.',
+  noAnswerBanner:
+    'The phone’s reminders did not answer, so they may be out of date.',
+  notSetBanner: 'A reminder could not be set. Your events are saved.',
   channel: 'League reminders',
 };

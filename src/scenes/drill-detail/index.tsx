@@ -4,13 +4,15 @@ import {LineChart} from 'components/Chart/LineChart';
 import {Chip} from 'components/Chip';
 import {Dialog} from 'components/Dialog';
 import {Figure} from 'components/Figure';
+import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {List} from 'components/List';
 import {MainButton} from 'components/MainButton';
 import {Message} from 'components/Message';
+import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
+
 import type {DrillSession} from 'core/drills/drill';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
@@ -73,7 +75,12 @@ export function DrillDetailScene(props: SceneProps<'DrillDetail'>) {
     <Screen
       title={t('practice.drill')}
       onBack={view.onBack}
-      actions={<RecordActions onEdit={view.onEdit} />}
+      actions={
+        <RecordActions
+          onEdit={view.onEdit}
+          onDelete={() => setDeleting('drill')}
+        />
+      }
       footer={
         <MainButton
           label={t('practice.addSession')}
@@ -86,24 +93,40 @@ export function DrillDetailScene(props: SceneProps<'DrillDetail'>) {
         items={view.newestFirst}
         keyOf={session => session.id}
         renderItem={session => (
-          <Card style={layout.row}>
-            <View style={layout.fill}>
-              <Text face="strong">{drillScoreText(drill, session.score)}</Text>
-              <Text face="caption" color="muted">
-                {formatDateTime(session.performedAt)}
-              </Text>
-            </View>
+          <View style={layout.row}>
+            <Row
+              title={drillScoreText(drill, session.score)}
+              subtitle={formatDateTime(session.performedAt)}
+              accessibilityHint={t('practice.editSession')}
+              trailing={<Icon name="pencil-outline" color="muted" />}
+              style={layout.fill}
+              onPress={() => view.onEditSession(session)}
+            />
             <IconButton
               label={t('practice.deleteSessionOf', {date: describe(session)})}
               icon="trash-can-outline"
               color="muted"
               onPress={() => setDeleting(session)}
             />
-          </Card>
+          </View>
         )}
         empty={<Message tone="info" text={t('practice.noSessionsMessage')} />}
       />
-      {deleting && (
+      {deleting === 'drill' && (
+        <Dialog
+          title={t('practice.deleteTitle', {name: drill.name})}
+          message={t('practice.deleteMessage', {count: sessions.length})}
+          actions={[
+            {
+              label: t('practice.deleteConfirm'),
+              isDestructive: true,
+              onPress: view.onDeleteDrill,
+            },
+          ]}
+          onCancel={() => setDeleting(null)}
+        />
+      )}
+      {deleting && deleting !== 'drill' && (
         <Dialog
           title={t('practice.deleteSessionTitle')}
           message={describe(deleting)}

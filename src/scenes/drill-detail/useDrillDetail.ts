@@ -6,11 +6,12 @@ import {
   selectDrillProgress,
   selectSessions,
 } from 'data/career/selectors';
-import {sessionDeleted} from 'data/career/slice';
+import {drillDeleted, sessionDeleted} from 'data/career/slice';
 import {saveTo} from 'data/career/thunks';
 import {commit} from 'data/commit';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import type {SceneProps} from 'navigation';
+import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 
 export function useDrillDetail({navigation, route}: SceneProps<'DrillDetail'>) {
   const {id} = route.params;
@@ -18,7 +19,8 @@ export function useDrillDetail({navigation, route}: SceneProps<'DrillDetail'>) {
   const drill = useAppSelector(state => selectDrill(state, id));
   const pages = useAppSelector(selectSessions);
   const sessions = useMemo(() => sessionsOf(pages, id), [pages, id]);
-  const [deleting, setDeleting] = useState<DrillSession | null>(null);
+  const [deleting, setDeleting] = useState<DrillSession | 'drill' | null>(null);
+  useLeaveWhenGone(drill);
   return {
     drill,
     sessions,
@@ -29,6 +31,9 @@ export function useDrillDetail({navigation, route}: SceneProps<'DrillDetail'>) {
     onBack: navigation.goBack,
     onEdit: () => navigation.navigate('DrillForm', {id}),
     onAddSession: () => navigation.navigate('SessionForm', {drillId: id}),
+    onEditSession: (session: DrillSession) =>
+      navigation.navigate('SessionForm', {drillId: id, sessionId: session.id}),
+    onDeleteDrill: () => dispatch(commit(drillDeleted(id))),
     onToggleArchived: () =>
       drill &&
       dispatch(saveTo('drills', {...drill, archived: !drill.archived})),

@@ -10,12 +10,14 @@ import {
   newDrill,
   toDrill,
   toDrillEntry,
+  type DrillEntry,
 } from 'core/drills/drill';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {selectDrillProgress, selectDrills} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
+import {drillScoreText} from 'i18n/describeDrill';
 import type {SceneProps} from 'navigation';
 import {EntryForm} from 'scenes/shared/EntryForm';
 import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
@@ -28,8 +30,23 @@ export function DrillFormScene({route}: SceneProps<'DrillForm'>) {
   const progress = useAppSelector(selectDrillProgress);
   const fresh = useFreshStamp();
   const existing = drills.find(({id}) => id === route.params.id);
+  const unitQuestion = (entry: DrillEntry) => {
+    const best = progress.get(entry.id)?.best;
+    if (!existing || best === undefined || entry.unit === existing.unit) {
+      return null;
+    }
+    return {
+      title: t('practice.unitTitle'),
+      message: t('practice.unitMessage', {
+        from: drillScoreText(existing, best),
+        to: drillScoreText(entry, best),
+      }),
+      confirmLabel: t('practice.unitConfirm'),
+    };
+  };
   return (
     <EntryForm
+      saveQuestion={unitQuestion}
       title={t(existing ? 'practice.edit' : 'practice.add')}
       initial={toDrillEntry(existing ?? newDrill(fresh.id, drills))}
       check={entry => checkDrill(toDrill(entry), progress.get(entry.id)?.best)}

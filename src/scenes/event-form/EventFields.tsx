@@ -1,16 +1,12 @@
 import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Field} from 'components/Field';
-import {NAME_INPUT} from 'components/Input';
+import {NAME_INPUT, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {MATCH_LIMITS} from 'core/matches/match';
-import {
-  isUpcoming,
-  MAX_TITLE,
-  REMINDER_LEADS,
-  type EventEntry,
-} from 'core/schedule/event';
+import {isUpcoming, MAX_TITLE, REMINDER_LEADS} from 'core/schedule/event';
+import type {EventForm} from 'core/schedule/eventForm';
 import {isTooLateToRemind} from 'core/schedule/reminders';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
@@ -19,12 +15,23 @@ import {
   fieldProps,
   type FormControls,
 } from 'scenes/shared/EntryForm/fieldProps';
+import {Suggestions} from 'scenes/shared/Suggestions';
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
+import {useSuggestions} from './useSuggestions';
 
-export function EventFields({form}: {form: FormControls<EventEntry>}) {
+const USUAL_WEEKS = '12';
+
+export function EventFields({
+  form,
+  isNew,
+}: {
+  form: FormControls<EventForm>;
+  isNew: boolean;
+}) {
   const {values: event, problems, onChange} = form;
   const now = useNow();
+  const suggested = useSuggestions(event);
   return (
     <>
       <Field
@@ -33,18 +40,46 @@ export function EventFields({form}: {form: FormControls<EventEntry>}) {
         limit={MAX_TITLE}
         label={t('schedule.opponent')}
       />
+      <Suggestions
+        texts={suggested.rivals}
+        icon="sword-cross"
+        onChoose={title => onChange({title})}
+      />
       <WhenField
         value={event.startsAt}
         problem={problems.startsAt}
         warning={isUpcoming(event, now) ? null : t('schedule.inThePast')}
-        onChange={startsAt => onChange({startsAt})}
-      />
+        onChange={startsAt => onChange({startsAt})}>
+        {isNew && (
+          <Chip
+            isQuiet
+            label={t('schedule.repeat')}
+            icon="repeat"
+            isSelected={event.weeks !== null}
+            onPress={() =>
+              onChange({weeks: event.weeks === null ? USUAL_WEEKS : null})
+            }
+          />
+        )}
+      </WhenField>
+      {event.weeks !== null && (
+        <Field
+          {...NUMBER_INPUT}
+          {...fieldProps(form, 'weeks')}
+          label={t('schedule.weeks')}
+        />
+      )}
       <Field
         {...NAME_INPUT}
         {...fieldProps(form, 'venue')}
         limit={MATCH_LIMITS.venue}
         label={t('match.venue')}
         placeholder={t('form.venuePlaceholder')}
+      />
+      <Suggestions
+        texts={suggested.venues}
+        icon="map-marker-outline"
+        onChoose={venue => onChange({venue})}
       />
       <Section title={t('disciplines.one')}>
         <DisciplineChips

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {Dialog} from 'components/Dialog';
 import {findById} from 'core/paging';
-import {checkEvent, cleanEvent, newEvent} from 'core/schedule/event';
+import {newEvent} from 'core/schedule/event';
+import {checkEventForm, type EventForm} from 'core/schedule/eventForm';
 import {selectEvents} from 'data/career/selectors';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {deleteEvent, saveEvent} from 'data/schedule/thunks';
@@ -25,15 +26,15 @@ export function EventFormScene({route}: SceneProps<'EventForm'>) {
 
   return event ? (
     <>
-      <EntryForm
+      <EntryForm<EventForm>
         title={t(isNew ? 'schedule.add' : 'schedule.edit')}
-        initial={event}
-        check={entry => checkEvent(cleanEvent(entry))}
+        initial={{...event, weeks: null}}
+        check={checkEventForm}
         onSave={entry => dispatch(saveEvent(entry))}
         actions={
           !isNew && <RecordActions onDelete={() => setDeleting(true)} />
         }>
-        {form => <EventFields form={form} />}
+        {form => <EventFields form={form} isNew={isNew} />}
       </EntryForm>
       {isDeleting && (
         <Dialog

@@ -9,6 +9,7 @@ import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {BackupReminder} from './BackupReminder';
 import {Drafts} from './Drafts';
+import {NextMatch} from './NextMatch';
 import {RecordsCard} from './RecordsCard';
 import {Tiles} from './Tiles';
 import {useHome} from './useHome';
@@ -40,6 +41,7 @@ export function HomeScene() {
             <Tiles overview={overview} />
           </>
         )}
+        <NextMatch />
         <BackupReminder />
         {hasResults ? (
           <>

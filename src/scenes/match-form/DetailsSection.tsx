@@ -5,7 +5,7 @@ import {Field} from 'components/Field';
 import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {suggestVenues} from 'core/entry/habits';
+import {knownVenues, suggestVenues} from 'core/entry/habits';
 import {MATCH_LIMITS} from 'core/matches/match';
 import {isInFuture} from 'core/matches/warnings';
 import {addDays, isSameDay, onDayOf} from 'core/time';
@@ -13,6 +13,7 @@ import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 
+import {Suggestions} from 'scenes/shared/Suggestions';
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
 import {styles} from './styles';
@@ -32,7 +33,7 @@ export function DetailsSection() {
   const now = useNow();
   const yesterday = addDays(now, -1);
   const isYesterday = isSameDay(playedAt, yesterday);
-  const suggestions = suggestVenues(habits, values.venue);
+  const [venues] = useState(() => knownVenues(habits));
   // A second tap gives back the date that the first replaced.
   const onYesterday = () => {
     setBeforeYesterday(isYesterday ? null : playedAt);
@@ -79,19 +80,11 @@ export function DetailsSection() {
           />
         </View>
         <Message text={describeProblem(problems.venue)} />
-        {suggestions.length > 0 && (
-          <View style={layout.wrap}>
-            {suggestions.map(venue => (
-              <Chip
-                key={venue}
-                label={venue}
-                icon="map-marker-outline"
-                color="muted"
-                onPress={() => onChange({venue})}
-              />
-            ))}
-          </View>
-        )}
+        <Suggestions
+          texts={suggestVenues(venues, values.venue)}
+          icon="map-marker-outline"
+          onChoose={venue => onChange({venue})}
+        />
       </Section>
       <Field
         value={values.notes}

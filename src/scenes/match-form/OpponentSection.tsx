@@ -8,7 +8,9 @@ import {chooseOpponent} from 'core/entry/changes';
 import {rivalsByRecency} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
-import {selectOpponents} from 'data/career/selectors';
+import {findById} from 'core/paging';
+import {opponentIn, rivalOf} from 'core/schedule/event';
+import {selectEvents, selectOpponents} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {rivalLabel} from 'i18n/describeMatch';
@@ -30,6 +32,12 @@ export function OpponentSection() {
     () => rivalsByRecency(opponents, habits),
     [opponents, habits],
   );
+  const eventId = useEntry(entry => entry.eventId);
+  const title = useAppSelector(
+    state => findById(selectEvents(state), eventId)?.title,
+  );
+  const offeredName =
+    title && !rivalOf({title}, opponents) ? opponentIn(title) : '';
   const [mode, setMode] = useState<'chips' | 'naming' | 'searching'>('chips');
 
   const recent = rivals.slice(0, RECENT_RIVALS);
@@ -53,6 +61,15 @@ export function OpponentSection() {
 
   return (
     <Section title={t('form.opponent')}>
+      <Message tone="info" text={title && t('schedule.resultOf', {title})} />
+      {offeredName !== '' && opponent === null && (
+        <Chip
+          label={t('form.addNamed', {name: offeredName})}
+          icon="plus"
+          color="gold"
+          onPress={() => onChoose({kind: 'rival', id: null, name: offeredName})}
+        />
+      )}
       <View style={layout.wrap}>
         {hasOwnChip && (
           <Chip
@@ -82,7 +99,7 @@ export function OpponentSection() {
             label={t('form.newRival')}
             text={t('form.newShort')}
             icon="plus"
-            onPress={() => onType(newName ?? '')}
+            onPress={() => onType(newName ?? offeredName)}
           />
           <Chip
             isQuiet

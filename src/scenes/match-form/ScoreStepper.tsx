@@ -29,6 +29,7 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
   const fullSizeDigits = isWide ? 3 : isRoomy ? 2 : 1;
   const stepper = (step: 1 | -1) => (
     <IconButton
+      repeats
       label={t(step > 0 ? `form.${side}Up` : `form.${side}Down`)}
       icon={step > 0 ? 'plus' : 'minus'}
       color="onBright"

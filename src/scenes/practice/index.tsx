@@ -12,11 +12,21 @@ import {Sheet} from 'components/Sheet';
 import type {Drill} from 'core/drills/drill';
 import {t} from 'i18n';
 import {DrillRow} from './DrillRow';
+import {StarterDrills} from './StarterDrills';
 import {styles} from './styles';
 import {usePractice} from './usePractice';
 
 export function PracticeScene() {
-  const {routine, archived, rowOf, onMove, onAdd, onStart} = usePractice();
+  const {
+    routine,
+    archived,
+    rowOf,
+    onMove,
+    onAdd,
+    canResume,
+    onStart,
+    onStartOver,
+  } = usePractice();
   const [showsArchive, setShowsArchive] = useState(false);
   const list = useRef<FlatList<Drill>>(null);
   useScrollToTop(() => list.current?.scrollToOffset({offset: 0}));
@@ -29,11 +39,18 @@ export function PracticeScene() {
       actions={hasRoutine && <IconButton {...add} />}
       footer={
         hasRoutine ? (
-          <MainButton
-            label={t('practice.startRoutine')}
-            icon="play"
-            onPress={onStart}
-          />
+          <>
+            {canResume && (
+              <Chip label={t('practice.startOver')} onPress={onStartOver} />
+            )}
+            <MainButton
+              label={t(
+                canResume ? 'practice.resumeRoutine' : 'practice.startRoutine',
+              )}
+              icon="play"
+              onPress={onStart}
+            />
+          </>
         ) : (
           <MainButton {...add} />
         )
@@ -58,14 +75,17 @@ export function PracticeScene() {
           />
         }
         ListFooterComponent={
-          archived.length > 0 ? (
-            <Chip
-              label={t('practice.archivedCount', {count: archived.length})}
-              icon="archive-outline"
-              color="muted"
-              onPress={() => setShowsArchive(true)}
-            />
-          ) : null
+          <>
+            {archived.length > 0 && (
+              <Chip
+                label={t('practice.archivedCount', {count: archived.length})}
+                icon="archive-outline"
+                color="muted"
+                onPress={() => setShowsArchive(true)}
+              />
+            )}
+            <StarterDrills />
+          </>
         }
       />
       {showsArchive && (

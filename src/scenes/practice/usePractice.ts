@@ -1,9 +1,11 @@
 import {reorderItems} from 'react-native-reorderable-list';
 import type {Drill} from 'core/drills/drill';
+import {resumableRun} from 'core/drills/routine';
 import {selectDrillProgress, selectDrills} from 'data/career/selectors';
 import {drillsReordered} from 'data/career/slice';
 import {commit} from 'data/commit';
-import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {useAppDispatch, useAppSelector, useNow} from 'data/hooks';
+import {phoneNoted} from 'data/preferences/slice';
 import {progressText} from 'i18n/describeDrill';
 import {useAppNavigation} from 'navigation';
 
@@ -12,7 +14,10 @@ export function usePractice() {
   const navigation = useAppNavigation();
   const {routine, archived} = useAppSelector(selectDrills);
   const progress = useAppSelector(selectDrillProgress);
+  const run = useAppSelector(state => state.preferences.thisPhone.routineRun);
+  const onStart = () => navigation.navigate('Routine');
   return {
+    canResume: resumableRun(run, routine, useNow()) !== null,
     routine,
     archived,
     rowOf: (drill: Drill) => ({
@@ -27,6 +32,10 @@ export function usePractice() {
       }
     },
     onAdd: () => navigation.navigate('DrillForm', {}),
-    onStart: () => navigation.navigate('Routine'),
+    onStart,
+    onStartOver() {
+      dispatch(phoneNoted({routineRun: null}));
+      onStart();
+    },
   };
 }

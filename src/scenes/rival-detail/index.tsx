@@ -8,6 +8,7 @@ import {Message} from 'components/Message';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
+import {rivalChoice} from 'core/entry/matchEntry';
 import {overallResults} from 'core/stats/overview';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
@@ -21,7 +22,9 @@ import {
 import {bestRunUnit} from 'i18n/describeRacks';
 import type {SceneProps} from 'navigation';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
+import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {MatchRow} from 'scenes/shared/MatchRow';
+import {RecentForm} from 'scenes/shared/RecentForm';
 import {RecordActions} from 'scenes/shared/RecordActions';
 import {layout} from 'theme/layout';
 import {useRivalDetail} from './useRivalDetail';
@@ -43,6 +46,7 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
       <Text role="heading" face="figure">
         {name}
       </Text>
+      {last && <RecentForm results={view.recentForm} />}
       <View style={layout.wrap}>
         <Figure
           label={t('rivals.headToHead')}
@@ -76,7 +80,7 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
         <Chip
           label={t('rivals.editNotes')}
           icon="pencil-outline"
-          onPress={view.onEdit}
+          onPress={view.onEditNotes}
         />
       </Card>
       {last && <DisciplineRates results={overview.byDiscipline} />}
@@ -88,6 +92,7 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
     <Screen
       title={t('rivals.one')}
       onBack={view.onBack}
+      footer={<LogMatchButton prefilled={{opponent: rivalChoice(rival)}} />}
       actions={
         <RecordActions
           onEdit={view.onEdit}
@@ -99,7 +104,11 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
         items={matches}
         keyOf={match => match.id}
         renderItem={match => (
-          <MatchRow match={match} onPress={() => view.onOpenMatch(match)} />
+          <MatchRow
+            isRivalKnown
+            match={match}
+            onPress={() => view.onOpenMatch(match)}
+          />
         )}
         empty={<Message tone="info" text={t('rivals.noMatches', {name})} />}
       />

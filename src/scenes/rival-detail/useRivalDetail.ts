@@ -11,9 +11,9 @@ import type {SceneProps} from 'navigation';
 import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 
 export function useRivalDetail({navigation, route}: SceneProps<'RivalDetail'>) {
-  const {id} = route.params;
   const dispatch = useAppDispatch();
-  const rival = useAppSelector(state => selectRival(state, id));
+  const rival = useAppSelector(state => selectRival(state, route.params.id));
+  const id = rival?.id ?? route.params.id;
   const pages = useAppSelector(state => selectCountedMatches(state, CAREER));
   const [isDeleting, setDeleting] = useState(false);
   useLeaveWhenGone(rival);
@@ -24,6 +24,8 @@ export function useRivalDetail({navigation, route}: SceneProps<'RivalDetail'>) {
     setDeleting,
     onBack: navigation.goBack,
     onEdit: () => navigation.navigate('RivalForm', {id}),
+    onEditNotes: () =>
+      navigation.navigate('RivalForm', {id, startsInNotes: true}),
     onOpenMatch: (match: Match) =>
       navigation.push('MatchDetail', {id: match.id}),
     onDelete(keepMatches: boolean) {

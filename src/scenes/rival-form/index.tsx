@@ -5,6 +5,7 @@ import {findById} from 'core/paging';
 import {
   checkRival,
   cleanRival,
+  findByName,
   MAX_RIVAL_NOTES,
   newRival,
   type RivalEntry,
@@ -17,19 +18,39 @@ import type {SceneProps} from 'navigation';
 import {EntryForm} from 'scenes/shared/EntryForm';
 import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
 import {useFreshStamp} from 'scenes/shared/useFreshStamp';
+import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
+import {MergeOffer} from './MergeOffer';
 
-export function RivalFormScene({route}: SceneProps<'RivalForm'>) {
+export function RivalFormScene({navigation, route}: SceneProps<'RivalForm'>) {
   const dispatch = useAppDispatch();
   const opponents = useAppSelector(selectOpponents);
   const fresh = useFreshStamp();
-  const {id = fresh.id} = route.params;
+  const {id = fresh.id, startsInNotes} = route.params;
   const isNew = id === fresh.id;
-  return (
+  const rival = isNew ? newRival(id) : findById(opponents, id);
+  useLeaveWhenGone(rival);
+
+  const mergeOffer = (entry: RivalEntry) => {
+    const namesake = findByName(opponents, entry.name);
+    return (
+      rival &&
+      !isNew &&
+      namesake &&
+      namesake.id !== id && (
+        <MergeOffer from={{...entry, name: rival.name}} into={namesake} />
+      )
+    );
+  };
+
+  return rival ? (
     <EntryForm<RivalEntry>
       title={t(isNew ? 'rivals.add' : 'rivals.edit')}
-      initial={findById(opponents, id) ?? newRival(id)}
+      initial={rival}
       check={entry => checkRival(entry, opponents)}
-      onSave={entry => dispatch(saveTo('opponents', cleanRival(entry)))}>
+      onSave={entry => dispatch(saveTo('opponents', cleanRival(entry)))}
+      onSaved={
+        isNew ? () => navigation.replace('RivalDetail', {id}) : undefined
+      }>
       {form => (
         <>
           <Field
@@ -39,15 +60,17 @@ export function RivalFormScene({route}: SceneProps<'RivalForm'>) {
             autoFocus={isNew}
             label={t('form.rivalName')}
           />
+          {mergeOffer(form.values)}
           <Field
             {...fieldProps(form, 'notes')}
             limit={MAX_RIVAL_NOTES}
             multiline
+            autoFocus={startsInNotes}
             label={t('rivals.notes')}
             placeholder={t('rivals.notesPlaceholder')}
           />
         </>
       )}
     </EntryForm>
-  );
+  ) : null;
 }

@@ -1,10 +1,15 @@
+import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from 'components/EmptyState';
 import {List} from 'components/List';
 import {MainButton} from 'components/MainButton';
+import {Message} from 'components/Message';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {SearchBox} from 'components/SearchBox';
 import {Text} from 'components/Text';
+import {hasWords} from 'core/entry/habits';
+import {searchWords} from 'core/input/text';
 import type {Standing} from 'core/rivals/standings';
 import {selectStandings} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
@@ -15,6 +20,11 @@ import {useAppNavigation} from 'navigation';
 export function RivalsScene() {
   const navigation = useAppNavigation();
   const standings = useAppSelector(selectStandings);
+  const [query, setQuery] = useState('');
+  const found = useMemo(() => {
+    const words = searchWords(query);
+    return standings.filter(({opponent}) => hasWords(opponent, words));
+  }, [standings, query]);
 
   const renderRival = ({opponent, results}: Standing) => (
     <Row
@@ -42,16 +52,29 @@ export function RivalsScene() {
           onPress={() => navigation.navigate('RivalForm', {})}
         />
       }>
+      {standings.length > 0 && (
+        <SearchBox
+          label={t('form.findRival')}
+          placeholder={t('form.findRival')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
       <List
-        items={standings}
+        items={found}
+        subject={query}
         keyOf={({opponent}) => opponent.id}
         renderItem={renderRival}
         empty={
-          <EmptyState
-            icon="sword-cross"
-            title={t('rivals.emptyTitle')}
-            message={t('rivals.emptyMessage')}
-          />
+          standings.length > 0 ? (
+            <Message tone="info" text={t('rivals.noneFound')} />
+          ) : (
+            <EmptyState
+              icon="sword-cross"
+              title={t('rivals.emptyTitle')}
+              message={t('rivals.emptyMessage')}
+            />
+          )
         }
       />
     </Screen>

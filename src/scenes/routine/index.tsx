@@ -1,37 +1,37 @@
-import {useEffect, useState} from 'react';
-import {View} from 'react-native';
-import {Chip} from 'components/Chip';
-import {selectDrills} from 'data/career/selectors';
-import {useAppSelector} from 'data/hooks';
+import {parseNumber} from 'core/input/text';
 import {t} from 'i18n';
-import type {SceneProps} from 'navigation';
 import {SessionForm} from 'scenes/shared/SessionForm';
+import {StepButtons} from './StepButtons';
+import {Summary} from './Summary';
+import {useRoutine} from './useRoutine';
 
 /** Walks through the drills. Each score is stored as it is given. */
-export function RoutineScene({navigation}: SceneProps<'Routine'>) {
-  const {routine} = useAppSelector(selectDrills);
-  const [step, setStep] = useState(0);
+export function RoutineScene() {
+  const view = useRoutine();
+  const {routine, step, onGoTo} = view;
   const drill = routine[step];
-  const onNext = () => setStep(step + 1);
-
-  useEffect(() => {
-    if (!drill) {
-      navigation.goBack();
-    }
-  }, [drill, navigation]);
-
-  return drill ? (
+  if (!drill) {
+    return <Summary {...view} />;
+  }
+  const {own} = view.scoresOf(drill.id);
+  return (
     <SessionForm
       key={drill.id}
       drill={drill}
+      session={own}
       title={t('practice.step', {step: step + 1, total: routine.length})}
       saveLabel={t(
         routine[step + 1] ? 'practice.saveAndNext' : 'practice.saveAndFinish',
       )}
-      onSaved={onNext}>
-      <View>
-        <Chip label={t('practice.skip')} icon="skip-next" onPress={onNext} />
-      </View>
+      onSaving={view.onSaving}
+      onSaved={() => onGoTo(step + 1)}>
+      {({score}) => (
+        <StepButtons
+          step={step}
+          hasUnsavedScore={parseNumber(score) !== (own?.score ?? null)}
+          onGoTo={onGoTo}
+        />
+      )}
     </SessionForm>
-  ) : null;
+  );
 }

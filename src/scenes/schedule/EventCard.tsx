@@ -4,22 +4,75 @@ import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
 import {Row} from 'components/Row';
-import {isUpcoming, type LeagueEvent} from 'core/schedule/event';
-import {isTooLateToRemind} from 'core/schedule/reminders';
-import {useNow} from 'data/hooks';
+import {
+  isUpcoming,
+  resultEntry,
+  rivalOf,
+  type LeagueEvent,
+} from 'core/schedule/event';
+import {reminderStateOf} from 'core/schedule/reminders';
+import {selectOpponents} from 'data/career/selectors';
+import {useAppSelector, useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {eventDetails} from 'i18n/describeMatch';
+import {useAppNavigation} from 'navigation';
 
-interface Props {
-  event: LeagueEvent;
-  onEdit(event: LeagueEvent): void;
-  onResult(event: LeagueEvent): void;
+function BeforeMatch({event}: {event: LeagueEvent}) {
+  const navigation = useAppNavigation();
+  const rival = rivalOf(event, useAppSelector(selectOpponents));
+  const state = useAppSelector(
+    ({device: {now, reminderAccess, reminderFault}}) =>
+      reminderStateOf(
+        event,
+        now,
+        reminderAccess.notifications === 'allowed',
+        reminderFault !== null,
+      ),
+  );
+  return (
+    <>
+      <Message
+        tone="info"
+        text={t(`schedule.${state}`, {
+          lead: t(`schedule.lead${event.reminderMinutes}`),
+        })}
+      />
+      {rival && (
+        <Chip
+          label={t('match.viewRival', {name: rival.name})}
+          icon="sword-cross"
+          onPress={() => navigation.navigate('RivalDetail', {id: rival.id})}
+        />
+      )}
+    </>
+  );
 }
 
-export function EventCard({event, onEdit, onResult}: Props) {
+function AfterMatch({event}: {event: LeagueEvent}) {
+  const navigation = useAppNavigation();
+  const opponents = useAppSelector(selectOpponents);
+  const id = event.loggedMatchId;
+  return id === null ? (
+    <Chip
+      label={t('schedule.logResult')}
+      color="gold"
+      onPress={() =>
+        navigation.navigate('MatchForm', {
+          prefilled: resultEntry(event, opponents),
+        })
+      }
+    />
+  ) : (
+    <Chip
+      label={t('schedule.viewResult')}
+      onPress={() => navigation.navigate('MatchDetail', {id})}
+    />
+  );
+}
+
+export function EventCard({event}: {event: LeagueEvent}) {
+  const navigation = useAppNavigation();
   const now = useNow();
-  const isLogged = event.loggedMatchId !== null;
-  const lead = t(`schedule.lead${event.reminderMinutes}`);
   return (
     <Card>
       <Row
@@ -27,23 +80,12 @@ export function EventCard({event, onEdit, onResult}: Props) {
         subtitle={eventDetails(event)}
         trailing={<Icon name="pencil-outline" color="muted" />}
         style={styles.row}
-        onPress={() => onEdit(event)}
+        onPress={() => navigation.navigate('EventForm', {id: event.id})}
       />
       {isUpcoming(event, now) ? (
-        <Message
-          tone="info"
-          text={
-            isTooLateToRemind(event, now)
-              ? t('schedule.tooLate')
-              : t('schedule.reminderAt', {lead})
-          }
-        />
+        <BeforeMatch event={event} />
       ) : (
-        <Chip
-          label={t(isLogged ? 'schedule.viewResult' : 'schedule.logResult')}
-          color={isLogged ? 'text' : 'gold'}
-          onPress={() => onResult(event)}
-        />
+        <AfterMatch event={event} />
       )}
     </Card>
   );

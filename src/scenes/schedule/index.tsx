@@ -3,6 +3,7 @@ import {EmptyState} from 'components/EmptyState';
 import {List} from 'components/List';
 import {MainButton} from 'components/MainButton';
 import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
 import {t} from 'i18n';
 import {ReminderBanner} from 'scenes/shared/ReminderBanner';
 import {EventCard} from './EventCard';
@@ -30,14 +31,10 @@ export function ScheduleScene() {
             onToggle={view.onTogglePast}
           />
         );
+      case 'upcomingHeading':
+        return <Section title={t('schedule.upcoming')} />;
       default:
-        return (
-          <EventCard
-            event={row}
-            onEdit={view.onEdit}
-            onResult={view.onResult}
-          />
-        );
+        return <EventCard event={row} />;
     }
   };
 
@@ -52,7 +49,7 @@ export function ScheduleScene() {
         />
       }>
       <List
-        header={view.hasEvents ? <ReminderBanner /> : undefined}
+        header={<ReminderBanner hasNoEvents={!view.hasEvents} />}
         items={view.rows}
         keyOf={row => (typeof row === 'string' ? row : `event/${row.id}`)}
         kindOf={row => (typeof row === 'string' ? row : 'event')}

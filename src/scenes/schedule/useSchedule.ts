@@ -1,43 +1,37 @@
 import {useMemo, useState} from 'react';
-import {resultEntry, splitEvents, type LeagueEvent} from 'core/schedule/event';
-import {selectEvents, selectOpponents} from 'data/career/selectors';
+import {splitEvents, type LeagueEvent} from 'core/schedule/event';
+import {selectEvents} from 'data/career/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
 import {useAppNavigation} from 'navigation';
 
-export type ScheduleRow = LeagueEvent | 'nothingAhead' | 'pastHeading';
+export type ScheduleRow =
+  LeagueEvent | 'nothingAhead' | 'pastHeading' | 'upcomingHeading';
 
 export function useSchedule() {
   const navigation = useAppNavigation();
   const events = useAppSelector(selectEvents);
-  const opponents = useAppSelector(selectOpponents);
   const now = useNow();
   const [showsPast, setShowsPast] = useState(false);
-  const {upcoming, past} = useMemo(
+  const {upcoming, past, awaitingResult} = useMemo(
     () => splitEvents(events, now),
     [events, now],
   );
 
-  const rows: ScheduleRow[] =
-    upcoming.length > 0 ? [...upcoming] : ['nothingAhead'];
-  if (past.length > 0) {
-    rows.push('pastHeading');
-  }
+  // Closed, the past shows only what awaits its result.
+  const behind: ScheduleRow[] =
+    past.length > 0
+      ? [
+          'pastHeading',
+          ...(showsPast ? past : awaitingResult),
+          'upcomingHeading',
+        ]
+      : [];
   return {
-    rows: showsPast ? rows.concat(past) : rows,
+    rows: behind.concat(upcoming.length > 0 ? upcoming : ['nothingAhead']),
     hasEvents: events.length > 0,
     pastCount: past.length,
     showsPast,
     onTogglePast: () => setShowsPast(!showsPast),
     onAdd: () => navigation.navigate('EventForm', {}),
-    onEdit: ({id}: LeagueEvent) => navigation.navigate('EventForm', {id}),
-    onResult(event: LeagueEvent) {
-      if (event.loggedMatchId === null) {
-        navigation.navigate('MatchForm', {
-          prefilled: resultEntry(event, opponents),
-        });
-      } else {
-        navigation.navigate('MatchDetail', {id: event.loggedMatchId});
-      }
-    },
   };
 }

@@ -18,14 +18,18 @@ import {useOpponentLabel} from './useOpponentLabel';
 
 interface Props extends Omit<TouchableProps, 'label'> {
   match: Match;
+  /** On a rival's own page, the discipline leads instead of their name. */
+  isRivalKnown?: boolean;
 }
 
-export function MatchRow({match, ...touch}: Props) {
+export function MatchRow({match, isRivalKnown, ...touch}: Props) {
   const now = useNow();
   const opponent = useOpponentLabel()(match);
+  const discipline = disciplineName(match.discipline);
+  const title = isRivalKnown ? discipline : opponent;
   const highlight = highlightText(match);
   const details = joinParts(
-    disciplineName(match.discipline),
+    !isRivalKnown && discipline,
     scoreMarks(match),
     formatDay(match.playedAt, now),
     match.venue,
@@ -33,12 +37,12 @@ export function MatchRow({match, ...touch}: Props) {
   );
   return (
     <Row
-      title={opponent}
+      title={title}
       value={scoreText(match)}
       subtitle={details}
       highlight={highlight}
       label={joinParts(
-        opponent,
+        title,
         scoreText(match),
         details,
         highlight,

@@ -5,47 +5,65 @@ import {Text} from 'components/Text';
 import {
   checkSession,
   toSession,
+  toSessionEntry,
   type Drill,
+  type DrillSession,
   type SessionEntry,
 } from 'core/drills/drill';
+import {isInFuture} from 'core/matches/warnings';
 import {selectDrillProgress} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
-import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {currentTime} from 'data/device/thunks';
+import {useAppDispatch, useAppSelector, useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {progressText} from 'i18n/describeDrill';
-import {DrillHeading} from 'scenes/shared/DrillHeading';
-import {EntryForm} from 'scenes/shared/EntryForm';
-import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
-import {useFreshStamp} from 'scenes/shared/useFreshStamp';
-import {WhenField} from 'scenes/shared/WhenField';
+import {DrillHeading} from './DrillHeading';
+import {EntryForm} from './EntryForm';
+import {fieldProps} from './EntryForm/fieldProps';
+import {futureDateQuestion} from './futureDateQuestion';
+import {useFreshStamp} from './useFreshStamp';
+import {WhenField} from './WhenField';
 
 interface Props {
   drill: Drill;
+  /** The session to correct. Without one, it adds a session. */
+  session?: DrillSession;
   title: string;
   saveLabel?: string;
+  /** Runs as the session is handed to the store, so that its changes join that commit. */
+  onSaving?(sessionId: string): void;
   onSaved?(): void;
-  children?: ReactNode;
+  children?(entry: SessionEntry): ReactNode;
 }
 
 /** Takes one score, alone or as a step of the routine. */
 export function SessionForm({
   drill,
-  title,
-  saveLabel,
-  onSaved,
+  session,
+  onSaving,
   children,
+  ...frame
 }: Props) {
   const dispatch = useAppDispatch();
+  const now = useNow();
   const progress = useAppSelector(selectDrillProgress).get(drill.id);
-  const {id, now} = useFreshStamp();
+  const fresh = useFreshStamp();
   return (
     <EntryForm<SessionEntry>
-      title={title}
-      initial={{id, drillId: drill.id, score: '', performedAt: now}}
+      {...frame}
+      initial={
+        session
+          ? toSessionEntry(session)
+          : {id: fresh.id, drillId: drill.id, score: '', performedAt: fresh.now}
+      }
       check={entry => checkSession(toSession(entry), drill)}
-      saveLabel={saveLabel}
-      onSave={entry => dispatch(saveTo('drillSessions', toSession(entry)))}
-      onSaved={onSaved}>
+      saveQuestion={({performedAt}) =>
+        futureDateQuestion(performedAt, dispatch(currentTime()))
+      }
+      onSave={entry => {
+        onSaving?.(entry.id);
+        return dispatch(saveTo('drillSessions', toSession(entry)));
+      }}>
       {form => (
         <>
           <DrillHeading drill={drill} />
@@ -61,9 +79,14 @@ export function SessionForm({
           <WhenField
             value={form.values.performedAt}
             problem={form.problems.performedAt}
+            warning={
+              isInFuture(form.values.performedAt, now)
+                ? t('form.futureDate')
+                : null
+            }
             onChange={performedAt => form.onChange({performedAt})}
           />
-          {children}
+          {children?.(form.values)}
         </>
       )}
     </EntryForm>

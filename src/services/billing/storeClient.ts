@@ -1,4 +1,5 @@
 import {PRODUCT_IDS} from 'core/entitlement';
+import {inTime} from 'services/inTime';
 import {BillingError, type BillingErrorCode} from './contract';
 import type {Spec, StorePurchase} from './NativeStoreBridge';
 
@@ -22,15 +23,8 @@ function fail(error: unknown): never {
 }
 
 /** For calls that show no sheet: a silent store must not hold a spinner. */
-function inTime<T>(call: Promise<T>) {
-  return new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new BillingError('failed')),
-      ANSWER_WITHIN_MS,
-    );
-    call.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const promptly = <Answer>(call: Promise<Answer>) =>
+  inTime(call, ANSWER_WITHIN_MS);
 
 const ours = (purchases: StorePurchase[]) =>
   purchases.filter(purchase => PRODUCTS.includes(purchase.productId));
@@ -43,12 +37,12 @@ export class StoreClient {
 
   async offers() {
     await this.connect();
-    return inTime(this.bridge.loadOffers(PRODUCTS)).catch(fail);
+    return promptly(this.bridge.loadOffers(PRODUCTS)).catch(fail);
   }
 
   async purchases() {
     await this.connect();
-    return inTime(this.bridge.loadPurchases(PRODUCTS)).then(ours, fail);
+    return promptly(this.bridge.loadPurchases(PRODUCTS)).then(ours, fail);
   }
 
   async buy(productId: string, offerToken: string) {
@@ -89,7 +83,7 @@ export class StoreClient {
 
   /** Shared between calls, because Play refuses two attempts at once. */
   private connect() {
-    this.connection ??= inTime(this.bridge.connect()).catch(error => {
+    this.connection ??= promptly(this.bridge.connect()).catch(error => {
       this.connection = null;
       return fail(error);
     });

@@ -22,6 +22,7 @@ export function CountCell({
   const hasCount = count > 0;
   return (
     <Touchable
+      repeats
       label={hasCount ? `${label}: ${count}` : label}
       style={[styles.cell, style]}
       {...rest}>

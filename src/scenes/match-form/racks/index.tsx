@@ -69,12 +69,14 @@ function Rows({panel, actions, canUndo, onUndo}: RacksView) {
       ))}
       <View style={layout.wrap}>
         <Chip
+          repeats
           label={t('common.undo')}
           icon="undo"
           disabled={!canUndo}
           onPress={onUndo}
         />
         <Chip
+          repeats
           label={t('racks.add', {row: rowWord(rules)})}
           icon="plus"
           onPress={actions.onAdd}

@@ -25,6 +25,7 @@ export function BottomBar({actions}: {actions: BoardActions}) {
   return (
     <View style={styles.row}>
       <Touchable
+        repeats
         label={undone ? `${t('common.undo')} ${undone}` : t('common.undo')}
         disabled={!undone}
         style={styles.undo}

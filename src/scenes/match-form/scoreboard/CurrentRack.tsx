@@ -30,6 +30,7 @@ const Counter = memo(({kind, actions}: CounterProps) => {
   const word = kind === 'run' ? runWord : kind;
   return (
     <Touchable
+      repeats
       label={`${t(`board.${word}`)}: ${count}`}
       disabled={isOver}
       style={styles.counter}

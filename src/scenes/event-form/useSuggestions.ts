@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {
+  knownVenues,
+  rivalsByRecency,
+  searchRivals,
+  suggestVenues,
+} from 'core/entry/habits';
+import {lastItems} from 'core/paging';
+import {opponentIn, rivalOf, type EventEntry} from 'core/schedule/event';
+import {
+  selectEvents,
+  selectHabits,
+  selectOpponents,
+} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
+
+const RIVAL_SUGGESTIONS = 4;
+const EVENTS_RECALLED = 100;
+
+export function useSuggestions(event: EventEntry) {
+  const habits = useAppSelector(selectHabits);
+  const opponents = useAppSelector(selectOpponents);
+  const events = useAppSelector(selectEvents);
+  const [known] = useState(() => ({
+    rivals: rivalsByRecency(opponents, habits),
+    venues: knownVenues(habits, lastItems(events, EVENTS_RECALLED).reverse()),
+  }));
+  const named = rivalOf(event, opponents);
+  return {
+    rivals: searchRivals(known.rivals, opponentIn(event.title))
+      .filter(rival => rival !== named)
+      .slice(0, RIVAL_SUGGESTIONS)
+      .map(rival => rival.name),
+    venues: suggestVenues(known.venues, event.venue),
+  };
+}

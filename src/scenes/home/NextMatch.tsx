@@ -1,0 +1,46 @@
+import {Icon} from 'components/Icon';
+import {Row} from 'components/Row';
+import {nextEvent, rivalOf} from 'core/schedule/event';
+import {NO_RESULTS} from 'core/stats/rates';
+import {CAREER} from 'core/stats/scope';
+import {selectEvents, selectOpponents} from 'data/career/selectors';
+import {selectOverview} from 'data/figures/selectors';
+import {useAppSelector, useNow} from 'data/hooks';
+import {t} from 'i18n';
+import {eventDetails, joinParts, recordText} from 'i18n/describeMatch';
+import {useAppNavigation} from 'navigation';
+
+/** With the head-to-head and scouting notes, when the event names a rival. */
+export function NextMatch() {
+  const navigation = useAppNavigation();
+  const event = nextEvent(useAppSelector(selectEvents), useNow());
+  const opponents = useAppSelector(selectOpponents);
+  const rival = event && rivalOf(event, opponents);
+  const record = useAppSelector(
+    state =>
+      rival &&
+      recordText(
+        selectOverview(state, CAREER).rivals.get(rival.id) ?? NO_RESULTS,
+      ),
+  );
+  if (!event) {
+    return null;
+  }
+  const title = t('schedule.next', {title: rival?.name ?? event.title});
+  const subtitle = eventDetails(event);
+  return (
+    <Row
+      title={title}
+      value={record}
+      subtitle={subtitle}
+      note={rival?.notes}
+      label={joinParts(title, record, subtitle, rival?.notes)}
+      trailing={<Icon name="chevron-right" color="muted" />}
+      onPress={() =>
+        rival
+          ? navigation.navigate('RivalDetail', {id: rival.id})
+          : navigation.navigate('EventForm', {id: event.id})
+      }
+    />
+  );
+}
