@@ -34,7 +34,11 @@ export default defineConfig({
   projects: [
     {name: 'tests', testDir: 'e2e'},
     {name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.ts'},
-    {name: 'bench', testDir: 'bench', testMatch: 'browser.ts'},
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: ['commonTaps.ts', 'careerSizes.ts'],
+    },
   ],
   webServer: {
     command: `vite build ${SITE} --logLevel warn && vite preview ${SITE} --port ${PORT} --strictPort`,

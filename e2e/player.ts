@@ -1,6 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 
-const DOUBLE_TAP_MS = 360;
+export const DOUBLE_TAP_MS = 360;
 const NOW = new Date('2027-01-06T21:40:00Z');
 
 /** A name that ends in "…" matches any name that starts that way. */

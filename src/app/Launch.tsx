@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Provider} from 'react-redux';
 import {Spinner} from 'components/Spinner';
+import {selectHabits} from 'data/career/selectors';
 import type {Opening} from 'data/openStore';
 import {PATIENCE_MS} from 'data/storage/watchedDisk';
 import {t} from 'i18n';
@@ -36,7 +37,10 @@ export function Launch({launcher}: {launcher: Launcher}) {
 
   useEffect(() => {
     if (opening?.status === 'open') {
-      opening.verify().then(fault => fault && setOpening(fault));
+      opening.verify().then(fault =>
+        // Counted now, the match form's defaults are ready for its first tap.
+        fault ? setOpening(fault) : selectHabits(opening.store.getState()),
+      );
     }
   }, [opening]);
 

@@ -1,2 +1,2 @@
-// Keeps its layout, and takes no focus.
-export const hiddenPage = {visibility: 'hidden'};
+// Keeps its styles and layout for the next visit, and takes no focus.
+export const hiddenPage = {contentVisibility: 'hidden', zIndex: -1};

@@ -6,6 +6,7 @@ export const layout = StyleSheet.create({
   // In a browser, text would otherwise stay as wide as its longest word.
   fill: {flex: 1, minWidth: 0},
   grow: {flexGrow: 1},
+  rigid: {flexShrink: 0},
   shrink: {flexShrink: 1, minWidth: 0},
   stack: {gap: spacing.xs},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},

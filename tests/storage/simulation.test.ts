@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import {isDeepStrictEqual} from 'node:util';
 import {mergeBackup} from 'core/backup/merge';
 import {backupMerged} from 'data/career/slice';
@@ -176,7 +177,8 @@ async function live(phone, random, stored) {
       // The disk takes a restore before the app does.
       const state = store.getState();
       const merge = backupMerged(mergeBackup(state, BACKUPS[action]));
-      restored.push(contentOf({getState: () => rootReducer(state, merge)}));
+      const next = rootReducer(omit(state, '_persist'), merge);
+      restored.push(contentOf({getState: () => next}));
     }
     const saving = store.dispatch(change);
     const applied = states.length - 1;

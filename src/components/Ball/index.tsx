@@ -1,6 +1,7 @@
-import {View} from 'react-native';
+import memoize from 'lodash/memoize';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {ballColors, colors} from 'theme';
+import {layout} from 'theme/layout';
 
 interface Props {
   /** Null is a snooker red. */
@@ -8,8 +9,11 @@ interface Props {
   size?: number;
 }
 
-const STRIPE =
-  'M3.4 4.25H16.6A8.75 8.75 0 0 1 16.6 15.75H3.4A8.75 8.75 0 0 1 3.4 4.25Z';
+const SPOT = 'M5.4 10a4.6 4.6 0 1 0 9.2 0a4.6 4.6 0 1 0-9.2 0z';
+// The white above and below a stripe.
+const CAPS =
+  'M3.4 4.25a8.75 8.75 0 0 1 13.2 0zM3.4 15.75a8.75 8.75 0 0 0 13.2 0z';
+const SHINE = 'M5.2 6.5a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0-3.6 0z';
 
 // Strokes, not text: they stay sharp when tiny, and add nothing to a chip's words.
 const DIGITS: Record<string, string> = {
@@ -29,35 +33,40 @@ const numeralPath = (number: number) =>
     )
     .join('');
 
-export function Ball({number, size = 20}: Props) {
-  const color = number === null ? colors.red : ballColors[(number - 1) % 8];
-  const isStriped = number !== null && number > 8;
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0.5 0.5 19 19">
-        <Circle
-          cx={10}
-          cy={10}
-          r={8.75}
-          fill={isStriped ? colors.text : color}
-          stroke={colors.outline}
+/** Each ball is drawn once, and shared by every row and chip that shows it. */
+const drawingOf = memoize((number: number | null) => (
+  <>
+    <Circle
+      cx={10}
+      cy={10}
+      r={8.75}
+      fill={number === null ? colors.red : ballColors[(number - 1) % 8]}
+      stroke={colors.outline}
+    />
+    {number === null ? (
+      <Path d={SHINE} fill={colors.outline} />
+    ) : (
+      <>
+        <Path d={number > 8 ? SPOT + CAPS : SPOT} fill={colors.text} />
+        <Path
+          d={numeralPath(number)}
+          fill="none"
+          stroke={colors.onBright}
+          strokeLinecap="round"
+          strokeLinejoin="round"
         />
-        {isStriped && <Path d={STRIPE} fill={color} />}
-        {number === null ? (
-          <Circle cx={7} cy={6.5} r={1.8} fill={colors.outline} />
-        ) : (
-          <>
-            <Circle cx={10} cy={10} r={4.6} fill={colors.text} />
-            <Path
-              d={numeralPath(number)}
-              fill="none"
-              stroke={colors.onBright}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </>
-        )}
-      </Svg>
-    </View>
-  );
-}
+      </>
+    )}
+  </>
+));
+
+export const Ball = ({number, size = 20}: Props) => (
+  <Svg
+    aria-hidden
+    width={size}
+    height={size}
+    viewBox="0.5 0.5 19 19"
+    style={layout.rigid}>
+    {drawingOf(number)}
+  </Svg>
+);

@@ -6,12 +6,14 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {spacing} from 'theme';
 import {Cell, RowCountContext} from './Cell';
 
 const FIRST_ROWS = 100;
+// A screenful in one pass, where FlashList would measure after every two rows.
+const FIRST_PASS = {initialDrawBatchSize: 12};
 
 interface Props<Item> {
   items: readonly Item[];
@@ -24,8 +26,6 @@ interface Props<Item> {
   header?: ReactElement;
   empty?: ReactElement;
 }
-
-const Gap = () => <View style={styles.gap} />;
 
 /** A virtualised list. FlashList lays out every row it is given, so it gets more as the end nears. */
 export function List<Item>({
@@ -54,12 +54,13 @@ export function List<Item>({
         CellRendererComponent={Cell}
         ref={list}
         data={data}
+        overrideProps={FIRST_PASS}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={({item, index}) => renderItem(item, index)}
         onEndReached={() => limit < items.length && setLimit(limit * 4)}
         onEndReachedThreshold={3}
-        ItemSeparatorComponent={Gap}
+
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={empty}
@@ -75,5 +76,4 @@ export function List<Item>({
 const styles = StyleSheet.create({
   content: {padding: spacing.sm},
   header: {marginBottom: spacing.xs},
-  gap: {height: 6},
 });

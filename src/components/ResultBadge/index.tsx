@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Circle, Path} from 'react-native-svg';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {colors, radii, spacing} from 'theme';
+import {colors, radii, spacing, type Color} from 'theme';
+import {layout} from 'theme/layout';
 
 interface Props {
   result: 'win' | 'loss';
@@ -10,29 +11,34 @@ interface Props {
   size?: 'disc' | 'slot' | 'word';
 }
 
-const LETTERS = {win: 'M2 3.5l2.7 9L8 4.5l3.3 8 2.7-9', loss: 'M5.5 3.5v9h6'};
+const disc = (fill: Color, ink: Color, letter: string) => (
+  <Svg aria-hidden width={32} height={32} style={layout.rigid}>
+    <Circle cx={16} cy={16} r={16} fill={colors[fill]} />
+    <Path
+      d={letter}
+      fill="none"
+      stroke={colors[ink]}
+      strokeWidth={2.4}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  </Svg>
+);
+
+// Drawn, because the row around a disc names the result in full.
+const DISCS = {
+  win: disc('green', 'onBright', 'M10 11.5l2.7 9 3.3-8 3.3 8 2.7-9'),
+  loss: disc('red', 'text', 'M13.5 11.5v9h6'),
+};
 
 export function ResultBadge({result, size = 'disc'}: Props) {
-  const color = result === 'win' ? 'onBright' : 'text';
-  return (
+  return size === 'disc' ? (
+    DISCS[result]
+  ) : (
     <View style={[styles.badge, styles[result], styles[size]]}>
-      {size === 'disc' ? (
-        // Drawn, because the row around it names the result in full.
-        <Svg aria-hidden width={16} height={16}>
-          <Path
-            d={LETTERS[result]}
-            fill="none"
-            stroke={colors[color]}
-            strokeWidth={2.4}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      ) : (
-        <Text face="badge" color={color}>
-          {t(size === 'word' ? `match.${result}` : `match.${result}Letter`)}
-        </Text>
-      )}
+      <Text face="badge" color={result === 'win' ? 'onBright' : 'text'}>
+        {t(size === 'word' ? `match.${result}` : `match.${result}Letter`)}
+      </Text>
     </View>
   );
 }
@@ -43,7 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  disc: {width: spacing.xl, height: spacing.xl},
+
   slot: {aspectRatio: 1},
   word: {height: spacing.xl, paddingHorizontal: spacing.sm},
   win: {backgroundColor: colors.green},

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {cardStyles} from 'components/Card';
 import {Text} from 'components/Text';
@@ -22,6 +22,20 @@ interface Props extends Omit<TouchableProps, 'label'> {
   isInCard?: boolean;
 }
 
+/** Lists have many lines, so one with nothing at its end is a bare text. */
+const Line = ({
+  end,
+  ...text
+}: ComponentProps<typeof Text> & {end: ReactNode}) =>
+  end ? (
+    <View style={layout.row}>
+      <Text {...text} style={layout.fill} />
+      {end}
+    </View>
+  ) : (
+    <Text {...text} />
+  );
+
 export function Row({
   title,
   value,
@@ -42,23 +56,22 @@ export function Row({
       {...rest}>
       {leading}
       <View style={layout.fill}>
-        <View style={layout.row}>
-          <Text face="strong" style={layout.fill}>
-            {title}
-          </Text>
-          {value ? <Text face="title">{value}</Text> : null}
-        </View>
+        <Line end={value && <Text face="title">{value}</Text>} face="strong">
+          {title}
+        </Line>
         {subtitle ? (
-          <View style={layout.row}>
-            <Text face="caption" color="muted" style={layout.fill}>
-              {subtitle}
-            </Text>
-            {highlight ? (
-              <Text face="gridLabel" color="gold">
-                {highlight}
-              </Text>
-            ) : null}
-          </View>
+          <Line
+            face="caption"
+            color="muted"
+            end={
+              highlight && (
+                <Text face="gridLabel" color="gold">
+                  {highlight}
+                </Text>
+              )
+            }>
+            {subtitle}
+          </Line>
         ) : null}
         {note ? <Text numberOfLines={3}>{note}</Text> : null}
       </View>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {checkEntry} from 'core/entry/readEntry';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
@@ -15,6 +15,10 @@ import {ScoreSection} from './ScoreSection';
 import {UnsavedEdit} from './UnsavedEdit';
 import {HabitsContext, useEntry} from './useEntry';
 import {useMatchForm} from './useMatchForm';
+
+/** Lets the screen start to open before its lower half is drawn. */
+const AfterFirstFrame = ({children}: {children: ReactNode}) =>
+  useDeferredValue(true, false) && children;
 
 /** The form and the scoreboard are two views of one draft. */
 function Views({form}: {form: ReactNode}) {
@@ -35,8 +39,10 @@ export function MatchFormScene(props: SceneProps<'MatchForm'>) {
       <OpponentSection />
       <RaceSection />
       <ScoreSection />
-      <RackSection />
-      <DetailsSection />
+      <AfterFirstFrame>
+        <RackSection />
+        <DetailsSection />
+      </AfterFirstFrame>
     </FormScreen>
   );
   return (

@@ -1,8 +1,10 @@
+import {StyleSheet} from 'react-native';
 import {Chip} from 'components/Chip';
 import {EmptyState} from 'components/EmptyState';
 import {List} from 'components/List';
 import {Screen} from 'components/Screen';
 import {SearchBox} from 'components/SearchBox';
+import {SwipeArea} from 'components/SwipeToDelete/SwipeArea';
 import {Text} from 'components/Text';
 import type {Match} from 'core/matches/match';
 import {monthStartingAt} from 'core/matches/search';
@@ -10,10 +12,9 @@ import {t} from 'i18n';
 import {formatFullMonth} from 'i18n/dates';
 import {wonLostText} from 'i18n/describeMatch';
 import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
-
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
+import {spacing} from 'theme';
 import {Filters} from './Filters';
-import {styles} from './styles';
 import {SwipeableMatch} from './SwipeableMatch';
 import {useMatches} from './useMatches';
 
@@ -51,35 +52,41 @@ export function MatchesScene() {
           onChangeText={query => onFilter({query})}
         />
       )}
-      <List
-        items={found}
-        subject={filter}
-        keyOf={match => match.id}
-        renderItem={renderMatch}
-        header={view.isEmpty ? undefined : <Filters {...view} />}
-        empty={
-          view.isEmpty ? (
-            <EmptyState
-              icon="format-list-bulleted"
-              title={t('home.emptyTitle')}
-              message={t('matches.emptyMessage')}
-            />
-          ) : (
-            <EmptyState
-              icon="magnify"
-              title={t('matches.noneFoundTitle')}
-              message={t('matches.noneFoundMessage')}>
-              <Chip
-                label={t('matches.clearFilters')}
-                onPress={view.onClearFilter}
+      <SwipeArea>
+        <List
+          items={found}
+          subject={filter}
+          keyOf={match => match.id}
+          renderItem={renderMatch}
+          header={view.isEmpty ? undefined : <Filters {...view} />}
+          empty={
+            view.isEmpty ? (
+              <EmptyState
+                icon="format-list-bulleted"
+                title={t('home.emptyTitle')}
+                message={t('matches.emptyMessage')}
               />
-            </EmptyState>
-          )
-        }
-      />
+            ) : (
+              <EmptyState
+                icon="magnify"
+                title={t('matches.noneFoundTitle')}
+                message={t('matches.noneFoundMessage')}>
+                <Chip
+                  label={t('matches.clearFilters')}
+                  onPress={view.onClearFilter}
+                />
+              </EmptyState>
+            )
+          }
+        />
+      </SwipeArea>
       {deleting && (
         <DeleteMatchDialog match={deleting} onClose={() => setDeleting(null)} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  month: {paddingTop: spacing.xxs, paddingBottom: 6},
+});

@@ -1,13 +1,15 @@
-import {useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {cardStyles} from 'components/Card';
 import {EmptyState} from 'components/EmptyState';
 import {List} from 'components/List';
 import {MainButton} from 'components/MainButton';
 import {Message} from 'components/Message';
-import {Row} from 'components/Row';
+
 import {Screen} from 'components/Screen';
 import {SearchBox} from 'components/SearchBox';
 import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
 import {hasWords} from 'core/entry/habits';
 import {searchWords} from 'core/input/text';
 import type {Standing} from 'core/rivals/standings';
@@ -16,6 +18,28 @@ import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {recordText, winRateText} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
+import {layout} from 'theme/layout';
+
+const RivalRow = memo(({opponent, results}: Standing) => {
+  const navigation = useAppNavigation();
+  const [record, rate] = [recordText(results), winRateText(results)];
+  return (
+    <Touchable
+      label={`${opponent.name}, ${record}, ${rate}`}
+      style={[cardStyles.card, layout.row]}
+      onPress={() => navigation.navigate('RivalDetail', {id: opponent.id})}>
+      <Text face="strong" style={layout.fill}>
+        {opponent.name}
+      </Text>
+      <Text face="caption" color="muted">
+        {rate}
+      </Text>
+      <Text face="title" style={styles.record}>
+        {record}
+      </Text>
+    </Touchable>
+  );
+});
 
 export function RivalsScene() {
   const navigation = useAppNavigation();
@@ -25,22 +49,6 @@ export function RivalsScene() {
     const words = searchWords(query);
     return standings.filter(({opponent}) => hasWords(opponent, words));
   }, [standings, query]);
-
-  const renderRival = ({opponent, results}: Standing) => (
-    <Row
-      title={opponent.name}
-      label={`${opponent.name}, ${recordText(results)}, ${winRateText(results)}`}
-      trailing={
-        <View style={styles.record}>
-          <Text face="title">{recordText(results)}</Text>
-          <Text face="caption" color="muted">
-            {winRateText(results)}
-          </Text>
-        </View>
-      }
-      onPress={() => navigation.navigate('RivalDetail', {id: opponent.id})}
-    />
-  );
 
   return (
     <Screen
@@ -64,7 +72,7 @@ export function RivalsScene() {
         items={found}
         subject={query}
         keyOf={({opponent}) => opponent.id}
-        renderItem={renderRival}
+        renderItem={standing => <RivalRow {...standing} />}
         empty={
           standings.length > 0 ? (
             <Message tone="info" text={t('rivals.noneFound')} />
@@ -81,4 +89,4 @@ export function RivalsScene() {
   );
 }
 
-const styles = StyleSheet.create({record: {alignItems: 'flex-end'}});
+const styles = StyleSheet.create({record: {minWidth: 72, textAlign: 'right'}});
