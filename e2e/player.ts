@@ -16,7 +16,7 @@ export function playerOn(page) {
   let last = {x: 0, y: 0, at: 0};
   /** A player does not tap one spot twice in a blink, unless by mistake. */
   async function click(control) {
-    await control.scrollIntoViewIfNeeded();
+    await control.hover();
     const box = await control.boundingBox();
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     if (Math.hypot(x - last.x, y - last.y) < 60) {

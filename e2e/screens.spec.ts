@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import {expect, test} from './player';
+import {tourRecovery} from './recoveryTour';
 import {tourEmpty, tourFull, tourLive} from './tour';
 
 const SIZES = {
@@ -9,7 +10,7 @@ const SIZES = {
   tablet: {width: 820, height: 1180, textScale: 1},
 };
 
-/** Controls that are too small, and anything that spills past the window's sides. */
+/** Controls that are too small or stretched, and anything that spills past the window's sides. */
 function layoutFaults() {
   const faults = [];
   const isInSidewaysLine = element =>
@@ -29,6 +30,14 @@ function layoutFaults() {
     );
     if (isControl && Math.min(width, height) < 43.5) {
       faults.push(`${name} is ${width}×${height}`);
+    }
+    const isStretched =
+      isControl &&
+      getComputedStyle(element).flexGrow === '1' &&
+      height > width / 2 &&
+      width > 250;
+    if (isStretched) {
+      faults.push(`${name} is stretched to ${height}`);
     }
     if (
       !isInSidewaysLine(element) &&
@@ -55,6 +64,7 @@ for (const [size, {textScale, ...viewport}] of Object.entries(SIZES)) {
     empty: tourEmpty,
     full: tourFull,
     live: tourLive,
+    recovery: tourRecovery,
   })) {
     test(`every screen, ${data}, fits and is accessible: ${size}`, async ({
       player,

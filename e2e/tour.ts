@@ -152,7 +152,9 @@ export async function tourFull(player, look) {
   await tap('Cancel', 'Back', 'Start routine');
   await look('routine');
   await player.type('Score', '15');
-  await tap('Save and go on', 'Skip', 'Skip', 'Skip');
+  await tap('Save and go on');
+  await expect(page.getByText('Drill 2 of 4')).toBeVisible();
+  await tap('Skip', 'Skip', 'Skip');
   await look('routine-done');
   await tap('Done');
   await tab('Schedule');

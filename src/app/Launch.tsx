@@ -6,7 +6,6 @@ import type {Opening} from 'data/openStore';
 import {PATIENCE_MS} from 'data/storage/watchedDisk';
 import {t} from 'i18n';
 import {RecoveryScene} from 'scenes/recovery';
-
 import {DiscardNotice} from './DiscardNotice';
 import type {Launcher} from './launcher';
 import {Navigator} from './Navigator';

@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import {useState, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
-
 import {TabBar} from 'components/TabBar';
 import {t} from 'i18n';
 import {HomeScene} from 'scenes/home';

@@ -9,7 +9,7 @@ import {keepFilesPrivate} from 'data/transfer/thunks';
 
 const TICK_MS = 15_000;
 
-/** Catches up with the clock, the store and the reminders whenever the app is shown. */
+/** Catches up with the clock, the shop and the reminders whenever the app is shown. */
 export function useLifecycle() {
   const dispatch = useAppDispatch();
   useEffect(() => {

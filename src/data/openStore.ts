@@ -12,7 +12,7 @@ import {
 } from './storage/load';
 import {fromLoaded, type Persisted} from './storage/persisted';
 import {setAsideUnloaded} from './storage/setAside';
-import {createStore, type AppStore} from './store';
+import {createStore, type ReduxStore} from './store';
 import {letScreenDraw, runInSlices} from './transfer/runInSlices';
 
 export type OpeningFault =
@@ -27,7 +27,7 @@ export type Opening =
   | OpeningFault
   | {
       status: 'open';
-      store: AppStore;
+      store: ReduxStore;
       /** Checks the pages. Only if they pass may the store write or export. */
       verify(): Promise<OpeningFault | null>;
     };

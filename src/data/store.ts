@@ -19,7 +19,7 @@ export interface ThunkTools extends Services {
   /** Resolves once the current state is stored, and not before. */
   stored(): Promise<void>;
   /** Tries once to store what a change would make, without making it. */
-  tryToStore(change: UnknownAction): Promise<boolean>;
+  tryToWrite(change: UnknownAction): Promise<boolean>;
   /** Says whether every page that is no longer used has left the disk. */
   sweep(): Promise<boolean>;
 }
@@ -32,7 +32,7 @@ export type AppThunk<Outcome = Promise<void>> = ThunkAction<
   ThunkTools,
   UnknownAction
 >;
-export type AppStore = Awaited<ReturnType<typeof createStore>>['store'];
+export type ReduxStore = Awaited<ReturnType<typeof createStore>>['store'];
 
 /**
  * Nothing is written until `start`. `state` is what the load found, and
@@ -87,8 +87,8 @@ export async function createStore(
     ...services,
     storage: queue.disk,
     verified,
-    tryToStore: change =>
-      queue.tryToStore(toLists(reduceWithoutPersistence(change))),
+    tryToWrite: change =>
+      queue.tryToWrite(toLists(reduceWithoutPersistence(change))),
     sweep: () => queue.sweep(),
     async stored() {
       // This only hands the state over; the queue knows when it is safe.

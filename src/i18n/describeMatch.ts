@@ -6,7 +6,7 @@ import {
   type Discipline,
 } from 'core/matches/disciplines';
 import type {Match, Result, Score} from 'core/matches/match';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks} from 'core/matches/rackTotals';
 import type {LeagueEvent} from 'core/schedule/event';
 import {winRate, type WinLoss} from 'core/stats/rates';
 import {t} from '.';
@@ -95,7 +95,7 @@ export function formatText({discipline, raceTo, handicap, forfeit}: Match) {
 
 /** "2 B&R" or "Break 52", for a match's row. */
 export function highlightText({discipline, racks}: Match) {
-  const {breakAndRuns, highRun} = totalRacks(racks);
+  const {breakAndRuns, highRun} = sumRacks(racks);
   const {hasLongRuns, runWord} = RULES[discipline];
   if (highRun > 0 && hasLongRuns) {
     return t(`match.${runWord}Highlight`, {run: highRun});

@@ -6,14 +6,14 @@ import type {FileService} from './files/contract';
 import type {Reminder, ReminderScheduler} from './reminders/contract';
 import type {ScreenService} from './screen/contract';
 
-export type KeyValueStore = Pick<
+export type KeyValueDisk = Pick<
   AsyncStorage,
   'getItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
 >;
 
 /** Everything that the app asks of the world outside it. */
 export interface Services {
-  storage: KeyValueStore;
+  storage: KeyValueDisk;
   billing: BillingService;
   reminders: ReminderScheduler;
   files: FileService;

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {mergeBackup} from 'core/backup/merge';
 import {writeBackup} from 'core/backup/write';
-
 import {EMPTY_CAREER} from 'core/career/lists';
 import {saveRecord} from 'core/career/saveRecord';
 import {newDrill} from 'core/drills/drill';

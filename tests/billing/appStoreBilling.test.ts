@@ -1,7 +1,7 @@
 import {isUnlocked, NO_ENTITLEMENT} from 'core/entitlement';
 import {DAY} from 'core/time';
 import {AppStoreBilling} from 'services/billing/appStoreBilling';
-import {StoreClient} from 'services/billing/storeClient';
+import {ShopClient} from 'services/billing/shopClient';
 import {FakeBridge, MONTHLY, NOW, YEARLY} from './fakeBridge';
 
 const transaction = changes => ({
@@ -25,7 +25,7 @@ const FAILED = {code: 'failed'};
 let bridge, billing;
 beforeEach(() => {
   bridge = new FakeBridge('appStore');
-  billing = new AppStoreBilling(new StoreClient(bridge), () => NOW);
+  billing = new AppStoreBilling(new ShopClient(bridge), () => NOW);
 });
 
 test('the trial shows only while the store says eligible', async () => {

@@ -1,7 +1,7 @@
 import {isUnlocked, NO_ENTITLEMENT} from 'core/entitlement';
 import {DAY} from 'core/time';
 import {PlayBilling} from 'services/billing/playBilling';
-import {StoreClient} from 'services/billing/storeClient';
+import {ShopClient} from 'services/billing/shopClient';
 import {FakeBridge, MONTHLY, NOW, PLAY, settled, YEARLY} from './fakeBridge';
 
 const purchase = changes => ({
@@ -20,7 +20,7 @@ let bridge, billing, now;
 beforeEach(() => {
   now = NOW;
   bridge = new FakeBridge('play');
-  billing = new PlayBilling(new StoreClient(bridge), () => now);
+  billing = new PlayBilling(new ShopClient(bridge), () => now);
 });
 
 describe('buying', () => {

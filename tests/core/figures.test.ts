@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import {toEntry} from 'core/entry/matchEntry';
 import {DISCIPLINES} from 'core/matches/disciplines';
 import {allItems} from 'core/paging';

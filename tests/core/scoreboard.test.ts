@@ -8,7 +8,7 @@ import {BREAK_ORDERS, SIDES} from 'core/matches/match';
 import {lastTap, makeTap, openScoreboard, undoTap} from 'core/scoreboard';
 import {boardOf} from 'core/scoreboard/board';
 import {entryFor} from '../storage/harness';
-import {breakersOf} from './recount';
+import {breakersOf} from './recountBreaks';
 
 const SEEDED = {seed: 2027, numRuns: 500};
 

@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import {DAY} from 'core/time';
 import {AppStoreBilling} from 'services/billing/appStoreBilling';
 import {PlayBilling} from 'services/billing/playBilling';
-import {StoreClient} from 'services/billing/storeClient';
+import {ShopClient} from 'services/billing/shopClient';
 import {FakeBridge, PLAY, YEARLY} from '../billing/fakeBridge';
 import {comeToForeground, has, launch, shows, tap, wait} from '../support/app';
 import {Phone} from '../support/phone';
@@ -29,7 +29,7 @@ async function subscriber() {
   const phone = new Phone();
   const bridge = new FakeBridge(isIos ? 'appStore' : 'play');
   phone.billing = new (isIos ? AppStoreBilling : PlayBilling)(
-    new StoreClient(bridge),
+    new ShopClient(bridge),
     () => phone.now,
   );
   bridge.purchases = [paidUp(phone)];

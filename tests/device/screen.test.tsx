@@ -5,7 +5,6 @@ import {
   Platform,
   TextInput,
 } from 'react-native';
-
 import {datePicker, field, has, launch, shows, tap, wait} from '../support/app';
 import {Phone} from '../support/phone';
 

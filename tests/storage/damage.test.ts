@@ -11,7 +11,7 @@ import {
   entryFor,
   faultOf,
   finish,
-  goOn,
+  openReadable,
   keysUnder,
   phoneHolding,
   phoneWith,
@@ -35,7 +35,7 @@ test('each of 400 changed digits is noticed, and a backup saved afterwards resto
     expect([run, fault?.status]).toEqual([run, 'damaged']);
     expect(phone.disk.values).toEqual(bytes);
     if (run % 8 === 0) {
-      const store = await goOn(fault);
+      const store = await openReadable(fault);
       await finish(store.dispatch(saveBackup(() => {})));
       expect(read(phone.files.shared[0].text).leftOut.count).toBe(0);
     }
@@ -58,14 +58,14 @@ test('a page whose id changed in the manifest is found again', async () => {
   const phone = await phoneWith(smallHistory(1));
   const whole = await reopened(phone);
   replaceIn(phone, 'manifest', /"matches":\[\[\d+/, '"matches":[[77');
-  await goOn(await faultOf(phone));
+  await openReadable(await faultOf(phone));
   expect(await reopened(phone)).toEqual(whole);
 });
 
 test('in version 1, which has no checksums, such a page is set aside', async () => {
   const phone = phoneHolding(Object.entries(firstVersion));
   replaceIn(phone, 'manifest', '"opponents":[[1,', '"opponents":[[9,');
-  await goOn(await faultOf(phone));
+  await openReadable(await faultOf(phone));
   expect(
     keysUnder(phone, 'damaged/').map(key => phone.disk.values.get(key)),
   ).toEqual([firstVersion['opponents/1/0']]);
@@ -87,7 +87,9 @@ test('salvage sorts what it finds, and keeps the newest copy of each record', as
   await finish(store.dispatch(saveMatch(entryFor('oldest', 0, 'Kit'))));
   phone.disk.heal();
   phone.disk.values.delete('manifest');
-  expect(contentOf(await goOn(await faultOf(phone)))).toEqual(contentOf(store));
+  expect(contentOf(await openReadable(await faultOf(phone)))).toEqual(
+    contentOf(store),
+  );
 });
 
 test('salvage reads each page by its own version', async () => {
@@ -96,7 +98,7 @@ test('salvage reads each page by its own version', async () => {
   phone.disk.values.delete(keysUnder(phone, 'drafts/')[0]);
   phone.disk.values.set('drafts/5/0', firstVersion['drafts/5/0']);
   phone.disk.values.delete('manifest');
-  expect(contentOf(await goOn(await faultOf(phone)))).toEqual(whole);
+  expect(contentOf(await openReadable(await faultOf(phone)))).toEqual(whole);
 });
 
 test('a write that hung, and lands after later ones, is put right', async () => {

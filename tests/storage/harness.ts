@@ -68,7 +68,7 @@ export async function faultOf(phone) {
 }
 
 /** Answers a damaged opening with "Go on", and returns the store. */
-export async function goOn(fault) {
+export async function openReadable(fault) {
   const names = {rival: number => `R${number}`, drill: number => `D${number}`};
   const {store, verify} = await finish(fault.openReadable(names));
   await finish(verify());

@@ -13,7 +13,7 @@ import {
   drive,
   faultOf,
   finish,
-  goOn,
+  openReadable,
   phoneHolding,
   phoneWith,
   reopened,
@@ -210,7 +210,7 @@ async function recoverFromDamage(phone, random, before) {
   await finish(phone.openStore());
   const key = damageOneDigit(phone.disk, random);
   const damaged = phone.disk.values.get(key);
-  await goOn(await faultOf(phone));
+  await openReadable(await faultOf(phone));
   expect([...phone.disk.values.values()]).toContain(damaged);
   const after = await reopened(phone);
   const [list] = key.split('/');

@@ -19,7 +19,6 @@ export function Canvas({description, height, draw, onTap}: Props) {
       role="img"
       aria-label={description}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-
       onStartShouldSetResponder={() => true}
       onResponderRelease={({nativeEvent}) =>
         onTap(nativeEvent.locationX, width)

@@ -60,7 +60,6 @@ export function List<Item>({
         renderItem={({item, index}) => renderItem(item, index)}
         onEndReached={() => limit < items.length && setLimit(limit * 4)}
         onEndReachedThreshold={3}
-
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={empty}

@@ -56,7 +56,10 @@ export function Row({
       {...rest}>
       {leading}
       <View style={layout.fill}>
-        <Line end={value && <Text face="title">{value}</Text>} face="strong">
+        <Line
+          end={value && <Text face="title">{value}</Text>}
+          face="strong"
+          numberOfLines={2}>
           {title}
         </Line>
         {subtitle ? (

@@ -55,13 +55,13 @@ export function useReveal(failedSaves: number) {
         scrollRef.current?.scrollTo({y});
       }
     };
-    const withRoom = ({top, bottom}: Span, room: number) => ({
+    const extendUp = ({top, bottom}: Span, room: number) => ({
       top: top - Math.min(room, height / 2),
       bottom,
     });
     const reveal = (view: HostInstance | null) => {
       if (view) {
-        measure(view).then(span => show(withRoom(span, ROOM_FOR_LABEL)));
+        measure(view).then(span => show(extendUp(span, ROOM_FOR_LABEL)));
       }
     };
 
@@ -74,7 +74,7 @@ export function useReveal(failedSaves: number) {
       );
       const [first] = placed.sort((one, other) => one.top - other.top);
       if (first) {
-        show(withRoom(first, ROOM_FOR_FIELD));
+        show(extendUp(first, ROOM_FOR_FIELD));
         AccessibilityInfo.announceForAccessibility(first.message);
       }
     }

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
-
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {layout} from 'theme/layout';

@@ -1,4 +1,4 @@
-import type {Progressing} from 'core/paging/progress';
+import type {Progressing} from 'core/progress';
 import {BACKUP_LIMITS, BackupError, MAX_BACKUP_BYTES} from './format';
 
 const CHARACTERS_PER_STEP = 100_000;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {CAREER_LISTS} from 'core/career/lists';
 import {FORMAT_VERSION} from 'core/career/migrations';
-import {asPart, type Progressing} from 'core/paging/progress';
+import {asPart, type Progressing} from 'core/progress';
 import {BACKUP_FORMAT, BackupError} from './format';
 import {checkJsonLimits} from './limits';
 import {readRecords, type BackupFile, type Reading} from './readRecords';

@@ -4,7 +4,7 @@ import {readRecord, type Fields} from 'core/career/migrations';
 import {checkDrill, checkSession} from 'core/drills/drill';
 import type {Problems} from 'core/input/problems';
 import {checkMatch} from 'core/matches/validate';
-import type {Progressing} from 'core/paging/progress';
+import type {Progressing} from 'core/progress';
 import {DEFAULT_PREFERENCES} from 'core/preferences';
 import {checkRival} from 'core/rivals/opponent';
 import {checkEvent} from 'core/schedule/event';

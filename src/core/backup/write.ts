@@ -1,7 +1,7 @@
 import {CAREER_LISTS, type CareerList} from 'core/career/lists';
 import {FORMAT_VERSION, type Fields} from 'core/career/migrations';
 import type {Page, Paged} from 'core/paging';
-import type {Progressing} from 'core/paging/progress';
+import type {Progressing} from 'core/progress';
 import {
   BACKUP_FORMAT,
   fieldsOf,

@@ -1,12 +1,6 @@
 import {dequal} from 'dequal';
-import {
-  findById,
-  insert,
-  memoByReference,
-  removeById,
-  type Page,
-  type Paged,
-} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {findById, insert, removeById, type Page, type Paged} from 'core/paging';
 import {timeAfter, type Stamped, type Unstamped} from './fields';
 import {
   CAREER_LISTS,

@@ -1,31 +1,13 @@
 import type {Match} from 'core/matches/match';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks, type RackTotals} from 'core/matches/rackTotals';
 import type {Paged} from 'core/paging';
-import type {Progressing} from 'core/paging/progress';
+import type {Progressing} from 'core/progress';
 import {DAY, HOUR, MINUTE} from 'core/time';
-
-const COLUMNS = [
-  'date',
-  'discipline',
-  'opponent',
-  'venue',
-  'race_to',
-  'my_score',
-  'opp_score',
-  'result',
-  'league',
-  'high_run',
-  'break_and_runs',
-  'safeties_attempted',
-  'safeties_successful',
-  'fouls',
-  'notes',
-];
 
 // Without it, Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
-const NO_RACKS = '","","","","';
+
 const TWO_DIGITS = Array.from({length: 60}, (_, n) => `${n}`.padStart(2, '0'));
 
 /** A player's text, safe between quotes and never run as a formula. */
@@ -46,7 +28,7 @@ function remembering<Key>(format: (key: Key) => string) {
   };
 }
 
-/** Local `YYYY-MM-DD HH:mm:ss` by arithmetic: a moment per row took most of an export. */
+/** Local `YYYY-MM-DD HH:mm:ss` by arithmetic, which is many times as fast as moment. */
 function createDateCell() {
   const dayText = remembering((start: number) =>
     new Date(start).toISOString().slice(0, 10),
@@ -62,25 +44,53 @@ function createDateCell() {
   };
 }
 
-function rackCells({racks}: Match) {
-  if (racks.length === 0) {
-    return NO_RACKS;
-  }
-  const totals = totalRacks(racks);
-  return `${totals.highRun}","${totals.breakAndRuns}","${totals.safetiesAttempted}","${totals.safetiesSuccessful}","${totals.fouls}`;
+type OpponentLabel = (match: Match) => string;
+
+/** A match without racks has no totals. */
+type Cell = (
+  match: Match,
+  totals?: RackTotals,
+) => string | number | boolean | null | undefined;
+
+/** By heading, in the file's order. */
+function createColumns(opponentLabel: OpponentLabel): Record<string, Cell> {
+  const dateCell = createDateCell();
+  const labelCell = remembering(textCell);
+  return {
+    date: match => dateCell(match.playedAt),
+    discipline: match => match.discipline,
+    opponent: match => labelCell(opponentLabel(match)),
+    venue: match => labelCell(match.venue),
+    race_to: match => match.raceTo,
+    my_score: match => match.myScore,
+    opp_score: match => match.oppScore,
+    result: match => match.result,
+    league: match => match.isLeague,
+    high_run: (_, totals) => totals?.highRun,
+    break_and_runs: (_, totals) => totals?.breakAndRuns,
+    safeties_attempted: (_, totals) => totals?.safetiesAttempted,
+    safeties_successful: (_, totals) => totals?.safetiesSuccessful,
+    fouls: (_, totals) => totals?.fouls,
+    notes: match => textCell(match.notes),
+  };
 }
+
+// `join` leaves a null or undefined cell empty.
+const line = (cells: ReturnType<Cell>[]) => `"${cells.join('","')}"\r\n`;
 
 /** One row per match, oldest first, every field quoted. */
 export function* writeCsv(
   pages: Paged<Match>,
-  opponentLabel: (match: Match) => string,
+  opponentLabel: OpponentLabel,
 ): Progressing<string> {
-  const dateCell = createDateCell();
-  const labelCell = remembering(textCell);
-  const row = (match: Match) =>
-    `"${dateCell(match.playedAt)}","${match.discipline}","${labelCell(opponentLabel(match))}","${labelCell(match.venue)}","${match.raceTo ?? ''}","${match.myScore}","${match.oppScore}","${match.result}","${match.isLeague}","${rackCells(match)}","${textCell(match.notes)}"\r\n`;
+  const columns = createColumns(opponentLabel);
+  const cells = Object.values(columns);
+  function row(match: Match) {
+    const totals = match.racks.length > 0 ? sumRacks(match.racks) : undefined;
+    return line(cells.map(cell => cell(match, totals)));
+  }
 
-  const parts = [`${BYTE_ORDER_MARK}"${COLUMNS.join('","')}"\r\n`];
+  const parts = [BYTE_ORDER_MARK + line(Object.keys(columns))];
   for (const page of pages) {
     yield parts.length / pages.length;
     parts.push(page.map(row).join(''));

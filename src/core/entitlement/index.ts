@@ -7,7 +7,7 @@ export const EntitlementCacheSchema = v.object({
   productId: v.nullable(v.string()),
   expiresAt: v.nullable(v.number()),
   checkedAt: v.number(),
-  /** When the store first answered with nothing, since it last listed the subscription. */
+  /** When the shop first answered with nothing, since it last listed the subscription. */
   emptySince: orNull(v.number()),
 });
 
@@ -17,7 +17,7 @@ export type Entitlement = Pick<
   EntitlementCache,
   'active' | 'productId' | 'expiresAt'
 > & {
-  /** The store listed nothing, which Play also does to subscribers now and then. */
+  /** The shop listed nothing, which Play also does to subscribers now and then. */
   isEmptyAnswer?: boolean;
 };
 
@@ -42,7 +42,7 @@ export const periodOf = (productId: string | null | undefined) =>
 export interface Plan {
   productId: string;
   period: PlanPeriod;
-  /** The store's own string for the amount billed each period. */
+  /** The shop's own string for the amount billed each period. */
   price: string;
   trialEligible: boolean;
   trial: {count: number; unit: 'day' | 'month' | 'year'} | null;
@@ -50,7 +50,7 @@ export interface Plan {
 
 const GRACE_PERIOD = 3 * DAY;
 
-/** What is cached after the store's answer. */
+/** What is cached after the shop's answer. */
 export function cacheAfter(
   cache: EntitlementCache | null,
   answer: Entitlement,
@@ -66,7 +66,7 @@ export function cacheAfter(
   return {active, productId, expiresAt, checkedAt: now, emptySince: null};
 }
 
-/** Locked only because the store has not answered since the subscription was due. */
+/** Locked only because the shop has not answered since the subscription was due. */
 export const isUnconfirmed = (cache: EntitlementCache | null, now: number) =>
   cache !== null &&
   cache.active &&
@@ -74,8 +74,8 @@ export const isUnconfirmed = (cache: EntitlementCache | null, now: number) =>
   !isUnlocked(cache, now);
 
 /**
- * A lapse that the store confirms is cached as inactive, so the grace period
- * only ever extends an answer that could not be renewed. A store may vouch for
+ * A lapse that the shop confirms is cached as inactive, so the grace period
+ * only ever extends an answer that could not be renewed. A shop may vouch for
  * a subscription past its expiry date; grace then runs from that answer.
  */
 export function isUnlocked(cache: EntitlementCache | null, now: number) {

@@ -6,7 +6,8 @@ import {
   type Game,
 } from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {allItems, memoByReference, type Paged} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {allItems, type Paged} from 'core/paging';
 import type {Tally} from 'core/paging/runningTally';
 import type {Opponent} from 'core/rivals/opponent';
 

@@ -3,7 +3,7 @@ import {orNull} from 'core/career/fields';
 import {numberText, parseNumber} from 'core/input/text';
 import type {DisciplineRules} from 'core/matches/disciplines';
 import {SIDES, type Rack, type Side} from 'core/matches/match';
-import {memoByReference} from 'core/paging';
+import {memoByReference} from 'core/memo';
 
 export const RACK_FIELDS = [
   'highRun',

@@ -19,7 +19,7 @@ import {
   type MatchFacts,
 } from 'core/matches/validate';
 import {matchWarnings} from 'core/matches/warnings';
-import {memoByReference} from 'core/paging';
+import {memoByReference} from 'core/memo';
 import type {MatchEntry} from './matchEntry';
 import {
   BLANK_RACK,

@@ -1,4 +1,4 @@
-import {memoByReference} from 'core/paging';
+import {memoByReference} from 'core/memo';
 
 export const DISCIPLINES = [
   'eight_ball',

@@ -12,7 +12,7 @@ export interface RackTotals {
   fouls: number;
 }
 
-export function totalRacks(racks: readonly Rack[]): RackTotals {
+export function sumRacks(racks: readonly Rack[]): RackTotals {
   let highRun = 0;
   let highRunIndex = 0;
   let breakAndRuns = 0;

@@ -1,11 +1,6 @@
 import {searchKey, searchWords} from 'core/input/text';
-import {
-  allItems,
-  countItems,
-  memoByReference,
-  type Page,
-  type Paged,
-} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {allItems, countItems, type Page, type Paged} from 'core/paging';
 import {resultsOf} from 'core/stats/rates';
 import {monthOf} from 'core/time';
 import type {Discipline} from './disciplines';

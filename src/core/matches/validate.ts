@@ -4,7 +4,7 @@ import {
   type Problem,
   type Problems,
 } from 'core/input/problems';
-import {memoByReference} from 'core/paging';
+import {memoByReference} from 'core/memo';
 import {rulesOf, type Discipline, type Game} from './disciplines';
 import {
   MATCH_LIMITS,

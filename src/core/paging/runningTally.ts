@@ -12,7 +12,7 @@ const PAGES_PER_CHECKPOINT = 32;
 
 /**
  * Totals a paged list, resuming from the last checkpoint before the first page
- * that differs from the previous call. A new match so recounts only its page.
+ * that differs from the previous call. After a new match, only its page is counted again.
  */
 export function runningTally<Item, Total>(tally: Tally<Item, Total>) {
   let counted: Paged<Item> = [];

@@ -1,6 +1,6 @@
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Side} from 'core/matches/match';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks} from 'core/matches/rackTotals';
 import {deficitOf, sequenceOf, type Share} from 'core/matches/sequence';
 import type {Tally} from 'core/paging/runningTally';
 import {biggerWin} from 'core/stats/overview';
@@ -75,7 +75,7 @@ export const inningTotals = (
         points: before.points + match.myScore,
         inningsWithRows:
           before.inningsWithRows + (match.racks.length > 0 ? match.innings : 0),
-        fouls: before.fouls + totalRacks(match.racks).fouls,
+        fouls: before.fouls + sumRacks(match.racks).fouls,
       };
 
 // Matches arrive oldest first, so "at least as good" gives ties to the newest.
@@ -99,7 +99,7 @@ function countRuns({topRuns, racksByRun}: Records, match: Match) {
 }
 
 function countTotals(records: Records, match: Match) {
-  const totals = totalRacks(match.racks);
+  const totals = sumRacks(match.racks);
   const {breakAndRuns} = totals;
   records.racks += totals.racks;
   records.safetiesAttempted += totals.safetiesAttempted;

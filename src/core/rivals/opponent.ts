@@ -3,7 +3,8 @@ import {line, mergedIds, stamps, type Unstamped} from 'core/career/fields';
 import {checkLength, checkName} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, nameKey} from 'core/input/text';
-import {findLast, memoByReference, type Paged} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {findLast, type Paged} from 'core/paging';
 
 export const OpponentSchema = v.object({
   id: v.string(),

@@ -11,7 +11,7 @@ import {breakerOf, racksPlayed, SCORE_OF, winnerOf} from 'core/matches/breaks';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Side} from 'core/matches/match';
 import {isUnderWay} from 'core/matches/result';
-import {memoByReference} from 'core/paging';
+import {memoByReference} from 'core/memo';
 
 export const TARGET_OF = {me: 'myTarget', opponent: 'oppTarget'} as const;
 

@@ -1,5 +1,6 @@
 import type {Match} from 'core/matches/match';
-import {lastItems, memoByReference, type Page, type Paged} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {lastItems, type Page, type Paged} from 'core/paging';
 import {
   percentOf,
   sumOfRates,

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import {checkDate} from 'core/input/checks';
 import type {Problem} from 'core/input/problems';
 import type {Match} from 'core/matches/match';
-import {memoByReference, type Page, type Paged} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import type {Page, Paged} from 'core/paging';
 import type {Period} from 'core/time';
 
 const DAY_FORMAT = 'YYYY-MM-DD';

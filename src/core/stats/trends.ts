@@ -1,6 +1,7 @@
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
-import {lastItems, memoByReference, type Page, type Paged} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {lastItems, type Page, type Paged} from 'core/paging';
 import type {Period} from 'core/time';
 import {overallResults, type Week} from './overview';
 import {resultsOf, winRate, type WinLoss} from './rates';

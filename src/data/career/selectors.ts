@@ -2,10 +2,8 @@ import {createSelector} from '@reduxjs/toolkit';
 import {inRoutineOrder} from 'core/drills/drill';
 import {progressTally} from 'core/drills/progress';
 import {habitsTally} from 'core/entry/habits';
-
 import {allItems, findById} from 'core/paging';
 import {runningTally} from 'core/paging/runningTally';
-
 import {findRival} from 'core/rivals/opponent';
 import type {RootState} from 'data/store';
 

@@ -1,6 +1,6 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Discipline} from 'core/matches/disciplines';
-import {memoByReference} from 'core/paging';
+import {memoByReference} from 'core/memo';
 import {runningTally} from 'core/paging/runningTally';
 import {headlineOf, recordsTally} from 'core/records/records';
 import {rankRivals} from 'core/rivals/standings';

@@ -1,7 +1,7 @@
 import {FORMAT_VERSION, type StoredList} from 'core/career/migrations';
 import type {Page} from 'core/paging';
-import type {Progressing} from 'core/paging/progress';
-import type {KeyValueStore} from 'services';
+import type {Progressing} from 'core/progress';
+import type {KeyValueDisk} from 'services';
 import {inBatches} from './batches';
 import {
   chunkKeys,
@@ -52,7 +52,7 @@ function listsFromKeys(keys: string[]) {
 }
 
 /** Reads everything and writes nothing. It rejects if any read fails. */
-export async function readStorage(storage: KeyValueStore): Promise<Stored> {
+export async function readStorage(storage: KeyValueDisk): Promise<Stored> {
   const manifestText = await storage.getItem(MANIFEST_KEY);
   const manifest = readManifest(manifestText);
   const lists = manifest?.lists ?? listsFromKeys(await storage.getAllKeys());

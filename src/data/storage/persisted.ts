@@ -7,13 +7,8 @@ import {
 } from 'core/career/lists';
 import type {EntitlementCache} from 'core/entitlement';
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {
-  allItems,
-  memoByReference,
-  paginate,
-  type Identified,
-  type Paged,
-} from 'core/paging';
+import {memoByReference} from 'core/memo';
+import {allItems, paginate, type Identified, type Paged} from 'core/paging';
 import {DEFAULT_PREFERENCES, type Preferences} from 'core/preferences';
 import {mapLists, type Lists} from './format';
 import type {Loaded} from './load';

@@ -1,4 +1,4 @@
-import type {KeyValueStore} from 'services';
+import type {KeyValueDisk} from 'services';
 import {inBatches} from './batches';
 import {
   keysNamedBy,
@@ -14,7 +14,7 @@ import type {Loaded} from './load';
  * manifest names is among them, since the damage may have cost it its name.
  */
 export async function setAsideUnloaded(
-  storage: KeyValueStore,
+  storage: KeyValueDisk,
   {placed, isSalvaged}: Loaded,
   now: number,
 ) {
@@ -37,7 +37,7 @@ export async function setAsideUnloaded(
   }
 }
 
-export async function discardSetAside(storage: KeyValueStore) {
+export async function discardSetAside(storage: KeyValueDisk) {
   const keys = await storage.getAllKeys();
   const damaged = keys.filter(key => key.startsWith(SET_ASIDE_PREFIX));
   for (const batch of inBatches(damaged)) {

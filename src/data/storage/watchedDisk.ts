@@ -1,4 +1,4 @@
-import type {KeyValueStore} from 'services';
+import type {KeyValueDisk} from 'services';
 
 /** How long a call may go unanswered before the player is told. */
 export const PATIENCE_MS = 4000;
@@ -10,14 +10,14 @@ interface Listener {
   onLateWrite(): void;
 }
 
-export interface WatchedDisk extends KeyValueStore {
+export interface WatchedDisk extends KeyValueDisk {
   /** An unanswered write could still bring back an older manifest. */
   hasUnansweredWrites(): boolean;
 }
 
 /** Reports a call that hangs, and sends it again. The first answer counts. */
 export function watchDisk(
-  storage: KeyValueStore,
+  storage: KeyValueDisk,
   listener: Listener,
 ): WatchedDisk {
   let unansweredWrites = 0;

@@ -1,4 +1,4 @@
-import type {KeyValueStore} from 'services';
+import type {KeyValueDisk} from 'services';
 import type {Lists} from './format';
 import type {Loaded} from './load';
 import {PageWriter} from './pageWriter';
@@ -19,7 +19,7 @@ export class WriteQueue {
 
   /** The disk is left alone until `started` resolves. */
   constructor(
-    storage: KeyValueStore,
+    storage: KeyValueDisk,
     loaded: Loaded,
     private newest: Lists,
     started: Promise<void>,
@@ -52,7 +52,7 @@ export class WriteQueue {
   }
 
   /** One try at a state that is not the app's yet. A failure leaves none of it behind. */
-  tryToStore(lists: Lists) {
+  tryToWrite(lists: Lists) {
     return this.inTurn(async () => {
       try {
         await this.writer.commit(lists);

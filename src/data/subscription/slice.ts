@@ -5,9 +5,9 @@ export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: null as EntitlementCache | null,
   reducers: {
-    storeAnswered: (_cache, {payload}: PayloadAction<EntitlementCache>) =>
+    shopAnswered: (_cache, {payload}: PayloadAction<EntitlementCache>) =>
       payload,
   },
 });
 
-export const {storeAnswered} = entitlementSlice.actions;
+export const {shopAnswered} = entitlementSlice.actions;

@@ -7,7 +7,7 @@ import {
 } from 'core/entitlement';
 import type {AppThunk, RootState} from 'data/store';
 import {BillingError, type BillingErrorCode} from 'services/billing/contract';
-import {storeAnswered} from './slice';
+import {shopAnswered} from './slice';
 
 export type BillingOutcome = 'active' | 'inactive' | BillingErrorCode;
 
@@ -17,7 +17,7 @@ export const selectIsUnlocked = ({entitlement, device}: RootState) =>
 export const selectIsUnconfirmed = ({entitlement, device}: RootState) =>
   isUnconfirmed(entitlement, device.now);
 
-/** Caches the store's answer. A call that fails leaves the cache as it is. */
+/** Caches the shop's answer. A call that fails leaves the cache as it is. */
 const ask =
   (call: () => Promise<Entitlement>): AppThunk<Promise<BillingOutcome>> =>
   async (dispatch, getState, {clock}) => {
@@ -28,7 +28,7 @@ const ask =
       // A slow check must not undo a purchase that finished meanwhile.
       const isStale = !answer.active && cache !== before && cache?.active;
       if (!isStale) {
-        dispatch(storeAnswered(cacheAfter(cache, answer, clock.now())));
+        dispatch(shopAnswered(cacheAfter(cache, answer, clock.now())));
       }
       return answer.active ? 'active' : 'inactive';
     } catch (error) {
@@ -63,7 +63,7 @@ export const manageSubscription =
     return 'opened';
   };
 
-/** Empty when the store cannot be reached. */
+/** Empty when the shop cannot be reached. */
 export const loadPlans =
   (): AppThunk<Promise<Plan[]>> =>
   (_dispatch, _getState, {billing}) =>

@@ -1,4 +1,4 @@
-import type {Progressing} from 'core/paging/progress';
+import type {Progressing} from 'core/progress';
 
 const SLICE_MS = 40;
 

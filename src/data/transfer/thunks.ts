@@ -95,11 +95,11 @@ export const previewRestore =
  */
 export const restoreBackup =
   (backup: Backup, choices?: NotesChoices): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, {tryToStore}) => {
+  async (dispatch, getState, {tryToWrite}) => {
     await letScreenDraw();
     const before = getState();
     const merged = backupMerged(mergeBackup(before, backup, choices));
-    if (!(await tryToStore(merged))) {
+    if (!(await tryToWrite(merged))) {
       return false;
     }
     const after = getState();

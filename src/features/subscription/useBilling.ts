@@ -32,7 +32,7 @@ const MANAGE_NEWS = {
 
 type News = readonly [MessageProps['tone'], TextKey] | null;
 
-/** The store's calls, one at a time, each with what to tell the player. */
+/** The shop's calls, one at a time, each with what to tell the player. */
 export function useBilling() {
   const dispatch = useAppDispatch();
   const [isBusy, setBusy] = useState(false);

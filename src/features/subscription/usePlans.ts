@@ -16,7 +16,7 @@ export function usePlans() {
     plans,
     onRetry() {
       setPlans(null);
-      // A store that is back may also know of a subscription.
+      // A shop that is back may also know of a subscription.
       dispatch(refreshEntitlement());
     },
   };

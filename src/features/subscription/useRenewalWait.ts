@@ -7,7 +7,7 @@ import {
 
 const LONGEST_WAIT_MS = 4000;
 
-/** A subscriber whose cache is old has most likely renewed, so the store is asked first. */
+/** A subscriber whose cache is old has most likely renewed, so the shop is asked first. */
 export function useRenewalWait() {
   const dispatch = useAppDispatch();
   const isUnconfirmed = useAppSelector(selectIsUnconfirmed);

@@ -14,7 +14,7 @@ export const recovery = {
     'The index of your history is damaged. It can be rebuilt from the records themselves.',
   salvagedInPart:
     'The index of your history is damaged, and some records cannot be read. It can be rebuilt from the rest.',
-  goOn: 'Go on with what is readable',
+  openReadable: 'Go on with what is readable',
   rival: 'Recovered rival %{number}',
   drill: 'Recovered drill %{number}',
   writeFailing:

@@ -12,7 +12,6 @@ import {Message} from 'components/Message';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
-
 import type {DrillSession} from 'core/drills/drill';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';

@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {breakerOf, winnerOf} from 'core/matches/breaks';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
 import {joinParts} from 'i18n/describeMatch';
 import {rowPlace, rowWord} from 'i18n/describeRacks';
@@ -39,7 +39,7 @@ export function RackByRack({match}: {match: Match}) {
   const {racks} = match;
   const rules = rulesOf(match);
   const drawn = useGrowingCount(racks.length);
-  const {highRun, breakAndRuns} = totalRacks(racks);
+  const {highRun, breakAndRuns} = sumRacks(racks);
   const hasBreaker = breakerOf(match, 0) !== null;
   if (highRun === 0 && !racks.some(winnerOf)) {
     return null;

@@ -3,7 +3,7 @@ import {Figure} from 'components/Figure';
 import {Message} from 'components/Message';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks} from 'core/matches/rackTotals';
 import {sequenceOf} from 'core/matches/sequence';
 import {ratePerBreak} from 'core/records/breakAndRunRate';
 import {inningTotals} from 'core/records/records';
@@ -21,7 +21,7 @@ import {layout} from 'theme/layout';
 
 export function RackFigures({match}: {match: Match}) {
   const rules = rulesOf(match);
-  const totals = totalRacks(match.racks);
+  const totals = sumRacks(match.racks);
   const hasRacks = totals.racks > 0;
   const hasRun = totals.highRun > 0;
   const rate = ratePerBreak(match, totals.breakAndRuns);

@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {breakerOf, winnerOf} from 'core/matches/breaks';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
 import {joinParts} from 'i18n/describeMatch';
 import {rowCount, rowName, summariseRacks} from 'i18n/describeRacks';
@@ -19,7 +19,7 @@ const RackLine = memo(({match, index}: {match: Match; index: number}) => {
   const winner = rules.rowUnit !== 'inning' && winnerOf(racks[0]);
   const breaker = breakerOf(match, index);
   const summary = joinParts(
-    summariseRacks(totalRacks(racks), rules),
+    summariseRacks(sumRacks(racks), rules),
     winner && t(`racks.${winner}Outcome`),
     breaker && t(`racks.${breaker}Broke`),
   );

@@ -12,7 +12,6 @@ import {addDays, isSameDay, onDayOf} from 'core/time';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
-
 import {Suggestions} from 'scenes/shared/Suggestions';
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';

@@ -45,7 +45,6 @@ export function FinalScores({result, scores, chosen, onChoose}: Props) {
             key={scoreText(score)}
             label={resultText(result, score)}
             text={scoreText(score)}
-
             fill={result === 'win' ? 'green' : 'red'}
             isSelected={
               chosen !== null && scoreText(chosen) === scoreText(score)

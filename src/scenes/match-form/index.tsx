@@ -16,10 +16,6 @@ import {UnsavedEdit} from './UnsavedEdit';
 import {HabitsContext, useEntry} from './useEntry';
 import {useMatchForm} from './useMatchForm';
 
-/** Lets the screen start to open before its lower half is drawn. */
-const AfterFirstFrame = ({children}: {children: ReactNode}) =>
-  useDeferredValue(true, false) && children;
-
 /** The form and the scoreboard are two views of one draft. */
 function Views({form}: {form: ReactNode}) {
   return useEntry(entry => entry.view) === 'scoreboard' ? <Scoreboard /> : form;
@@ -28,6 +24,8 @@ function Views({form}: {form: ReactNode}) {
 export function MatchFormScene(props: SceneProps<'MatchForm'>) {
   const {habits, saved, onUseSaved, ...handling} = useMatchForm(props);
   const {isResumed} = handling;
+  // The screen starts to slide in with its first choices, and the rest joins on the way.
+  const hasOpened = useDeferredValue(true, false);
   const form = (
     <FormScreen
       title={t(saved ? 'form.editTitle' : 'match.log')}
@@ -37,12 +35,14 @@ export function MatchFormScene(props: SceneProps<'MatchForm'>) {
       )}
       <DisciplineSection />
       <OpponentSection />
-      <RaceSection />
-      <ScoreSection />
-      <AfterFirstFrame>
-        <RackSection />
-        <DetailsSection />
-      </AfterFirstFrame>
+      {hasOpened && (
+        <>
+          <RaceSection />
+          <ScoreSection />
+          <RackSection />
+          <DetailsSection />
+        </>
+      )}
     </FormScreen>
   );
   return (

@@ -20,7 +20,6 @@ export const SwipeableMatch = memo(({match, onAskDelete}: Props) => {
           match={match}
           accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
           onAccessibilityAction={() => onAskDelete(match)}
-
           onPress={() =>
             !wasDragged() && navigation.navigate('MatchDetail', {id: match.id})
           }

@@ -31,7 +31,6 @@ export function HighestRun(view: RecordsView) {
           {rules.milestones.map(length => (
             <Figure
               key={length}
-
               label={t('records.milestone', {length})}
               value={racksWithRun(records, length)}
               isUnit

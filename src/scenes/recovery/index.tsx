@@ -47,8 +47,8 @@ export function RecoveryScene({fault, onReopen}: Props) {
           <>
             <Message isOutcome text={describeDamage(fault)} />
             <Chip
-              label={t('recovery.goOn')}
-              style={styles.goOn}
+              label={t('recovery.openReadable')}
+              style={styles.openReadable}
               onPress={() =>
                 onReopen(() => fault.openReadable(PLACEHOLDER_NAMES))
               }
@@ -60,4 +60,4 @@ export function RecoveryScene({fault, onReopen}: Props) {
   );
 }
 
-const styles = StyleSheet.create({goOn: {flexGrow: 0}});
+const styles = StyleSheet.create({openReadable: {flexGrow: 0}});

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Dialog} from 'components/Dialog';
 import {Message} from 'components/Message';
@@ -12,6 +13,7 @@ import {
 import {mergeRivalInto} from 'data/career/thunks';
 import {useAppDispatch} from 'data/hooks';
 import {t} from 'i18n';
+import {layout} from 'theme/layout';
 
 interface Props {
   /** The rival being renamed, with the notes as typed and the name as saved. */
@@ -25,7 +27,7 @@ export function MergeOffer({from, into}: Props) {
   const names = {from: from.name, into: into.name};
   const isTooLong = Boolean(checkRival(joinedRival(from, into), []).notes);
   return (
-    <>
+    <View style={layout.stack}>
       <Chip
         label={t('rivals.mergeWith', names)}
         icon="call-merge"
@@ -52,6 +54,6 @@ export function MergeOffer({from, into}: Props) {
           onCancel={() => setAsking(false)}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -5,7 +5,6 @@ import {EmptyState} from 'components/EmptyState';
 import {List} from 'components/List';
 import {MainButton} from 'components/MainButton';
 import {Message} from 'components/Message';
-
 import {Screen} from 'components/Screen';
 import {SearchBox} from 'components/SearchBox';
 import {Text} from 'components/Text';
@@ -28,14 +27,12 @@ const RivalRow = memo(({opponent, results}: Standing) => {
       label={`${opponent.name}, ${record}, ${rate}`}
       style={[cardStyles.card, layout.row]}
       onPress={() => navigation.navigate('RivalDetail', {id: opponent.id})}>
-      <Text face="strong" style={layout.fill}>
+      <Text face="strong" numberOfLines={2} style={layout.fill}>
         {opponent.name}
       </Text>
-      <Text face="caption" color="muted">
+      <Text face="title">{record}</Text>
+      <Text face="boardLabel" color="muted" style={styles.rate}>
         {rate}
-      </Text>
-      <Text face="title" style={styles.record}>
-        {record}
       </Text>
     </Touchable>
   );
@@ -89,4 +86,4 @@ export function RivalsScene() {
   );
 }
 
-const styles = StyleSheet.create({record: {minWidth: 72, textAlign: 'right'}});
+const styles = StyleSheet.create({rate: {minWidth: 44, textAlign: 'right'}});

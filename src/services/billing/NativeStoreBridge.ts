@@ -1,5 +1,5 @@
 // Codegen's input: the native module over StoreKit 2 and Play Billing. It
-// reports what the store said and decides nothing.
+// reports what the shop said and decides nothing.
 import {
   TurboModuleRegistry,
   type CodegenTypes,
@@ -53,9 +53,9 @@ export type StorePurchase = {
  * `userCancelled` or `pending`. Anything else is `error`.
  */
 export interface Spec extends TurboModule {
-  /** Must succeed before any store call. Starts `onChange`. */
+  /** Must succeed before any shop call. Starts `onChange`. */
   connect(): Promise<void>;
-  /** Leaves out the products that the store does not know. */
+  /** Leaves out the products that the shop does not know. */
   loadOffers(productIds: string[]): Promise<StoreOffer[]>;
   loadPurchases(productIds: string[]): Promise<StorePurchase[]>;
   buy(productId: string, offerToken: string): Promise<StorePurchase[]>;

@@ -2,7 +2,7 @@ import {NO_ENTITLEMENT, type Entitlement} from 'core/entitlement';
 import {BillingError, type BillingService} from './contract';
 import type {StorePurchase} from './NativeStoreBridge';
 import {plansFrom} from './offers';
-import type {StoreClient} from './storeClient';
+import type {ShopClient} from './shopClient';
 
 const endOf = ({expiresAt = 0, graceEndsAt = 0}: StorePurchase) =>
   Math.max(expiresAt, graceEndsAt);
@@ -28,16 +28,16 @@ const grant = (purchase: StorePurchase): Entitlement => ({
  */
 export class AppStoreBilling implements BillingService {
   constructor(
-    private readonly store: StoreClient,
+    private readonly shop: ShopClient,
     private readonly now: () => number,
   ) {}
 
   async getProducts() {
-    return plansFrom(await this.store.offers());
+    return plansFrom(await this.shop.offers());
   }
 
   async purchase(productId: string) {
-    const entitlement = this.accept(await this.store.buy(productId, ''));
+    const entitlement = this.accept(await this.shop.buy(productId, ''));
     if (!entitlement?.active) {
       throw new BillingError('failed');
     }
@@ -46,20 +46,20 @@ export class AppStoreBilling implements BillingService {
 
   async restore() {
     try {
-      await this.store.sync();
+      await this.shop.sync();
     } catch (error) {
-      const known = this.accept(await this.store.purchases());
+      const known = this.accept(await this.shop.purchases());
       if (known?.active) {
         return known;
       }
       throw error;
     }
-    // The store has just answered, so nothing now does mean nothing.
-    return this.accept(await this.store.purchases()) ?? NO_ENTITLEMENT;
+    // The shop has just answered, so nothing now does mean nothing.
+    return this.accept(await this.shop.purchases()) ?? NO_ENTITLEMENT;
   }
 
   async getEntitlement() {
-    const entitlement = this.accept(await this.store.purchases());
+    const entitlement = this.accept(await this.shop.purchases());
     if (!entitlement) {
       throw new BillingError('failed');
     }
@@ -67,11 +67,11 @@ export class AppStoreBilling implements BillingService {
   }
 
   openManage() {
-    return this.store.manage(null);
+    return this.shop.manage(null);
   }
 
   onChange(listener: () => void) {
-    return this.store.onChange(listener);
+    return this.shop.onChange(listener);
   }
 
   /** Null when the purchases prove neither a subscription nor a lapse. */
@@ -79,9 +79,9 @@ export class AppStoreBilling implements BillingService {
     const verified = purchases
       .filter(({isVerified}) => isVerified)
       .sort((a, b) => endOf(b) - endOf(a));
-    this.store.settle(verified);
+    this.shop.settle(verified);
 
-    // A listed one is never refused by date: the store may be in its grace.
+    // A listed one is never refused by date: the shop may be in its grace.
     const current = verified.find(({isCurrent}) => isCurrent);
     if (current) {
       return grant(current);

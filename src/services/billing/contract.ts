@@ -9,7 +9,7 @@ export class BillingError extends Error {
   }
 }
 
-/** A call rejects when the store cannot be reached; it never guesses a lapse. */
+/** A call rejects when the shop cannot be reached; it never guesses a lapse. */
 export interface BillingService {
   getProducts(): Promise<Plan[]>;
   purchase(productId: string): Promise<Entitlement>;

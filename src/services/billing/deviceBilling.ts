@@ -3,11 +3,11 @@ import {AppStoreBilling} from './appStoreBilling';
 import type {BillingService} from './contract';
 import StoreBridge from './NativeStoreBridge';
 import {PlayBilling} from './playBilling';
-import {StoreClient} from './storeClient';
+import {ShopClient} from './shopClient';
 
 export function createDeviceBilling(now: () => number): BillingService {
-  const store = new StoreClient(StoreBridge);
+  const shop = new ShopClient(StoreBridge);
   return Platform.OS === 'ios'
-    ? new AppStoreBilling(store, now)
-    : new PlayBilling(store, now);
+    ? new AppStoreBilling(shop, now)
+    : new PlayBilling(shop, now);
 }

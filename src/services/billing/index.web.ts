@@ -4,7 +4,7 @@ import {LocalBilling} from './localBilling';
 
 const PURCHASE_KEY = 'billiards-stats/stand-in-purchase';
 
-/** Keeps a purchase across reloads; `?store=` picks the store's mood. */
+/** Keeps a purchase across reloads; `?store=` picks the shop's mood. */
 class BrowserBilling extends LocalBilling {
   private readonly mode = new URLSearchParams(location.search).get('store');
 

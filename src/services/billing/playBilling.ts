@@ -3,7 +3,7 @@ import {DAY} from 'core/time';
 import {BillingError, type BillingService} from './contract';
 import type {StorePurchase} from './NativeStoreBridge';
 import {offerTokenFor, plansFrom} from './offers';
-import type {StoreClient} from './storeClient';
+import type {ShopClient} from './shopClient';
 
 /** Play tells a phone no expiry date, so each good answer renews a lease. */
 const LEASE = 30 * DAY;
@@ -19,20 +19,20 @@ export class PlayBilling implements BillingService {
   private listedProductId: string | null = null;
 
   constructor(
-    private readonly store: StoreClient,
+    private readonly shop: ShopClient,
     private readonly now: () => number,
   ) {}
 
   async getProducts() {
-    return plansFrom(await this.store.offers());
+    return plansFrom(await this.shop.offers());
   }
 
   async purchase(productId: string) {
     // Play would sell the second plan to a subscriber and bill for both.
-    let purchases = await this.store.purchases();
+    let purchases = await this.shop.purchases();
     if (!purchases.some(held => isPaid(held) || isPending(held))) {
-      const token = offerTokenFor(productId, await this.store.offers());
-      purchases = await this.store.buy(productId, token);
+      const token = offerTokenFor(productId, await this.shop.offers());
+      purchases = await this.shop.buy(productId, token);
     }
     const entitlement = this.accept(purchases);
     if (entitlement.active) {
@@ -51,22 +51,22 @@ export class PlayBilling implements BillingService {
   }
 
   async getEntitlement() {
-    return this.accept(await this.store.purchases());
+    return this.accept(await this.shop.purchases());
   }
 
   openManage() {
-    return this.store.manage(this.listedProductId);
+    return this.shop.manage(this.listedProductId);
   }
 
   onChange(listener: () => void) {
-    return this.store.onChange(listener);
+    return this.shop.onChange(listener);
   }
 
   /** Play refunds a purchase that goes unacknowledged for three days. */
   private accept(purchases: StorePurchase[]): Entitlement {
     const paid = purchases.filter(isPaid);
     const live = paid.find(({isSuspended}) => !isSuspended);
-    this.store.settle(paid);
+    this.shop.settle(paid);
     this.listedProductId = (live ?? paid[0])?.productId ?? null;
     return live
       ? {active: true, productId: live.productId, expiresAt: this.now() + LEASE}

@@ -14,7 +14,7 @@ import {
 } from 'core/entry/readEntry';
 import {breakerOf} from 'core/matches/breaks';
 import {rulesOf} from 'core/matches/disciplines';
-import {totalRacks} from 'core/matches/rackTotals';
+import {sumRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {
@@ -91,7 +91,7 @@ export function RackSection() {
   const {rules, totals, warnings, isHeld, problem} = useEntry(
     (entry, problems) => ({
       rules: rulesOf(entry),
-      totals: totalRacks(racksOf(entry)),
+      totals: sumRacks(racksOf(entry)),
       warnings: warningsOf(entry),
       isHeld: entry.rowsHeldAt !== null,
       problem: problems.racks,

@@ -9,7 +9,6 @@ import {SIDES, type Side} from 'core/matches/match';
 import {boardOf, TARGET_OF} from 'core/scoreboard/board';
 import {t} from 'i18n';
 import {joinParts, scoreText} from 'i18n/describeMatch';
-
 import {layout} from 'theme/layout';
 import {useEntry, useOpponent} from '../useEntry';
 import {styles} from './styles';

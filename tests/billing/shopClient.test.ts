@@ -1,10 +1,10 @@
-import {StoreClient} from 'services/billing/storeClient';
+import {ShopClient} from 'services/billing/shopClient';
 import {FakeBridge, PLAY, settled, YEARLY} from './fakeBridge';
 
 let bridge, store;
 beforeEach(() => {
   bridge = new FakeBridge('play');
-  store = new StoreClient(bridge);
+  store = new ShopClient(bridge);
 });
 
 test('calls made together at launch share one connection', async () => {

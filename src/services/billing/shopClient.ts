@@ -15,14 +15,14 @@ const ERROR_CODES: Record<string, BillingErrorCode> = {
   pending: 'pending',
 };
 
-const storeCode = (error: unknown) =>
+const shopCode = (error: unknown) =>
   error instanceof Error && 'code' in error ? String(error.code) : '';
 
 function fail(error: unknown): never {
-  throw new BillingError(ERROR_CODES[storeCode(error)] ?? 'failed');
+  throw new BillingError(ERROR_CODES[shopCode(error)] ?? 'failed');
 }
 
-/** For calls that show no sheet: a silent store must not hold a spinner. */
+/** For calls that show no sheet: a silent shop must not hold a spinner. */
 const promptly = <Answer>(call: Promise<Answer>) =>
   inTime(call, ANSWER_WITHIN_MS);
 
@@ -30,7 +30,7 @@ const ours = (purchases: StorePurchase[]) =>
   purchases.filter(purchase => PRODUCTS.includes(purchase.productId));
 
 /** The native module, connected on demand and rejecting with BillingError. */
-export class StoreClient {
+export class ShopClient {
   private connection: Promise<void> | null = null;
 
   constructor(private readonly bridge: Spec) {}
@@ -50,7 +50,7 @@ export class StoreClient {
     return this.bridge
       .buy(productId, offerToken)
       .then(ours, error =>
-        storeCode(error) === PLAY_ITEM_ALREADY_OWNED
+        shopCode(error) === PLAY_ITEM_ALREADY_OWNED
           ? this.purchases()
           : fail(error),
       );

@@ -1,0 +1,42 @@
+import {makeHistory} from '../tests/support/history';
+import {expect} from './player';
+
+/** Runs in the page: overwrites the first stored value whose key starts that way. */
+async function overwrite([keyStart, value]) {
+  const answer = request =>
+    new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+  const database = await answer(indexedDB.open('billiards-stats'));
+  const entries = () =>
+    database.transaction('entries', 'readwrite').objectStore('entries');
+  const keys = await answer(entries().getAllKeys());
+  const key = keys.find(other => other.startsWith(keyStart));
+  await answer(entries().put(value, key));
+}
+
+function refuseReads() {
+  IDBObjectStore.prototype.get = () => {
+    throw new DOMException('The disk did not answer', 'UnknownError');
+  };
+}
+
+export async function tourRecovery(player, look) {
+  const {page} = player;
+  async function relaunchTo(title, screen) {
+    await page.reload();
+    await expect(page.getByText(title, {exact: true})).toBeVisible();
+    await look(screen);
+  }
+  await player.subscribe();
+  await player.restore(makeHistory({seed: 5, matches: 120}));
+
+  await page.evaluate(overwrite, ['matches/', 'not a page']);
+  await relaunchTo('Part of your history is damaged', 'damaged');
+  await player.tap('Go on with what is readable', 'Settings');
+  await look('settings-set-aside');
+
+  await page.evaluate(overwrite, ['manifest', '{"version": 99}']);
+  await relaunchTo('Update the app', 'newer');
+
+  await page.addInitScript(refuseReads);
+  await relaunchTo('Your history could not be opened', 'unreadable');
+}
