@@ -20,7 +20,7 @@ body,
 /* A covered screen keeps its layout: at zero height, a list draws every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* As on a phone, a box for notes grows with its text. */
