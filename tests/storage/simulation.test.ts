@@ -169,6 +169,22 @@ async function live(phone, random, stored) {
   let confirmed = 0;
   const restored = [];
   store.subscribe(() => states.push(contentOf(store)));
+  /** The events' links to their reminders follow a restore, unconfirmed: each launch makes them again. */
+  function restoredAt(earliest) {
+    const unlinked = content => ({
+      ...content,
+      leagueEvents: content.leagueEvents.map(event =>
+        omit(event, 'notificationId'),
+      ),
+    });
+    const merged = unlinked(restored.at(-1));
+    const index = states.findIndex(
+      (state, at) =>
+        at >= earliest && isDeepStrictEqual(unlinked(state), merged),
+    );
+    expect(index).not.toBe(-1);
+    return index;
+  }
   async function act(action) {
     phone.now += 60_000;
     const change = ACTIONS[action](contentOf(store), random);
@@ -184,7 +200,10 @@ async function live(phone, random, stored) {
     const applied = states.length - 1;
     const isStored = (await saving) !== false;
     if (isStored) {
-      confirmed = Math.max(confirmed, isRestore ? states.length - 1 : applied);
+      confirmed = Math.max(
+        confirmed,
+        isRestore ? restoredAt(applied) : applied,
+      );
       restored.length = 0;
     }
   }
