@@ -23,11 +23,6 @@ const on = platform => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
-  moduleNameMapper: {
-    // As Metro does: the prebuilt copy's gestures cannot be made into worklets.
-    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
-      '$1/src/components/$2',
-  },
 });
 
 module.exports = {
