@@ -1,3 +1,5 @@
+import {memoByReference} from 'core/memo';
+
 /**
  * A sorted list cut into immutable pages. A change replaces only the pages
  * that it touches, so storage and figures find their work by reference.
@@ -53,10 +55,23 @@ export function findLast<Item>(
   return undefined;
 }
 
-export const findById = <Item extends Identified>(
+const idsOn = memoByReference(
+  (page: Page<Identified>) => new Set(page.map(item => item.id)),
+);
+
+/** Each save looks for an id that is usually new, so a page remembers its ids. */
+export function findById<Item extends Identified>(
   pages: Paged<Item>,
   id: string | null,
-) => findLast(pages, item => item.id === id);
+) {
+  for (let index = pages.length - 1; id !== null && index >= 0; index--) {
+    const page = pages[index]!;
+    if (idsOn(page).has(id)) {
+      return page.find(item => item.id === id);
+    }
+  }
+  return undefined;
+}
 
 /** Replaces each item, or drops it on null. Unchanged pages keep their identity. */
 export function revise<Item>(

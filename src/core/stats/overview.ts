@@ -13,7 +13,8 @@ import {
 export type ResultsByDiscipline = Partial<Record<Discipline, WinLoss>>;
 
 export interface Week extends Period {
-  results: ResultsByDiscipline;
+  results: WinLoss;
+  byDiscipline: ResultsByDiscipline;
 }
 
 export interface HeadToHead extends WinLoss {
@@ -126,10 +127,11 @@ function countWeek({weeks}: Overview, match: Match) {
   let week = weeks[weeks.length - 1];
   if (!week || match.playedAt >= week.end) {
     const {start, end} = weekOf(match.playedAt);
-    week = {start, end, results: {}};
+    week = {start, end, results: NO_RESULTS, byDiscipline: {}};
     weeks.push(week);
   }
-  countResult(week.results, match);
+  week.results = withResult(week.results, match.result);
+  countResult(week.byDiscipline, match);
 }
 
 export const overviewTally: Tally<Match, Overview> = {
@@ -170,7 +172,7 @@ export const overviewTally: Tally<Match, Overview> = {
       .concat(
         overview.weeks
           .slice(-1)
-          .map(week => ({...week, results: {...week.results}})),
+          .map(week => ({...week, byDiscipline: {...week.byDiscipline}})),
       ),
   }),
 };

@@ -3,7 +3,7 @@ import type {Match, Result} from 'core/matches/match';
 import {memoByReference} from 'core/memo';
 import {lastItems, type Page, type Paged} from 'core/paging';
 import type {Period} from 'core/time';
-import {overallResults, type Week} from './overview';
+import type {Week} from './overview';
 import {resultsOf, winRate, type WinLoss} from './rates';
 
 const RECENT_FORM_LENGTH = 10;
@@ -18,23 +18,16 @@ export interface WeekResults extends Period {
   results: WinLoss;
 }
 
-const wholeWeek = memoByReference(overallResults);
-
 /** Weeks without a match in the discipline are left out. */
 export function weeklyResults(
   weeks: readonly Week[],
   discipline: Discipline | null,
-): WeekResults[] {
-  const plotted = [];
-  for (const week of weeks) {
-    const results = discipline
-      ? week.results[discipline]
-      : wholeWeek(week.results);
-    if (results) {
-      plotted.push({start: week.start, end: week.end, results});
-    }
-  }
-  return plotted;
+): readonly WeekResults[] {
+  return discipline === null
+    ? weeks
+    : weeks.flatMap(({start, end, byDiscipline: {[discipline]: results}}) =>
+        results ? {start, end, results} : [],
+      );
 }
 
 /** The win rate over the ten matches up to each week's end. The weeks are in order. */
