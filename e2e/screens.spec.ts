@@ -31,11 +31,13 @@ function layoutFaults() {
     if (isControl && Math.min(width, height) < 43.5) {
       faults.push(`${name} is ${width}×${height}`);
     }
+    const content = document.createRange();
+    content.selectNodeContents(element);
+    // The scoreboard's narrow panels are meant to fill their height.
     const isStretched =
-      isControl &&
-      getComputedStyle(element).flexGrow === '1' &&
-      height > width / 2 &&
-      width > 250;
+      element.matches('[role=button]') &&
+      width > 250 &&
+      height - content.getBoundingClientRect().height > 100;
     if (isStretched) {
       faults.push(`${name} is stretched to ${height}`);
     }
