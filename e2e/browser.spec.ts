@@ -107,14 +107,17 @@ test.describe('with a finger', () => {
   }
 });
 
+async function openMatches(player) {
+  await player.subscribe();
+  await player.restore(makeHistory({seed: 5, matches: 250}));
+  await player.tab('Matches');
+}
+
 test('the list survives filters that change faster than it draws', async ({
   player,
   page,
 }) => {
-  await player.subscribe();
-  await player.restore(makeHistory({seed: 5, matches: 250}));
-  await player.tab('Matches');
-  await page.mouse.move(195, 500);
+  await openMatches(player);
   for (let round = 0; round < 12; round++) {
     await player.type('Search matches', round % 2 ? 'Nobody' : 'Omar');
     await page.waitForTimeout(100);
@@ -132,9 +135,7 @@ test('Matches keeps its search in view and its place across tabs, and its tab go
   player,
   page,
 }) => {
-  await player.subscribe();
-  await player.restore(makeHistory({seed: 5, matches: 250}));
-  await player.tab('Matches');
+  await openMatches(player);
   await player.type('Search matches', 'a');
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, 3000);

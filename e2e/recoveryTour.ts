@@ -19,6 +19,18 @@ function refuseReads() {
   };
 }
 
+/** Runs in the page: the next screen that tidies a name throws, and React's report of it is expected. */
+function breakNextScreen() {
+  const {normalize} = String.prototype;
+  const {error} = console;
+  console.error = () => {};
+  Object.assign(String.prototype, {normalize: null});
+  window.mend = () => {
+    Object.assign(String.prototype, {normalize});
+    console.error = error;
+  };
+}
+
 export async function tourRecovery(player, look) {
   const {page} = player;
   async function relaunchTo(title, screen) {
@@ -28,6 +40,14 @@ export async function tourRecovery(player, look) {
   }
   await player.subscribe();
   await player.restore(makeHistory({seed: 5, matches: 120}));
+
+  await page.evaluate(breakNextScreen);
+  await player.tap('Log match');
+  await player.sees('Try again');
+  await page.evaluate(() => window.mend());
+  await look('crashed');
+  await player.tap('Try again');
+  await player.sees('Keep score');
 
   await page.evaluate(overwrite, ['matches/', 'not a page']);
   await relaunchTo('Part of your history is damaged', 'damaged');

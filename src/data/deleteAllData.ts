@@ -11,18 +11,14 @@ export type Remains = 'copies' | 'reminders';
 export const deleteAllData =
   (): AppThunk<Promise<Remains[]>> =>
   async (dispatch, getState, {files, storage, sweep}) => {
-    const [arePagesGone, , ...others] = await Promise.all([
+    const [arePagesGone, removals] = await Promise.all([
       dispatch(commit(everythingDeleted())).then(sweep),
+      Promise.allSettled([files.clearCopies(), discardSetAside(storage)]),
       dispatch(reconcileReminders()),
-      ...[files.clearCopies(), discardSetAside(storage)].map(removal =>
-        removal.then(
-          () => true,
-          () => false,
-        ),
-      ),
     ]);
     const remains: Record<Remains, boolean> = {
-      copies: !arePagesGone || others.includes(false),
+      copies:
+        !arePagesGone || removals.some(({status}) => status === 'rejected'),
       reminders: getState().device.reminderFault !== null,
     };
     return (['copies', 'reminders'] as const).filter(kind => remains[kind]);

@@ -17,9 +17,11 @@ test('the back swipe is off while a form has changes', async () => {
       node => node.props.descriptor?.route.name === 'MatchForm',
     )[0].props.descriptor.options.gestureEnabled;
   await tap('Log match');
-  expect(option()).toBe(true);
-  await tap('Solo');
+  expect(option()).toBeUndefined();
+  await tap('League');
   expect(option()).toBe(false);
+  await tap('League');
+  expect(option()).toBe(true);
 });
 
 test('a numeral takes no touch until JavaScript has given it the focus', async () => {

@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {cardStyles} from 'components/Card';
 import {Icon} from 'components/Icon';
-import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {formatNumber} from 'i18n/numbers';
 import {colors, COLUMN_WIDTH, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
+import {HeroWords, LineWords, TileWords} from './Words';
 
 interface Props {
   label: string;
@@ -25,7 +25,12 @@ interface Props {
   onPress?(): void;
 }
 
-const LONGEST_NUMERAL = 7;
+const WORDS = {
+  half: TileWords,
+  third: TileWords,
+  hero: HeroWords,
+  line: LineWords,
+};
 const TILE_WIDTHS = {half: 132, third: 90};
 // Of the column's width, so that a wide one takes no extra tile into a row.
 const SHARES = {half: 0.33, third: 0.25};
@@ -62,53 +67,17 @@ export function Figure({
         ]
       : styles[variant];
 
-  const content =
-    variant === 'line' ? (
-      <>
-        <Text color="muted">{label}</Text>
-        <Text face="label" style={layout.shrink}>
-          {detail ? `${shown} · ${detail}` : shown}
-        </Text>
-      </>
-    ) : (
-      <>
-        <Text
-          face={variant === 'hero' ? 'label' : 'caption'}
-          color={variant === 'hero' ? 'text' : 'muted'}>
-          {label}
-        </Text>
-        <Text
-          face={
-            variant === 'hero'
-              ? 'hero'
-              : shown.length > LONGEST_NUMERAL
-                ? 'title'
-                : 'figure'
-          }
-          color={variant === 'hero' ? 'gold' : 'text'}>
-          {shown}
-        </Text>
-        {detail ? (
-          <Text
-            face={variant === 'hero' ? 'label' : 'caption'}
-            color={variant === 'hero' ? 'text' : 'muted'}
-            style={variant === 'hero' && layout.centeredText}>
-            {detail}
-          </Text>
-        ) : null}
-        {note ? (
-          <Text face="caption" color="muted" style={layout.centeredText}>
-            {note}
-          </Text>
-        ) : null}
-        {onPress && (
-          <View style={styles.chevron}>
-            <Icon name="chevron-right" color="muted" size={18} />
-          </View>
-        )}
-      </>
-    );
-
+  const Words = WORDS[variant];
+  const content = (
+    <>
+      <Words label={label} shown={shown} detail={detail} note={note} />
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="muted" size={18} />
+        </View>
+      )}
+    </>
+  );
   if (aside) {
     return (
       <View style={style}>

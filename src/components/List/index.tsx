@@ -1,5 +1,10 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {
+  useCallback,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -10,6 +15,7 @@ import {StyleSheet} from 'react-native';
 import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {spacing} from 'theme';
 import {Cell, RowCountContext} from './Cell';
+import {useDrawDistance} from './useDrawDistance';
 
 const FIRST_ROWS = 100;
 // A screenful in one pass, where FlashList would measure after every two rows.
@@ -44,6 +50,10 @@ export function List<Item>({
     subject,
   );
   const data = useMemo(() => items.slice(0, limit), [items, limit]);
+  const renderRow = useCallback(
+    ({item, index}: ListRenderItemInfo<Item>) => renderItem(item, index),
+    [renderItem],
+  );
   const rowCount = useRef(0);
   useLayoutEffect(() => {
     rowCount.current = data.length;
@@ -55,9 +65,10 @@ export function List<Item>({
         ref={list}
         data={data}
         overrideProps={FIRST_PASS}
+        {...useDrawDistance()}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        renderItem={({item, index}) => renderItem(item, index)}
+        renderItem={renderRow}
         onEndReached={() => limit < items.length && setLimit(limit * 4)}
         onEndReachedThreshold={3}
         ListHeaderComponent={header}

@@ -6,7 +6,7 @@ import {lastFormat, usualBreakOrder, type Habits} from './habits';
 import {formatOf, type MatchEntry} from './matchEntry';
 import {inDiscipline, withoutBlankEnd} from './rackEntry';
 
-const isNoRace = ({format, raceTo}: MatchEntry) =>
+export const isNoRace = ({format, raceTo}: MatchEntry) =>
   format === 'race' && raceTo.trim() === '';
 
 function formatIn(discipline: Discipline, entry: MatchEntry, habits: Habits) {
@@ -88,10 +88,15 @@ export const chooseTargets =
     ...inUnit(entry, inPoints),
   });
 
+/** An empty side stands at 0. */
+export const startingScore = ({myScore, oppScore}: MatchEntry) => ({
+  myScore: myScore.trim() || '0',
+  oppScore: oppScore.trim() || '0',
+});
+
 export const chooseForfeit: Change = entry => ({
   ...switchFormat(entry, 'forfeit'),
-  myScore: entry.myScore.trim() || '0',
-  oppScore: entry.oppScore.trim() || '0',
+  ...startingScore(entry),
 });
 
 export const backToRace: Change = entry => switchFormat(entry, 'race');

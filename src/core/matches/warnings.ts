@@ -1,4 +1,3 @@
-import {MINUTE} from 'core/time';
 import {breakerOf, racksPlayed, winnerOf, type BreakFacts} from './breaks';
 import type {DisciplineRules} from './disciplines';
 import {MATCH_LIMITS, type Rack, type Score} from './match';
@@ -88,7 +87,3 @@ export function matchWarnings(
         {code: 'breakAndRunOnTheirBreak', values: {rack: misplaced + 1}},
       ];
 }
-
-// The slack allows for a `now` that was read to the minute.
-export const isInFuture = (playedAt: number, now: number) =>
-  playedAt > now + 2 * MINUTE;

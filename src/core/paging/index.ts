@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import {memoByReference} from 'core/memo';
 
 /**
@@ -17,13 +18,8 @@ const PAGE_SIZE = 64;
 export const byId: Order<Identified> = (first, second) =>
   first.id < second.id ? -1 : Number(first.id > second.id);
 
-export function paginate<Item>(sorted: readonly Item[]): Paged<Item> {
-  const pages = [];
-  for (let start = 0; start < sorted.length; start += PAGE_SIZE) {
-    pages.push(sorted.slice(start, start + PAGE_SIZE));
-  }
-  return pages;
-}
+export const paginate = <Item>(sorted: readonly Item[]): Paged<Item> =>
+  chunk(sorted, PAGE_SIZE);
 
 export const allItems = <Item>(pages: Paged<Item>): Item[] =>
   ([] as Item[]).concat(...pages);

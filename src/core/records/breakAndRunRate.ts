@@ -1,10 +1,9 @@
 import {ownBreaks} from 'core/matches/breaks';
 import type {Match} from 'core/matches/match';
-import {percent} from 'core/stats/rates';
+import {COMPARED_MATCHES, percent} from 'core/stats/rates';
 import {monthOf, type Period} from 'core/time';
 
-// Enough for the last 20 against the 20 before.
-const KEPT_MATCHES = 40;
+const KEPT_MATCHES = 2 * COMPARED_MATCHES;
 const RECENT_MATCHES = 10;
 
 /** Break-and-runs, out of own breaks or out of logged racks. */

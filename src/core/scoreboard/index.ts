@@ -1,5 +1,6 @@
 import {dequal} from 'dequal';
 import type {Change} from 'core/entry/changes';
+import {startingScore} from 'core/entry/formatChanges';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {withWinner} from 'core/entry/rackEntry';
 import {checkEntry} from 'core/entry/readEntry';
@@ -18,11 +19,6 @@ const SETUP_FIELDS = [
   'oppScore',
   'innings',
 ];
-
-const startingScore = ({myScore, oppScore}: MatchEntry) => ({
-  myScore: myScore.trim() || '0',
-  oppScore: oppScore.trim() || '0',
-});
 
 /** The fields that must be mended before play can start. */
 export function faultySetup(entry: MatchEntry) {

@@ -8,6 +8,7 @@ import {
 } from 'core/records/breakAndRunRate';
 import {
   addResults,
+  COMPARED_MATCHES,
   NO_RESULTS,
   played,
   resultsOf,
@@ -15,9 +16,7 @@ import {
   type WinLoss,
 } from './rates';
 
-/** Under Career, this many of the last matches are set against as many before. */
-export const COMPARED_MATCHES = 20;
-export const FEWEST_TO_COMPARE = 5;
+const FEWEST_TO_COMPARE = 5;
 
 const resultsOnPage = memoByReference((page: Page<Match>) => resultsOf(page));
 

@@ -5,6 +5,9 @@ export interface WinLoss {
   losses: number;
 }
 
+/** Under Career, a rate over this many of the last matches is set against as many before. */
+export const COMPARED_MATCHES = 20;
+
 export const NO_RESULTS: WinLoss = {wins: 0, losses: 0};
 
 export const played = ({wins, losses}: WinLoss) => wins + losses;

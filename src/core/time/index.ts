@@ -50,3 +50,7 @@ export function onDayOf(instant: number, day: number) {
   const {years, months, date} = moment(day).toObject();
   return moment(instant).set({year: years, month: months, date}).valueOf();
 }
+
+// The slack allows for a `now` that was read to the minute.
+export const isInFuture = (instant: number, now: number) =>
+  instant > now + 2 * MINUTE;

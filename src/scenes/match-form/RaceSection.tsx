@@ -8,6 +8,7 @@ import {
   backToRace,
   chooseForfeit,
   chooseRace,
+  isNoRace,
   typeTargets,
 } from 'core/entry/formatChanges';
 import {rulesOf} from 'core/matches/disciplines';
@@ -23,12 +24,12 @@ import {useEntry, useEntryChange} from './useEntry';
 
 export function RaceSection() {
   const onChange = useEntryChange();
-  const {discipline, format, raceStyle, isNoRace, forfeitProblem} = useEntry(
+  const {discipline, format, raceStyle, hasNoRace, forfeitProblem} = useEntry(
     (entry, problems) => ({
       discipline: entry.discipline,
       format: entry.format,
       raceStyle: rulesOf(entry).raceStyle,
-      isNoRace: entry.format === 'race' && entry.raceTo.trim() === '',
+      hasNoRace: isNoRace(entry),
       forfeitProblem: entry.format === 'forfeit' ? problems.result : undefined,
     }),
   );
@@ -44,7 +45,7 @@ export function RaceSection() {
         <Chip
           isQuiet
           label={t('match.noRace')}
-          isSelected={isNoRace}
+          isSelected={hasNoRace}
           onPress={() => onChange(chooseRace(''))}
         />
         <Chip

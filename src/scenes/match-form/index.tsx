@@ -1,4 +1,4 @@
-import {useDeferredValue, type ReactNode} from 'react';
+import {useDeferredValue, useMemo, type ReactNode} from 'react';
 import {checkEntry} from 'core/entry/readEntry';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
@@ -16,25 +16,31 @@ import {UnsavedEdit} from './UnsavedEdit';
 import {HabitsContext, useEntry} from './useEntry';
 import {useMatchForm} from './useMatchForm';
 
-/** The form and the scoreboard are two views of one draft. */
-function Views({form}: {form: ReactNode}) {
-  return useEntry(entry => entry.view) === 'scoreboard' ? <Scoreboard /> : form;
+const FIRST_CHOICES = (
+  <>
+    <DisciplineSection />
+    <OpponentSection />
+  </>
+);
+
+interface ViewsProps {
+  isNew: boolean;
+  notice: ReactNode;
 }
 
-export function MatchFormScene(props: SceneProps<'MatchForm'>) {
-  const {habits, saved, onUseSaved, ...handling} = useMatchForm(props);
-  const {isResumed} = handling;
+/** The form and the scoreboard are two views of one draft. */
+function Views({isNew, notice}: ViewsProps) {
   // The screen starts to slide in with its first choices, and the rest joins on the way.
   const hasOpened = useDeferredValue(true, false);
-  const form = (
+  const footer = useMemo(() => <Footer isNew={isNew} />, [isNew]);
+  return useEntry(entry => entry.view) === 'scoreboard' ? (
+    <Scoreboard />
+  ) : (
     <FormScreen
-      title={t(saved ? 'form.editTitle' : 'match.log')}
-      footer={<Footer isNew={!saved} />}>
-      {isResumed && saved && (
-        <UnsavedEdit saved={saved} onUseSaved={onUseSaved} />
-      )}
-      <DisciplineSection />
-      <OpponentSection />
+      title={t(isNew ? 'match.log' : 'form.editTitle')}
+      footer={footer}>
+      {notice}
+      {FIRST_CHOICES}
       {hasOpened && (
         <>
           <RaceSection />
@@ -45,6 +51,11 @@ export function MatchFormScene(props: SceneProps<'MatchForm'>) {
       )}
     </FormScreen>
   );
+}
+
+export function MatchFormScene(props: SceneProps<'MatchForm'>) {
+  const {habits, saved, onUseSaved, ...handling} = useMatchForm(props);
+  const {isResumed} = handling;
   return (
     <HabitsContext value={habits}>
       <FormRoot
@@ -53,7 +64,13 @@ export function MatchFormScene(props: SceneProps<'MatchForm'>) {
         check={checkEntry}
         keepLabel={t('form.keepDraft')}
         {...handling}>
-        <Views form={form} />
+        <Views
+          isNew={!saved}
+          notice={
+            isResumed &&
+            saved && <UnsavedEdit saved={saved} onUseSaved={onUseSaved} />
+          }
+        />
       </FormRoot>
     </HabitsContext>
   );

@@ -10,7 +10,7 @@ import {
   type DrillSession,
   type SessionEntry,
 } from 'core/drills/drill';
-import {isInFuture} from 'core/matches/warnings';
+import {isInFuture} from 'core/time';
 import {selectDrillProgress} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
 import {currentTime} from 'data/device/thunks';

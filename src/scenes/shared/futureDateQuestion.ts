@@ -1,4 +1,4 @@
-import {isInFuture} from 'core/matches/warnings';
+import {isInFuture} from 'core/time';
 import {t} from 'i18n';
 import {formatDateTime} from 'i18n/dates';
 

@@ -3,7 +3,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {dequal} from 'dequal';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useFormState} from 'react-final-form';
 import {Dialog} from 'components/Dialog';
 import {t} from 'i18n';
@@ -45,10 +45,14 @@ export function LeaveGuard<Values>({
   usePreventRemove(hasChanges, ({data}) => setBlockedExit(data.action));
 
   // iOS reports a refused swipe before it has ended, and a dialog opened then can freeze.
-  useEffect(
-    () => navigation.setOptions({gestureEnabled: !hasChanges}),
-    [hasChanges, navigation],
-  );
+  const isSwipeOff = useRef(false);
+  useEffect(() => {
+    // Setting an option redraws the navigator, even to the value that it has.
+    if (isSwipeOff.current !== hasChanges) {
+      isSwipeOff.current = hasChanges;
+      navigation.setOptions({gestureEnabled: !hasChanges});
+    }
+  }, [hasChanges, navigation]);
 
   const reportChange = useEffectEvent(() =>
     events.onChanged?.(values, hasChanges),

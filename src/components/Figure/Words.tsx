@@ -1,0 +1,55 @@
+import {Text} from 'components/Text';
+import {layout} from 'theme/layout';
+
+const LONGEST_NUMERAL = 7;
+
+interface Props {
+  label: string;
+  shown: string;
+  detail?: string | null;
+  note?: string;
+}
+
+export const TileWords = ({label, shown, detail}: Props) => (
+  <>
+    <Text face="caption" color="muted">
+      {label}
+    </Text>
+    <Text face={shown.length > LONGEST_NUMERAL ? 'title' : 'figure'}>
+      {shown}
+    </Text>
+    {detail ? (
+      <Text face="caption" color="muted">
+        {detail}
+      </Text>
+    ) : null}
+  </>
+);
+
+export const HeroWords = ({label, shown, detail, note}: Props) => (
+  <>
+    <Text face="label">{label}</Text>
+    <Text face="hero" color="gold">
+      {shown}
+    </Text>
+    {detail ? (
+      <Text face="label" style={layout.centeredText}>
+        {detail}
+      </Text>
+    ) : null}
+    {note ? (
+      <Text face="caption" color="muted" style={layout.centeredText}>
+        {note}
+      </Text>
+    ) : null}
+  </>
+);
+
+export const LineWords = ({label, shown, detail}: Props) => (
+  <>
+    <Text color="muted">{label}</Text>
+    <Text face="label" style={layout.shrink}>
+      {detail ? `${shown} · ${detail}` : shown}
+    </Text>
+  </>
+);
