@@ -10,12 +10,12 @@ export const styles = StyleSheet.create({
   fifth: {flexBasis: '17%', maxWidth: '20%'},
   link: {flexGrow: 0, borderWidth: 0, backgroundColor: colors.screen},
   keepScore: {
-    flex: 2,
-    flexBasis: 0,
+    flexGrow: 0,
+    flexBasis: '35%',
     borderRadius: radii.xl,
     borderColor: colors.text,
   },
-  save: {flex: 3, flexBasis: 0},
+  save: {flex: 1},
   typedRace: {borderColor: colors.red, backgroundColor: colors.red},
   panels: {flexDirection: 'row', gap: 6},
   stepperRow: {

@@ -79,6 +79,6 @@ export const styles = StyleSheet.create({
     paddingHorizontal: GAP,
     borderRadius: radii.xl,
   },
-  save: {flex: 1.2, height: 56, paddingVertical: 0},
+  save: {flex: 1.6, height: 56, padding: 0},
   correction: {flexDirection: 'row', alignItems: 'center', gap: GAP},
 });
