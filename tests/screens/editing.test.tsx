@@ -37,6 +37,48 @@ test.each([
   },
 );
 
+const ON_THEIR_BREAK = {
+  breaks: {order: 'alternate', first: 'opponent'},
+  racks: [rack()],
+};
+const STAR = 'Rack 1 break-and-run';
+const OVERRIDDEN = {raceTo: null, myScore: 1};
+
+test.each([
+  [['Snooker', '9-ball'], {racks: [starred(9)]}],
+  [['8-ball', 'Bank pool', '9-ball'], {racks: [starred(8)]}],
+  [['Snooker', '9-ball'], {raceTo: null, inPoints: true}],
+  [['9-ball', 'Straight pool'], {discipline: 'straight_pool', innings: 4}],
+  [['Solo', 'Sam T.'], ON_THEIR_BREAK],
+  [['Score in points', 'Score in points'], {racks: [starred(9), rack()]}],
+  [['Forfeit', 'Forfeit'], OVERRIDDEN],
+  [['Handicap', 'Handicap'], OVERRIDDEN],
+  [['Racks…', STAR, STAR], {racks: [rack({winner: 'opponent', highRun: 9})]}],
+  [['Racks…', 'I break', 'I break'], {racks: [rack()]}],
+  [
+    ['Racks…', 'Edit rack 1', 'They won rack 1', 'I won rack 1'],
+    {racks: [{...starred(9), winner: 'me'}]},
+  ],
+])(
+  'a slip that is put right, %j, leaves %j as it was',
+  async (taps, fields) => {
+    await launchWith(
+      backup({matches: [match('win', at(2026, 12, 1), fields)]}),
+    );
+    const before = await stored('matches');
+    await tab('Matches');
+    await tap('Sam T.…', 'Edit', ...taps, 'Save…', 'Done');
+    expect(await stored('matches')).toEqual(before);
+  },
+);
+
+test('a choice that was built on is not taken back by the next', async () => {
+  await launch();
+  await tap('Log match', 'Solo', '9-ball', 'Straight pool', 'Race to 50');
+  await tap('Straight pool');
+  expect(isSelected('Race to 50')).toBe(true);
+});
+
 test('an override ends once the score agrees with it', async () => {
   await launch();
   await tap('Log match', '9-ball', 'Solo', 'No race');

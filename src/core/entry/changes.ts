@@ -2,7 +2,7 @@ import {rulesOf, type DisciplineRules} from 'core/matches/disciplines';
 import type {Result, Score, Side} from 'core/matches/match';
 import {resultByScore} from 'core/matches/result';
 import type {MatchEntry, OpponentChoice} from './matchEntry';
-import {BLANK_RACK, stepCount, type RackEntry} from './rackEntry';
+import {BLANK_RACK, stepCount, tapRack, type RackEntry} from './rackEntry';
 import {playedIn, scoreOf, shownRacks} from './readEntry';
 
 /** What one tap does to the form. */
@@ -75,12 +75,21 @@ export const removeRack =
     rowsHeldAt: playedIn(entry),
   });
 
-/** Naming the first breaker stores the racks. Naming them again takes both back. */
-export const toggleFirstBreaker =
-  (side: Side): Change =>
+export const chooseStar =
+  (index: number, isStarred: boolean): Change =>
   entry =>
-    side === entry.firstBreaker
-      ? {firstBreaker: null, keepsRacks: false}
-      : {firstBreaker: side, keepsRacks: true};
+    isStarred === shownRacks(entry)[index]?.breakAndRun
+      ? {}
+      : changeRack(index, (rack, rules) => tapRack(rack, 'breakAndRun', rules))(
+          entry,
+        );
+
+/** Naming the first breaker stores the racks, and naming nobody takes that back. */
+export const chooseFirstBreaker =
+  (firstBreaker: Side | null): Change =>
+  entry =>
+    firstBreaker === entry.firstBreaker
+      ? {}
+      : {firstBreaker, keepsRacks: firstBreaker !== null};
 
 export const fitRowsToScore: Change = () => ({rowsHeldAt: null});

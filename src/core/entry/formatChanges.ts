@@ -51,10 +51,12 @@ const inUnit = (entry: MatchEntry, inPoints: boolean) => ({
     inPoints && !entry.inPoints ? withoutBlankEnd(entry.racks) : entry.racks,
 });
 
-export const togglePoints =
-  (habits: Habits): Change =>
+export const chooseUnit =
+  (inPoints: boolean, habits: Habits): Change =>
   entry => {
-    const inPoints = !entry.inPoints;
+    if (inPoints === entry.inPoints) {
+      return {};
+    }
     const keepsFormat = entry.isRaceChosen || entry.format === 'forfeit';
     return {
       ...(!keepsFormat &&

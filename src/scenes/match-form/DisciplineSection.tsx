@@ -4,11 +4,11 @@ import {chooseDiscipline} from 'core/entry/formatChanges';
 import {disciplinesByRecency} from 'core/entry/habits';
 import {describeProblem} from 'i18n/describeProblem';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
-import {useEntry, useEntryChange, useHabits} from './useEntry';
+import {useEntry, useEntryChoice, useHabits} from './useEntry';
 
 export function DisciplineSection() {
   const habits = useHabits();
-  const onChange = useEntryChange();
+  const onChange = useEntryChoice();
   const {discipline, problem} = useEntry((entry, problems) => ({
     discipline: entry.discipline,
     problem: problems.discipline,

@@ -18,13 +18,13 @@ import {describeProblem} from 'i18n/describeProblem';
 import {layout} from 'theme/layout';
 import {OpponentSheet} from './OpponentSheet';
 import {styles} from './styles';
-import {useEntry, useEntryChange, useHabits, useOpponent} from './useEntry';
+import {useEntry, useEntryChoice, useHabits, useOpponent} from './useEntry';
 
 const RECENT_RIVALS = 5;
 
 export function OpponentSection() {
   const habits = useHabits();
-  const onChange = useEntryChange();
+  const onChange = useEntryChoice();
   const problem = useEntry((_entry, problems) => problems.opponent);
   const {choice: opponent, rival, name} = useOpponent();
   const opponents = useAppSelector(selectOpponents);

@@ -20,10 +20,11 @@ import {HandicapTargets, LastHandicap} from './Handicap';
 import {RaceChips} from './RaceChips';
 import {ResultChips} from './ResultChips';
 import {SkillLevels} from './SkillLevels';
-import {useEntry, useEntryChange} from './useEntry';
+import {useEntry, useEntryChange, useEntryChoice} from './useEntry';
 
 export function RaceSection() {
   const onChange = useEntryChange();
+  const onChoose = useEntryChoice();
   const {discipline, format, raceStyle, hasNoRace, forfeitProblem} = useEntry(
     (entry, problems) => ({
       discipline: entry.discipline,
@@ -53,7 +54,7 @@ export function RaceSection() {
           label={t('form.handicap')}
           isSelected={format === 'handicap'}
           onPress={() =>
-            onChange(format === 'handicap' ? backToRace : typeTargets({}))
+            onChoose(format === 'handicap' ? backToRace : typeTargets({}))
           }
         />
         {skillTable && (
@@ -72,7 +73,7 @@ export function RaceSection() {
           label={t('match.forfeit')}
           isSelected={format === 'forfeit'}
           onPress={() =>
-            onChange(format === 'forfeit' ? backToRace : chooseForfeit)
+            onChoose(format === 'forfeit' ? backToRace : chooseForfeit)
           }
         />
       </View>

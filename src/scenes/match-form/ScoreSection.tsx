@@ -3,7 +3,7 @@ import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {chooseScore} from 'core/entry/changes';
-import {togglePoints} from 'core/entry/formatChanges';
+import {chooseUnit} from 'core/entry/formatChanges';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {
   canNameResult,
@@ -22,7 +22,13 @@ import {InningsField} from './InningsField';
 import {ResultChips} from './ResultChips';
 import {ScoreStepper} from './ScoreStepper';
 import {styles} from './styles';
-import {useEntry, useEntryChange, useHabits, useOpponent} from './useEntry';
+import {
+  useEntry,
+  useEntryChange,
+  useEntryChoice,
+  useHabits,
+  useOpponent,
+} from './useEntry';
 
 function pickScore(entry: MatchEntry, problems: Problems) {
   const rules = rulesOf(entry);
@@ -49,6 +55,7 @@ function pickScore(entry: MatchEntry, problems: Problems) {
 export function ScoreSection() {
   const habits = useHabits();
   const onChange = useEntryChange();
+  const onChoose = useEntryChoice();
   const {
     rules,
     score,
@@ -70,7 +77,7 @@ export function ScoreSection() {
       color={inPoints ? 'text' : 'muted'}
       isSelected={inPoints}
       style={styles.link}
-      onPress={() => onChange(togglePoints(habits))}
+      onPress={() => onChoose(chooseUnit(!inPoints, habits))}
     />
   );
   return (

@@ -1,5 +1,7 @@
-import {createContext, use} from 'react';
+import {createContext, use, useState} from 'react';
 import {chosenRival} from 'core/career';
+import type {Change} from 'core/entry/changes';
+import {createChooser} from 'core/entry/chooser';
 import {habitsTally} from 'core/entry/habits';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import type {Problems} from 'core/input/problems';
@@ -16,6 +18,13 @@ export const useEntry = <Picked>(
 ) => useFormPick(pick);
 
 export const useEntryChange = () => useFormChange<MatchEntry>();
+
+/** For a section's one group of choices that change other fields too. */
+export function useEntryChoice() {
+  const onChange = useEntryChange();
+  const [choose] = useState(createChooser);
+  return (choice: Change) => onChange(choose('section', choice));
+}
 
 /** As they were when the form opened, so that chips keep their places. */
 export const HabitsContext = createContext(habitsTally.start());

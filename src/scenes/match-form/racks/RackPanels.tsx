@@ -67,7 +67,7 @@ function Outcome({index, rack, rules, actions}: RackProps) {
           label={t('board.breakAndRun')}
           icon="star-outline"
           isSelected={rack.breakAndRun}
-          onPress={() => actions.onTap(index, 'breakAndRun')}
+          onPress={() => actions.onStar(index, !rack.breakAndRun)}
         />
       )}
     </View>

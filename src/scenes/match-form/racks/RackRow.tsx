@@ -63,7 +63,7 @@ export const RackRow = memo((props: Props) => {
               isOwnBreak && styles.ownBreak,
               rack.breakAndRun && styles.starred,
             ]}
-            onPress={() => actions.onTap(index, 'breakAndRun')}>
+            onPress={() => actions.onStar(index, !rack.breakAndRun)}>
             <Icon
               name={rack.breakAndRun ? 'star' : 'star-outline'}
               color={rack.breakAndRun ? 'onBright' : 'muted'}
@@ -100,7 +100,7 @@ export const RackRow = memo((props: Props) => {
             )}
             icon={TAP_ICONS[tap]}
             count={tapCounts(counts)[tap]}
-            onPress={() => actions.onTap(index, tap)}
+            onPress={() => actions.onCount(index, tap)}
           />
         ))}
       </View>

@@ -3,11 +3,13 @@ import {useForm} from 'react-final-form';
 import {
   addRack,
   changeRack,
+  chooseFirstBreaker,
+  chooseStar,
   fitRowsToScore,
   removeRack,
-  toggleFirstBreaker,
   type Change,
 } from 'core/entry/changes';
+import {createChooser} from 'core/entry/chooser';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {
   countText,
@@ -88,10 +90,13 @@ export function useRacks() {
         );
         return patch;
       });
+    const choose = createChooser();
     const write = (index: number, field: RackField, text: string) =>
       changeRack(index, rack => ({...rack, [field]: text}));
     return {
-      onTap: (index: number, tap: RackTap) =>
+      onStar: (index: number, isStarred: boolean) =>
+        apply(choose(`star/${index}`, chooseStar(index, isStarred))),
+      onCount: (index: number, tap: RackTap) =>
         apply(changeRack(index, (rack, rules) => tapRack(rack, tap, rules))),
       onType: (index: number, field: RackField, text: string) =>
         apply(write(index, field, text), `${index}/${field}`),
@@ -111,9 +116,18 @@ export function useRacks() {
       onFit: () => apply(fitRowsToScore),
       onWinner: (index: number, side: Side | null) =>
         apply(
-          changeRack(index, (rack, rules) => withWinner(rack, side, rules)),
+          choose(
+            `winner/${index}`,
+            changeRack(index, (rack, rules) => withWinner(rack, side, rules)),
+          ),
         ),
-      onFirstBreaker: (side: Side) => apply(toggleFirstBreaker(side)),
+      onFirstBreaker: (side: Side) =>
+        apply(entry =>
+          choose(
+            'breaker',
+            chooseFirstBreaker(side === entry.firstBreaker ? null : side),
+          )(entry),
+        ),
       onBreakOrder: (breakOrder: BreakOrder) => apply(() => ({breakOrder})),
       onToggleKept: () => apply(({keepsRacks}) => ({keepsRacks: !keepsRacks})),
     };
