@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {makeHistory} from '../tests/support/history';
+import {overwrite} from './overwrite';
 import {expect, playerOn, test} from './player';
 
 const {CAREERS_DIR} = process.env;
@@ -75,28 +76,13 @@ test('a downloaded backup brings everything back, and a second tab takes over', 
   expect(readJson(await download(second)).matches).toEqual(history.matches);
 });
 
-const overwrite = (page, key, value) =>
-  page.evaluate(
-    entry =>
-      new Promise(resolve => {
-        indexedDB.open('billiards-stats').onsuccess = ({target}) => {
-          const change = target.result.transaction('entries', 'readwrite');
-          const entries = change.objectStore('entries');
-          entries.getKey(IDBKeyRange.lowerBound(entry.key)).onsuccess = found =>
-            entries.put(entry.value, found.target.result);
-          change.oncomplete = () => resolve();
-        };
-      }),
-    {key, value},
-  );
-
 test('damaged and newer data reach the recovery screen', async ({
   player,
   page,
 }, testInfo) => {
   await player.subscribe();
   await player.restore(makeHistory({seed: 4, matches: 90}));
-  await overwrite(page, 'matches/', '[[');
+  await page.evaluate(overwrite, ['matches/', '[[']);
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('64 matches');
   for (const [width, height] of [
@@ -112,7 +98,7 @@ test('damaged and newer data reach the recovery screen', async ({
   await expect(page.getByText('26 matches')).toBeVisible();
   // Away from the app, so that no commit replaces the manifest.
   await page.goto('/elsewhere.html');
-  await overwrite(page, 'manifest', '{"version":3}');
+  await page.evaluate(overwrite, ['manifest', '{"version":3}']);
   await page.goto('/');
   await expect(page.getByText('Update the app')).toBeVisible();
 });

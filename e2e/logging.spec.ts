@@ -1,4 +1,4 @@
-import {at, backup, match, rack} from '../tests/support/records';
+import {at, backup, marathon, match, rack} from '../tests/support/records';
 import {expect, test} from './player';
 
 const lastWeek = () =>
@@ -179,22 +179,8 @@ test('a match of 237 racks opens, scrolls and takes taps', async ({
   player,
   page,
 }) => {
-  const racks = Array.from({length: 237}, (_, index) =>
-    rack({highRun: index % 8}),
-  );
   await player.subscribe();
-  await player.restore(
-    backup({
-      matches: [
-        match('win', at(2026, 12, 1), {
-          raceTo: 120,
-          myScore: 120,
-          oppScore: 117,
-          racks,
-        }),
-      ],
-    }),
-  );
+  await player.restore(marathon(index => rack({highRun: index % 8})));
   await player.tab('Matches');
   await player.tap(
     'Sam T.…',

@@ -1,4 +1,4 @@
-// Draws every app icon from assets/icon.svg. Set CHROMIUM to use a browser
+// Draws every app icon from assets/icon.svg. Set CHROMIUM_PATH to use a browser
 // other than the `chromium` on PATH.
 import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
@@ -24,7 +24,7 @@ const icons = [
 const svg = readFileSync('assets/icon.svg', 'utf8');
 const browser = await chromium.launch({
   executablePath:
-    process.env.CHROMIUM ??
+    process.env.CHROMIUM_PATH ??
     execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim(),
 });
 const page = await browser.newPage();

@@ -43,7 +43,7 @@ afterEach(async () => {
 });
 
 /**
- * The native module, holding its caller to each store's documented rules. A
+ * The native module, holding its caller to each shop's documented rules. A
  * broken rule fails the test even when the caller swallows the rejection.
  */
 export class FakeBridge {
@@ -56,9 +56,9 @@ export class FakeBridge {
   listeners = new Set();
   connection = 'closed';
 
-  constructor(store) {
-    this.store = store;
-    const token = name => (store === 'play' ? name : '');
+  constructor(shop) {
+    this.shop = shop;
+    const token = name => (shop === 'play' ? name : '');
     this.offers = [
       offer(MONTHLY, token('monthly'), paid('2,99 €', 'P1M')),
       offer(YEARLY, token('yearly'), paid('19,99 €', 'P1Y')),
@@ -101,7 +101,7 @@ export class FakeBridge {
   async settle(id) {
     const purchase = this.purchases.find(held => held.id === id);
     this.demand(
-      this.store === 'play'
+      this.shop === 'play'
         ? purchase?.state === 'purchased'
         : purchase?.isVerified,
       'settled a purchase that is unpaid or unverified',
@@ -149,7 +149,7 @@ export class FakeBridge {
     if (code === 'silence') {
       await new Promise(() => {});
     } else if (code) {
-      throw Object.assign(new Error('The store refused.'), {code});
+      throw Object.assign(new Error('The shop refused.'), {code});
     }
   }
 

@@ -1,24 +1,24 @@
 import {ShopClient} from 'services/billing/shopClient';
 import {FakeBridge, PLAY, settled, YEARLY} from './fakeBridge';
 
-let bridge, store;
+let bridge, shop;
 beforeEach(() => {
   bridge = new FakeBridge('play');
-  store = new ShopClient(bridge);
+  shop = new ShopClient(bridge);
 });
 
 test('calls made together at launch share one connection', async () => {
-  store.onChange(() => {});
-  await Promise.all([store.purchases(), store.offers()]);
+  shop.onChange(() => {});
+  await Promise.all([shop.purchases(), shop.offers()]);
   expect(bridge.callsTo('connect')).toHaveLength(1);
 });
 
 test('a failed connection is tried again by the next call', async () => {
   bridge.failures.connect = PLAY.BILLING_UNAVAILABLE;
-  store.onChange(() => {});
-  await expect(store.purchases()).rejects.toMatchObject({code: 'failed'});
+  shop.onChange(() => {});
+  await expect(shop.purchases()).rejects.toMatchObject({code: 'failed'});
   bridge.failures = {};
-  await expect(store.purchases()).resolves.toEqual([]);
+  await expect(shop.purchases()).resolves.toEqual([]);
 });
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
 ])('gives up on a silent %s', async (method, call) => {
   jest.useFakeTimers();
   bridge.failures[method] = 'silence';
-  const outcome = store[call]().catch(error => error.code);
+  const outcome = shop[call]().catch(error => error.code);
   await jest.advanceTimersByTimeAsync(20_000);
   expect(await outcome).toBe('failed');
 });
@@ -37,19 +37,19 @@ test('waits for a player who lingers on the purchase sheet', async () => {
   jest.useFakeTimers();
   bridge.failures.buy = 'silence';
   const done = jest.fn();
-  store.buy(YEARLY, 'trial').then(done, done);
+  shop.buy(YEARLY, 'trial').then(done, done);
   await jest.advanceTimersByTimeAsync(3_600_000);
   expect(done).not.toHaveBeenCalled();
 });
 
 test("ignores purchases of products that are not the app's plans", async () => {
   bridge.purchases = [{id: '1', productId: 'other', state: 'purchased'}];
-  await expect(store.purchases()).resolves.toEqual([]);
+  await expect(shop.purchases()).resolves.toEqual([]);
 });
 
 test('reports changes from start-up until unsubscribed', async () => {
   const listener = jest.fn();
-  const unsubscribe = store.onChange(listener);
+  const unsubscribe = shop.onChange(listener);
   await settled();
   bridge.change([]);
   unsubscribe();

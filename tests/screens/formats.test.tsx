@@ -5,6 +5,7 @@ import {
   isSelected,
   launch,
   launchWith,
+  missing,
   names,
   newRival,
   pickDate,
@@ -16,8 +17,6 @@ import {
   type,
 } from '../support/app';
 import {at, backup, match, rival} from '../support/records';
-
-const missing = figures => figures.filter(name => !has(name));
 
 const enter = (panel, points, action = 'Add') =>
   tap(panel, ...String(points), `${action} ${points}`);

@@ -1,5 +1,6 @@
 import {
   launch,
+  missing,
   has,
   newRival,
   shows,
@@ -206,7 +207,7 @@ test.each(Object.entries(CASES))(
     await tab('Matches');
     await tap(saved.isSolo ? 'Ghost…' : 'Ana…');
     expect(shows(given.heading)).toBe(true);
-    expect(given.figures.filter(name => !has(name))).toEqual([]);
+    expect(missing(given.figures)).toEqual([]);
 
     await tap('Edit');
     expect(field('My score').props.value).toBe(String(saved.myScore));

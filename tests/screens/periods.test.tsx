@@ -6,6 +6,7 @@ import {
   has,
   launch,
   launchWith,
+  missing,
   names,
   shows,
   tab,
@@ -13,8 +14,6 @@ import {
   wait,
 } from '../support/app';
 import {at, backup, match, rack} from '../support/records';
-
-const missing = figures => figures.filter(name => !has(name));
 
 /** One match a week, from a Thursday. */
 const weekly = (letters, year, fields) =>

@@ -15,26 +15,17 @@ import {
   type,
   wait,
 } from '../support/app';
-import {at, backup} from '../support/records';
+import {at, backup, drill} from '../support/records';
 
-const drill = (name, sortOrder, unit, maxScore = null) => ({
-  id: name,
-  name,
-  description: '',
-  unit,
-  maxScore,
-  sortOrder,
-  archived: false,
-});
 const routine = () => names(/^(Line-up|Long pots|Stops), /);
 
 async function openPractice() {
   const phone = await launchWith(
     backup({
       drills: [
-        drill('Line-up', 0, 'balls', 15),
-        drill('Long pots', 1, 'percent'),
-        drill('Stops', 2, 'points'),
+        drill('Line-up', {maxScore: 15}),
+        drill('Long pots', {sortOrder: 1, unit: 'percent'}),
+        drill('Stops', {sortOrder: 2, unit: 'points'}),
       ],
       drillSessions: [
         {id: 's1', drillId: 'Line-up', score: 12, performedAt: at(2026, 12, 1)},

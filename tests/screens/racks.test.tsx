@@ -14,7 +14,7 @@ import {
   type,
   wait,
 } from '../support/app';
-import {at, backup, match, rack} from '../support/records';
+import {backup, marathon, rack} from '../support/records';
 
 jest.mock('i18n', () => ({t: jest.fn(jest.requireActual('i18n').t)}));
 
@@ -180,19 +180,7 @@ test('warnings show and never block', async () => {
 });
 
 test('in a match of 237 racks, one tap draws one row', async () => {
-  const racks = Array(237).fill(rack());
-  await launchWith(
-    backup({
-      matches: [
-        match('win', at(2026, 12, 1), {
-          raceTo: 120,
-          myScore: 120,
-          oppScore: 117,
-          racks,
-        }),
-      ],
-    }),
-  );
+  await launchWith(marathon(() => rack()));
   await tab('Matches');
   await tap('Sam T.…', 'Edit', 'Racks…');
   for (let step = 0; step < 20; step++) {

@@ -2,6 +2,7 @@ import {
   has,
   launch,
   launchWith,
+  missing,
   names,
   pickDate,
   shows,
@@ -11,7 +12,6 @@ import {
 import {at, backup, match, rack} from '../support/records';
 
 const CLEARED = rack({breakAndRun: true, highRun: 9});
-const missing = figures => figures.filter(name => !has(name));
 
 test('three break-and-runs in four racks is 75%, and each record opens its match', async () => {
   const racks = [

@@ -8,6 +8,7 @@ import {
   isSelected,
   launch,
   launchWith,
+  missing,
   names,
   shows,
   stored,
@@ -21,7 +22,6 @@ jest.mock('i18n', () => ({t: jest.fn(jest.requireActual('i18n').t)}));
 
 const [ME, THEM] = ['Rack to me…', 'Rack to opponent…'];
 const score = () => names('Score:…')[0];
-const missing = figures => figures.filter(name => !has(name));
 
 async function keepScore(...steps) {
   const phone = await launchWith(

@@ -66,6 +66,7 @@ const isControl = element => ['button', 'switch'].includes(element.props.role);
 /** Visible things by accessible name; an open dialog comes last, and wins. */
 export const all = name => screen.queryAllByLabelText(named(name));
 export const has = name => all(name).length > 0;
+export const missing = wanted => wanted.filter(name => !has(name));
 export const shows = text => screen.queryAllByText(named(text)).length > 0;
 
 function find(name, isWanted) {

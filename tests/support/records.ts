@@ -1,4 +1,4 @@
-// Hand-made records in the backup format, with plain defaults.
+// Single records in the backup format, with plain defaults.
 
 export const at = (...local) =>
   new Date(local[0], local[1] - 1, ...local.slice(2)).toISOString();
@@ -79,3 +79,16 @@ export const backup = (lists = {}) => ({
   leagueEvents: [],
   ...lists,
 });
+
+/** A backup of one match of 237 racks. */
+export const marathon = rackAt =>
+  backup({
+    matches: [
+      match('win', at(2026, 12, 1), {
+        raceTo: 120,
+        myScore: 120,
+        oppScore: 117,
+        racks: Array.from({length: 237}, (_, index) => rackAt(index)),
+      }),
+    ],
+  });
