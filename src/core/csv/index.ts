@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import type {Match} from 'core/matches/match';
 import {sumRacks, type RackTotals} from 'core/matches/rackTotals';
 import type {Paged} from 'core/paging';
@@ -17,19 +16,32 @@ const textCell = (text: string) =>
     ? text
     : (FORMULA_START.test(text) ? "'" : '') + text.replace(/"/g, '""');
 
+/** With lodash's `memoize`, an export takes 40% longer on Hermes. */
+function remembering<Key>(format: (key: Key) => string) {
+  const known = new Map<Key, string>();
+  return (key: Key) => {
+    let text = known.get(key);
+    if (text === undefined) {
+      text = format(key);
+      known.set(key, text);
+    }
+    return text;
+  };
+}
+
 /** Local `YYYY-MM-DD HH:mm:ss` by arithmetic, which is many times as fast as moment. */
 function createDateCell() {
-  const dayText = memoize((day: number) =>
-    new Date(day * DAY).toISOString().slice(0, 10),
+  const dayText = remembering((start: number) =>
+    new Date(start).toISOString().slice(0, 10),
   );
   return (instant: number) => {
     const local = instant - new Date(instant).getTimezoneOffset() * MINUTE;
-    const day = Math.floor(local / DAY);
-    const time = local - day * DAY;
+    const start = Math.floor(local / DAY) * DAY;
+    const time = local - start;
     const hours = TWO_DIGITS[Math.floor(time / HOUR)];
     const minutes = TWO_DIGITS[Math.floor(time / MINUTE) % 60];
     const seconds = TWO_DIGITS[Math.floor(time / 1000) % 60];
-    return `${dayText(day)} ${hours}:${minutes}:${seconds}`;
+    return `${dayText(start)} ${hours}:${minutes}:${seconds}`;
   };
 }
 
@@ -44,7 +56,7 @@ type Cell = (
 /** By heading, in the file's order. */
 function createColumns(opponentLabel: OpponentLabel): Record<string, Cell> {
   const dateCell = createDateCell();
-  const labelCell = memoize(textCell);
+  const labelCell = remembering(textCell);
   return {
     date: match => dateCell(match.playedAt),
     discipline: match => match.discipline,
