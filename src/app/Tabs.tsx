@@ -3,7 +3,7 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import {useState, type ComponentType, type ReactNode} from 'react';
+import {useCallback, useState, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {TabBar} from 'components/TabBar';
 import {t} from 'i18n';
@@ -23,6 +23,12 @@ const TABS = [
   {name: 'schedule', icon: 'calendar-clock', scene: ScheduleScene},
 ] as const;
 
+const BUTTONS = TABS.map(({name, icon}) => ({
+  name,
+  icon,
+  label: t(`${name}.title`),
+}));
+
 /** A tab is drawn at its first visit, and kept. */
 function TabNavigator({children}: {children: ReactNode}) {
   const {state, descriptors, navigation, NavigationContent} =
@@ -33,10 +39,18 @@ function TabNavigator({children}: {children: ReactNode}) {
   if (!(openName in visited)) {
     setVisited({...visited, [openName]: 0});
   }
-  const onTab = (name: string) =>
-    name === openName
-      ? setVisited({...visited, [name]: (visited[name] ?? 0) + 1})
-      : navigation.navigate(name);
+  // One function for all, so that a switch redraws only its two buttons.
+  const onTab = useCallback(
+    (name: string) => {
+      const {routes, index} = navigation.getState();
+      if (name === routes[index]?.name) {
+        setVisited(taps => ({...taps, [name]: (taps[name] ?? 0) + 1}));
+      } else {
+        navigation.navigate(name);
+      }
+    },
+    [navigation],
+  );
   return (
     <NavigationContent>
       <View style={layout.fill}>
@@ -52,14 +66,7 @@ function TabNavigator({children}: {children: ReactNode}) {
             ),
         )}
       </View>
-      <TabBar
-        tabs={TABS.map(({name, icon}, index) => ({
-          icon,
-          label: t(`${name}.title`),
-          isOpen: index === state.index,
-          onPress: () => onTab(name),
-        }))}
-      />
+      <TabBar tabs={BUTTONS} openName={openName} onTab={onTab} />
     </NavigationContent>
   );
 }

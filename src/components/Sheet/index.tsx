@@ -89,6 +89,8 @@ export function Sheet<Item>({
               keyExtractor={keyOf}
               renderItem={({item}: {item: Item}) => renderItem(item)}
               ListFooterComponent={footer}
+              // By default it draws 21 screens, and each keystroke would redraw them.
+              windowSize={5}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.list,

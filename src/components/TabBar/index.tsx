@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -6,11 +6,18 @@ import {Touchable} from 'components/Touchable';
 import {colors} from 'theme';
 
 interface Tab {
+  name: string;
   label: string;
   icon: IconName;
-  isOpen: boolean;
-  onPress(): void;
 }
+
+interface Props {
+  tabs: readonly Tab[];
+  openName: string;
+  onTab(name: string): void;
+}
+
+type ButtonProps = Tab & Pick<Props, 'onTab'> & {isOpen: boolean};
 
 // iOS has no trait for a tab, and knows a tab bar by another name.
 const isIos = Platform.OS === 'ios';
@@ -34,26 +41,34 @@ function useIsKeyboardOpen() {
   return isOpen;
 }
 
-export function TabBar({tabs}: {tabs: Tab[]}) {
+const TabButton = memo(({name, label, icon, isOpen, onTab}: ButtonProps) => {
+  const color = isOpen ? 'redText' : 'muted';
+  return (
+    <Touchable
+      role={isIos ? 'button' : 'tab'}
+      label={label}
+      aria-selected={isOpen}
+      style={styles.tab}
+      onPress={() => onTab(name)}>
+      <Icon name={icon} color={color} size={24} />
+      <Text face="gridLabel" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({tabs, openName, onTab}: Props) {
   return useIsKeyboardOpen() ? null : (
     <View {...BAR_ROLE} style={styles.bar}>
-      {tabs.map(({label, icon, isOpen, onPress}) => {
-        const color = isOpen ? 'redText' : 'muted';
-        return (
-          <Touchable
-            key={label}
-            role={isIos ? 'button' : 'tab'}
-            label={label}
-            aria-selected={isOpen}
-            style={styles.tab}
-            onPress={onPress}>
-            <Icon name={icon} color={color} size={24} />
-            <Text face="gridLabel" color={color} numberOfLines={1}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map(tab => (
+        <TabButton
+          key={tab.name}
+          {...tab}
+          isOpen={tab.name === openName}
+          onTab={onTab}
+        />
+      ))}
     </View>
   );
 }
