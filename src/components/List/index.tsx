@@ -54,6 +54,7 @@ export function List<Item>({
     ({item, index}: ListRenderItemInfo<Item>) => renderItem(item, index),
     [renderItem],
   );
+  const {drawDistance, onLoad} = useDrawDistance();
   const rowCount = useRef(0);
   useLayoutEffect(() => {
     rowCount.current = data.length;
@@ -65,7 +66,8 @@ export function List<Item>({
         ref={list}
         data={data}
         overrideProps={FIRST_PASS}
-        {...useDrawDistance()}
+        drawDistance={drawDistance}
+        onLoad={onLoad}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}

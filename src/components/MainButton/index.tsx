@@ -13,7 +13,6 @@ interface Props extends TouchableProps {
 
 export function MainButton({icon, isBusy, style, ...rest}: Props) {
   const face = useTitleFace(rest.label);
-
   return (
     <Touchable style={[styles.button, style]} aria-busy={isBusy} {...rest}>
       <Backdrop />
@@ -40,6 +39,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.buttonEdge,
     boxShadow: glows.halo,
   },
-
   text: {flexShrink: 1, textAlign: 'center'},
 });
