@@ -1,4 +1,4 @@
-import {device} from './nativeFiles';
+import {device, DOCUMENTS} from './nativeFiles';
 import {parse} from 'csv-parse/sync';
 import {AccessibilityInfo, Platform} from 'react-native';
 import {files} from 'services/files';
@@ -16,7 +16,7 @@ import {
 import {makeHistory} from '../support/history';
 import {at, backup, match, rival} from '../support/records';
 
-const SAVED = '/Documents/billiards-backup-2027-01-06.json';
+const SAVED = `${DOCUMENTS}/billiards-backup-2027-01-06.json`;
 const isIos = Platform.OS === 'ios';
 
 beforeEach(device.reset);
@@ -53,6 +53,38 @@ test.each([
   expect([alerts(), shows('Backup saved.'), has('Last backup: Never')]).toEqual(
     [errors, false, true],
   );
+});
+
+describe('a backup saved over a longer file', () => {
+  beforeEach(async () => {
+    await openSettings(backup());
+    device.files.set(SAVED, Buffer.alloc(2000, 'x'));
+  });
+
+  test('keeps none of the old one', async () => {
+    await tap('Save backup');
+    expect(JSON.parse(device.files.get(SAVED)).opponents).toHaveLength(1);
+    expect(shows('Backup saved.')).toBe(true);
+  });
+
+  if (!isIos) {
+    test.each(['ignores', 'refuses'])(
+      'is no backup where the provider %s a request to truncate',
+      async truncation => {
+        device.truncation = truncation;
+        await tap('Save backup');
+        expect([
+          alerts(),
+          shows('Backup saved.'),
+          has('Last backup: Never'),
+        ]).toEqual([
+          [expect.stringContaining('could not be written')],
+          false,
+          true,
+        ]);
+      },
+    );
+  }
 });
 
 test('a shared backup reaches the sheet, and is not called saved', async () => {

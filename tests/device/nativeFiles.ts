@@ -1,5 +1,6 @@
 // The native halves of the file, picker and share libraries, as their sources read.
 // Import it before the libraries.
+import {createHash} from 'node:crypto';
 import {NativeModules, Platform} from 'react-native';
 
 const isIos = Platform.OS === 'ios';
@@ -7,6 +8,9 @@ const refusal = (message, code = 'ERR') =>
   Object.assign(new Error(message), {code});
 const pathOf = uri =>
   uri.startsWith('file://') ? decodeURIComponent(uri.slice(7)) : uri;
+
+/** Where the player saves. */
+export const DOCUMENTS = isIos ? '/Documents' : 'content://documents';
 
 export const device = {
   reset() {
@@ -18,12 +22,17 @@ export const device = {
       /** What the player does in the next dialog: 'cancel', 'fail', or the bytes to pick. */
       answer: null,
       tellsSize: true,
+      /** What Android's document provider does when asked to truncate: 'obeys', 'ignores' or 'refuses'. */
+      truncation: 'obeys',
       longestConversion: 0,
     });
   },
 };
 
 function read(uri) {
+  if (isIos && pathOf(uri).startsWith(DOCUMENTS)) {
+    throw refusal(`Outside the sandbox: ${uri}`);
+  }
   if (!device.files.has(pathOf(uri))) {
     throw refusal(`ENOENT: ${uri}`);
   }
@@ -33,6 +42,14 @@ function read(uri) {
 function write(path, bytes) {
   read(path.replace(/\/[^/]+$/, ''));
   device.files.set(path, bytes);
+}
+
+/** Android's mode "w", which leaves whatever lay beyond the new bytes. */
+function writeOver(uri, bytes) {
+  device.files.set(
+    uri,
+    Buffer.concat([bytes, read(uri).subarray(bytes.length)]),
+  );
 }
 
 function fromBase64(text) {
@@ -64,6 +81,17 @@ NativeModules.ReactNativeFs = {
   writeFile: async (path, text) => write(path, fromBase64(text)),
   appendFile: async (path, text) =>
     write(path, Buffer.concat([read(path), fromBase64(text)])),
+  // Android opens the target with "rwt".
+  async copyFile(from, to) {
+    read(to);
+    if (device.truncation === 'refuses') {
+      throw refusal('Unsupported mode: rwt', 'ENOENT');
+    }
+    if (device.truncation === 'obeys') {
+      device.files.set(to, Buffer.alloc(0));
+    }
+    writeOver(to, read(from));
+  },
   async unlink(path) {
     read(path);
     [...device.files.keys()]
@@ -80,6 +108,8 @@ NativeModules.FileAccess = {
   readFile: async path =>
     new TextDecoder('utf-8', {fatal: isIos}).decode(read(path)),
   stat: async path => ({size: read(path).length}),
+  hash: async (path, algorithm) =>
+    createHash(algorithm).update(read(path)).digest('hex'),
   async mv(from, to) {
     if (device.files.has(to)) {
       throw refusal('EEXIST');
@@ -113,18 +143,24 @@ NativeModules.RNDocumentPicker = {
     }
     showDialog();
     exporting = sourceUris[0];
-    return {uri: `/Documents/${fileName}`};
+    const uri = `${DOCUMENTS}/${fileName}`;
+    device.files.set(uri, device.files.get(uri) ?? Buffer.alloc(0));
+    return {uri};
   },
   async writeDocuments({uri, sourceUris}) {
     const source = isIos ? sourceUris[0] : exporting;
-    const target = isIos ? `/Documents/${source.split('/').pop()}` : uri;
+    const target = isIos ? `${DOCUMENTS}/${source.split('/').pop()}` : uri;
     showDialog();
     if (device.answer === 'fail') {
       return isIos
         ? Promise.reject(refusal('No room'))
         : [{uri: target, error: 'No data was copied'}];
     }
-    device.files.set(target, read(source));
+    if (isIos) {
+      device.files.set(target, read(source));
+    } else {
+      writeOver(target, read(source));
+    }
     return [{uri: target, error: null}];
   },
 };

@@ -1,6 +1,7 @@
 import {
   appendFile,
   CachesDirectoryPath,
+  copyFile,
   exists,
   LibraryDirectoryPath,
   mkdir,
@@ -68,6 +69,21 @@ async function adoptCopy(uri: string) {
   return path;
 }
 
+const hashOf = (uri: string) => FileSystem.hash(uri, 'SHA-256');
+
+/** Android's picker writes over a file without truncating it. `copyFile` truncates. */
+async function ensureExactCopy(source: string, copy: string) {
+  const expected = await hashOf(source);
+  const isExact = async () => (await hashOf(copy)) === expected;
+  if (await isExact()) {
+    return;
+  }
+  await copyFile(source, copy);
+  if (!(await isExact())) {
+    throw new Error('The saved file reads back differently');
+  }
+}
+
 export const files: FileService = {
   async share(file) {
     // The file stays until the next launch: a receiver may read it late.
@@ -79,20 +95,28 @@ export const files: FileService = {
   },
 
   async save(file) {
-    const sourceUris = [await writeToCache(file)];
+    const source = await writeToCache(file);
     const saved = await unlessCancelled(
       saveDocuments({
-        sourceUris,
+        sourceUris: [source],
         fileName: file.name,
         mimeType: file.mimeType,
         copy: true,
       }),
     );
-    // Android reports a failed copy in its answer, not by rejecting.
-    if (saved?.[0].error) {
-      throw new Error(saved[0].error);
+    if (!saved) {
+      return false;
     }
-    return saved !== null;
+    const [{uri, error}] = saved;
+    // Android reports a failed copy in its answer, not by rejecting.
+    if (error) {
+      throw new Error(error);
+    }
+    // iOS replaces the whole file itself, where the app may not read it.
+    if (Platform.OS === 'android') {
+      await ensureExactCopy(source, uri);
+    }
+    return true;
   },
 
   async pick() {
