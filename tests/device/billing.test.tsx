@@ -66,6 +66,58 @@ if (!isIos) {
     expect(has('Status: Not subscribed')).toBe(true);
   });
 
+  test('it takes three empty answers in a row to lock, however far apart', async () => {
+    const {phone, bridge} = await subscriber();
+    const states = [];
+    for (const purchases of [[], [], [paidUp(phone)], [], [], []]) {
+      bridge.purchases = purchases;
+      phone.now += 3 * DAY;
+      await launch(phone);
+      await wait(1000);
+      states.push(isOpen());
+    }
+    expect(states).toEqual([true, true, true, true, true, false]);
+  });
+
+  test('checks that overlap count as one empty answer', async () => {
+    const {phone, bridge} = await subscriber();
+    bridge.change([]);
+    bridge.change([]);
+    await wait();
+    phone.now += 3 * DAY;
+    await comeToForeground();
+    expect(isOpen()).toBe(true);
+  });
+
+  test('an empty answer does not reopen a cache that ran out long ago', async () => {
+    const {phone, bridge} = await subscriber();
+    bridge.purchases = [];
+    phone.now += 200 * DAY;
+    await launch(phone);
+    expect([
+      isOpen(),
+      has('Yearly…'),
+      shows('You seem to be offline…'),
+    ]).toEqual([false, true, false]);
+    await tap('Settings');
+    expect(has('Status: Not subscribed')).toBe(true);
+    bridge.purchases = [paidUp(phone)];
+    await tap('Restore');
+    expect(isOpen()).toBe(true);
+  });
+
+  test('an empty answer adds no time to a cache that is about to run out', async () => {
+    const {phone, bridge} = await subscriber();
+    bridge.purchases = [];
+    const states = [];
+    for (const passed of [33 * DAY, DAY]) {
+      phone.now += passed;
+      await comeToForeground();
+      states.push(isOpen());
+    }
+    expect(states).toEqual([true, false]);
+  });
+
   test('a suspended purchase locks at once', async () => {
     const {phone, bridge} = await subscriber();
     bridge.purchases = [{...paidUp(phone), isSuspended: true}];

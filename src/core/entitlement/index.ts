@@ -9,6 +9,7 @@ export const EntitlementCacheSchema = v.object({
   checkedAt: v.number(),
   /** When the shop first answered with nothing, since it last listed the subscription. */
   emptySince: orNull(v.number()),
+  emptyAnswersInARow: v.optional(v.number(), 0),
 });
 
 export type EntitlementCache = v.InferOutput<typeof EntitlementCacheSchema>;
@@ -49,8 +50,12 @@ export interface Plan {
 }
 
 const GRACE_PERIOD = 3 * DAY;
+const EMPTY_ANSWERS_TO_LAPSE = 3;
 
-/** What is cached after the shop's answer. */
+/**
+ * What is cached after the shop's answer. Until there have been enough empty
+ * ones, for long enough, they neither shorten nor lengthen a subscription.
+ */
 export function cacheAfter(
   cache: EntitlementCache | null,
   answer: Entitlement,
@@ -58,12 +63,23 @@ export function cacheAfter(
 ): EntitlementCache {
   if (answer.isEmptyAnswer && cache?.active) {
     const emptySince = cache.emptySince ?? now;
-    if (now - emptySince < GRACE_PERIOD) {
-      return {...cache, checkedAt: emptySince, emptySince};
+    const emptyAnswersInARow = cache.emptyAnswersInARow + 1;
+    if (
+      emptyAnswersInARow < EMPTY_ANSWERS_TO_LAPSE ||
+      now - emptySince < GRACE_PERIOD
+    ) {
+      return {...cache, emptySince, emptyAnswersInARow};
     }
   }
   const {active, productId, expiresAt} = answer;
-  return {active, productId, expiresAt, checkedAt: now, emptySince: null};
+  return {
+    active,
+    productId,
+    expiresAt,
+    checkedAt: now,
+    emptySince: null,
+    emptyAnswersInARow: 0,
+  };
 }
 
 /** Locked only because the shop has not answered since the subscription was due. */
