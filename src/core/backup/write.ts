@@ -2,13 +2,7 @@ import {CAREER_LISTS, type CareerList} from 'core/career/lists';
 import {FORMAT_VERSION, type Fields} from 'core/career/migrations';
 import type {Page, Paged} from 'core/paging';
 import type {Progressing} from 'core/progress';
-import {
-  BACKUP_FORMAT,
-  fieldsOf,
-  MAX_BACKUP_BYTES,
-  timeFieldsOf,
-  type BackedUp,
-} from './format';
+import {BACKUP_FORMAT, fieldsOf, timeFieldsOf, type BackedUp} from './format';
 import {splitToFit, type PageTexts} from './parts';
 
 const isoTime = (instant: number) => new Date(instant).toISOString();
@@ -42,7 +36,6 @@ function writeFile(texts: PageTexts, preferences: object, now: number) {
 export function* writeBackup(
   {career, preferences}: BackedUp,
   now: number,
-  maxBytes = MAX_BACKUP_BYTES,
 ): Progressing<string[]> {
   const pageCount = CAREER_LISTS.reduce(
     (count, list) => count + career[list].length,
@@ -58,7 +51,5 @@ export function* writeBackup(
       texts[list].push(writePage(list, page));
     }
   }
-  return splitToFit(texts, maxBytes).map(part =>
-    writeFile(part, preferences, now),
-  );
+  return splitToFit(texts).map(part => writeFile(part, preferences, now));
 }
