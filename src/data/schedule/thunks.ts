@@ -12,7 +12,7 @@ import {commit} from 'data/commit';
 import {reminderAccessRead, schedulingSettled} from 'data/device/slice';
 import {phoneNoted} from 'data/preferences/slice';
 import type {AppThunk, RootState} from 'data/store';
-import {inTime} from 'services/inTime';
+import {eachInTime, inTime} from 'services/inTime';
 import type {ReminderScheduler} from 'services/reminders/contract';
 
 const ANSWER_WITHIN_MS = 4000;
@@ -20,11 +20,6 @@ const ANSWER_WITHIN_MS = 4000;
 /** A scheduler that hangs must not hold up the next run. */
 const promptly = <Answer>(call: Promise<Answer>) =>
   inTime(call, ANSWER_WITHIN_MS);
-
-const anyFails = async (calls: Promise<unknown>[]) =>
-  (await Promise.allSettled(calls.map(promptly))).some(
-    ({status}) => status === 'rejected',
-  );
 
 const matchRemindersToEvents =
   (): AppThunk =>
@@ -41,25 +36,32 @@ const matchRemindersToEvents =
 
     const links = new Map(due.map(event => [event.id, reminderId(event)]));
     const kept = [...wanted, ...due].map(reminderId);
-    const isOneLeft = await anyFails(
-      pending.filter(id => !kept.includes(id)).map(id => reminders.cancel(id)),
+    const areAllCancelled = await eachInTime(
+      pending.filter(id => !kept.includes(id)),
+      id => reminders.cancel(id),
+      ANSWER_WITHIN_MS,
     );
     // All are set again, because the zone or the alarm permission may have changed.
-    const isOneMissing = await anyFails(
-      wanted.map(async event => {
-        const id = reminderId(event);
-        await reminders.schedule({
-          id,
-          at: reminderTime(event),
-          ...describeEvent(event),
-        });
-        links.set(event.id, id);
-      }),
+    const areAllSet = await eachInTime(
+      wanted,
+      async event => {
+        // It may have been deleted while it waited its turn.
+        if (findById(getState().career.leagueEvents, event.id)) {
+          const id = reminderId(event);
+          await reminders.schedule({
+            id,
+            at: reminderTime(event),
+            ...describeEvent(event),
+          });
+          links.set(event.id, id);
+        }
+      },
+      ANSWER_WITHIN_MS,
     );
     dispatch(remindersLinked(links));
     dispatch(
       schedulingSettled(
-        isOneMissing ? 'notSet' : isOneLeft ? 'notCancelled' : null,
+        !areAllSet ? 'notSet' : !areAllCancelled ? 'notCancelled' : null,
       ),
     );
   };
