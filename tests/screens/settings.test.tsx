@@ -130,7 +130,7 @@ describe('CSV', () => {
     phone.files.isDiskFull = true;
     await tap('Settings', 'Export CSV');
     expect(alerts()).toEqual([
-      'The file could not be written. Free some storage space and try again.',
+      'The file could not be written. Free some storage space, or choose another name or folder, and try again.',
     ]);
     phone.files.isDiskFull = false;
     await tap('Export CSV');

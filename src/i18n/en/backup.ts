@@ -1,9 +1,9 @@
 export const backup = {
   save: 'Save backup',
-  saveHint: 'Everything that you have logged, in one file',
+  saveHint: 'Everything that you have logged',
   saved: 'Backup saved.',
   share: 'Share backup',
-  shareHint: 'Sends the same file through another app',
+  shareHint: 'Sends the same backup through another app',
   last: 'Last backup',
   never: 'Never',
   needed: 'Some matches are in no backup yet.',

@@ -18,7 +18,7 @@ export const settings = {
   exportHint: 'Every match, for a spreadsheet',
   exportEmptyHint: 'Log a match first',
   exportFailed:
-    'The file could not be written. Free some storage space and try again.',
+    'The file could not be written. Free some storage space, or choose another name or folder, and try again.',
   working: 'Working…',
   deleteAll: 'Delete all data',
   deleteHint: 'Keeps your subscription',
