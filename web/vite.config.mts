@@ -1,7 +1,7 @@
 import {transformAsync} from '@babel/core';
 import {readdirSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig, normalizePath, type Plugin} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const pathTo = (relative: string) =>
@@ -10,11 +10,16 @@ const pathTo = (relative: string) =>
 const WORKLET_PACKAGES =
   /node_modules[\\/](react-native-(gesture-handler|reanimated|worklets|reorderable-list)|@gorhom)[\\/].*\.js$/;
 
-/** Animated libraries need their worklets compiled, in the dev server's pre-bundle too. */
+const OWN_SOURCE = `${normalizePath(pathTo('../src'))}/**/*.{ts,tsx}`;
+
+/**
+ * Animated libraries need their worklets compiled, in the dev server's
+ * pre-bundle too. Ours are compiled so that they behave as under Metro.
+ */
 const worklets = (): Plugin => ({
   name: 'worklets',
   transform: {
-    filter: {id: WORKLET_PACKAGES},
+    filter: {id: [WORKLET_PACKAGES, OWN_SOURCE]},
     async handler(source, filename) {
       const compiled = await transformAsync(source, {
         filename,

@@ -17,20 +17,21 @@ export const TouchedRowContext = createContext<(row: SwipedRow | null) => void>(
 );
 
 function createSwipe() {
-  let row: SwipedRow | null = null;
+  // An object, because the worklets plugin gives these callbacks a copy of a variable.
+  const touched: {row: SwipedRow | null} = {row: null};
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX(-SLOP)
     .failOffsetY([-SLOP, SLOP])
-    .onUpdate(({translationX}) => row?.onMove(-translationX))
+    .onUpdate(({translationX}) => touched.row?.onMove(-translationX))
     .onEnd(({translationX}, isFinished) =>
-      row?.onRelease(isFinished ? -translationX : 0),
+      touched.row?.onRelease(isFinished ? -translationX : 0),
     );
-  const onTouch = (touched: SwipedRow | null) => {
+  const onTouch = (row: SwipedRow | null) => {
     // A second finger ends the swipe, and must not leave its row open.
-    row?.onRelease(0);
-    row = touched;
+    touched.row?.onRelease(0);
+    touched.row = row;
   };
   return {gesture, onTouch};
 }

@@ -1,7 +1,8 @@
-import {use, useRef, useState, type ReactNode} from 'react';
+import {use, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
+import {createTapTimer} from 'components/Touchable/doubleTap';
 import {t} from 'i18n';
 import {colors, radii, spacing} from 'theme';
 import {TouchedRowContext} from './SwipeArea';
@@ -18,15 +19,21 @@ interface Props {
 export function SwipeToDelete({onDelete, children}: Props) {
   const onTouch = use(TouchedRowContext);
   const [distance, setDistance] = useState(0);
-  const isDragged = useRef(false);
+  // Timed, since no click may follow, and a screen reader's next one comes with no touch.
+  const [lastDrag] = useState(createTapTimer);
   const nameRow = () => {
-    isDragged.current = false;
+    let isDragged = false;
+    lastDrag.reset();
     onTouch({
       onMove(moved) {
-        isDragged.current = true;
+        isDragged = true;
         setDistance(Math.min(TRAVEL, Math.max(0, moved)));
       },
       onRelease(moved) {
+        if (isDragged) {
+          isDragged = false;
+          lastDrag.mark();
+        }
         setDistance(0);
         if (moved > TRAVEL / 2) {
           onDelete();
@@ -35,17 +42,12 @@ export function SwipeToDelete({onDelete, children}: Props) {
     });
     return false;
   };
-  const wasDragged = () => {
-    const was = isDragged.current;
-    isDragged.current = false;
-    return was;
-  };
   return (
     <View
       collapsable={false}
       onStartShouldSetResponderCapture={nameRow}
       style={distance > 0 && {transform: [{translateX: -distance}]}}>
-      {children(wasDragged)}
+      {children(lastDrag.isTooSoon)}
       {distance > 0 && (
         <View aria-hidden style={styles.action}>
           <Icon name="trash-can-outline" />
