@@ -19,7 +19,9 @@ interface DialogAction {
   onPress(): void;
 }
 
-interface Props {
+export interface DialogProps {
+  /** Names one of several steps, each of which starts at its top. */
+  step?: string;
   title: string;
   message?: string;
   actions: DialogAction[];
@@ -28,15 +30,19 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
+/**
+ * Open for as long as it is rendered. To move on, change its props: iOS may
+ * never show a modal that replaces another.
+ */
 export function Dialog({
+  step,
   title,
   message,
   actions,
   cancelLabel = t('common.cancel'),
   onCancel,
   children,
-}: Props) {
+}: DialogProps) {
   return (
     <Modal
       transparent
@@ -47,6 +53,7 @@ export function Dialog({
       <SafeAreaView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={layout.fill}>
           <ScrollView
+            key={step}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.centre}>
             <View style={styles.dialog} onAccessibilityEscape={onCancel}>
