@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {Hint} from 'components/Hint';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -29,15 +30,11 @@ export function Switch({label, note, isOn, onToggle}: Props) {
           size={42}
         />
       </Touchable>
-      {note && (
-        <Text face="caption" color="muted" style={styles.note}>
-          {note}
-        </Text>
-      )}
+      {note && <Hint text={note} style={styles.note} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: {marginTop: -10, pointerEvents: 'none'},
+  note: {marginTop: -10},
 });

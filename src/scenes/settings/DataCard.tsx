@@ -3,6 +3,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Figure} from 'components/Figure';
+import {Hint} from 'components/Hint';
 import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
 import {Meter} from 'components/Meter';
@@ -83,9 +84,7 @@ export function DataCard() {
               disabled={!onPress || progress !== null}
               onPress={onPress}
             />
-            <Text face="caption" color="muted" style={styles.hint}>
-              {t(hint)}
-            </Text>
+            <Hint text={t(hint)} style={styles.hint} />
           </View>
         ))}
       </View>
@@ -136,6 +135,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: spacing.xs,
     marginLeft: spacing.xl,
-    pointerEvents: 'none',
   },
 });
