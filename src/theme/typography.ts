@@ -3,6 +3,8 @@ import {textSize} from './textScale';
 
 const MAX_TEXT_SCALE = 2;
 
+export const SCORE_SIZE = 56;
+
 const face = (
   points: number,
   fontWeight: TextStyle['fontWeight'],
@@ -31,7 +33,7 @@ export const typography = {
   title: face(18, '800', 1.5),
   figure: face(28, '900', 1.4, tabular),
   tightScore: face(36, '900', 1, tabular),
-  score: face(56, '900', 1, tabular),
+  score: face(SCORE_SIZE, '900', 1, tabular),
   hero: face(72, '900', 1, tabular),
 };
 

@@ -2,6 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'components/Text';
 import {colors, radii, spacing} from 'theme';
 import {layout} from 'theme/layout';
+import {useTextScale} from 'theme/textScale';
+import {typography} from 'theme/typography';
+
+// Room for "100–109".
+const LABEL_WIDTH = 52;
 
 export interface Bar {
   label: string;
@@ -18,11 +23,16 @@ interface Props {
 /** Lying bars, so that each has room for its whole label on any screen. */
 export function BarChart({bars, description}: Props) {
   const highest = Math.max(1, ...bars.map(bar => bar.value));
+  const labelWidth =
+    LABEL_WIDTH * Math.min(useTextScale(), typography.gridLabel.maxScale);
   return (
     <View accessible role="img" aria-label={description} style={styles.chart}>
       {bars.map(({label, value, valueText, isGold}) => (
         <View key={label} style={layout.row}>
-          <Text face="gridLabel" color="muted" style={styles.label}>
+          <Text
+            face="gridLabel"
+            color="muted"
+            style={[styles.label, {width: labelWidth}]}>
             {label}
           </Text>
           <View
@@ -41,7 +51,7 @@ export function BarChart({bars, description}: Props) {
 
 const styles = StyleSheet.create({
   chart: {gap: spacing.xxs},
-  label: {width: 44, textAlign: 'right'},
+  label: {textAlign: 'right'},
   bar: {
     minWidth: 2,
     height: spacing.sm,

@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet} from 'react-native';
+import {MIN_TARGET} from 'theme';
 import type {FocusOnTapProps} from './props';
 
 /**
@@ -24,4 +25,6 @@ export function FocusOnTap({
   );
 }
 
-const styles = StyleSheet.create({row: {flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', minWidth: MIN_TARGET},
+});

@@ -5,11 +5,14 @@ import {ScorePanel} from 'components/ScorePanel';
 import {stepScore, typeScore} from 'core/entry/changes';
 import type {Score} from 'core/matches/match';
 import {t} from 'i18n';
+import {COLUMN_WIDTH, MIN_TARGET} from 'theme';
+import {sizeToFit} from 'theme/numerals';
+import {SCORE_SIZE} from 'theme/typography';
 import {styles} from './styles';
 import {useEntry, useEntryChange} from './useEntry';
 
-// Below this width, two full-size digits do not fit between the steppers.
-const ROOMY_WINDOW = 380;
+// What margins and borders take from a panel's half of the column.
+const MARGINS = 31;
 
 interface Props {
   side: keyof Score;
@@ -25,8 +28,9 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
     value: entry[side],
     isInvalid: Boolean(problem ?? (result && result.code !== 'winnerRequired')),
   }));
-  const isRoomy = useWindowDimensions().width >= ROOMY_WINDOW;
-  const fullSizeDigits = isWide ? 3 : isRoomy ? 2 : 1;
+  const half = Math.min(useWindowDimensions().width, COLUMN_WIDTH) / 2;
+  const room = half - MARGINS - (isWide ? 0 : 2 * MIN_TARGET);
+  const fontSize = Math.min(SCORE_SIZE, sizeToFit(value.length, room));
   const stepper = (step: 1 | -1) => (
     <IconButton
       repeats
@@ -45,13 +49,14 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
           {...NUMBER_INPUT}
           label={t(`form.${side}`)}
           placeholder="?"
-          face={value.length > fullSizeDigits ? 'tightScore' : 'score'}
+          face="score"
           value={value}
           isInvalid={isInvalid}
           onChangeText={text => onChange(typeScore({[side]: text}))}
           style={[
             styles.numeral,
             isWide ? styles.wideNumeral : styles.inlineNumeral,
+            {fontSize},
           ]}
         />
         {isWide && stepper(-1)}

@@ -10,13 +10,16 @@ import {boardOf, TARGET_OF} from 'core/scoreboard/board';
 import {t} from 'i18n';
 import {joinParts, scoreText} from 'i18n/describeMatch';
 import {layout} from 'theme/layout';
+import {sizeToFit} from 'theme/numerals';
 import {useEntry, useOpponent} from '../useEntry';
 import {styles} from './styles';
 import type {BoardActions} from './useScoreboard';
 
 const LARGEST_NUMERAL = 230;
-// A heavy digit is about this wide for its height.
-const DIGIT_WIDTH = 0.62;
+
+/** A low panel has the name beside the score, and a flat one no status line either. */
+const shapeFor = (height: number) =>
+  height >= 120 ? 'tall' : height >= 84 ? 'low' : 'flat';
 
 interface Props {
   side: Side;
@@ -39,7 +42,7 @@ function Numeral({
     height: 56,
   });
   const fontSize = Math.floor(
-    Math.min(LARGEST_NUMERAL, room.height, room.width / (digits * DIGIT_WIDTH)),
+    Math.min(LARGEST_NUMERAL, room.height, sizeToFit(digits, room.width)),
   );
   return (
     <View
@@ -47,6 +50,8 @@ function Numeral({
       onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
       <Text
         face="hero"
+        numberOfLines={1}
+        ellipsizeMode="clip"
         color={isDim ? 'muted' : 'text'}
         style={[
           styles.numeral,
@@ -80,6 +85,7 @@ const Panel = memo(({side, player, actions}: Props) => {
     };
   });
   const {rules, own, isOver, target, isOnHill, rackButton} = view;
+  const [shape, setShape] = useState<ReturnType<typeof shapeFor>>('tall');
   const inPoints = rules.scoreUnit === 'points';
   const rackLabel = t(`board.${side}Rack`, {row: t(`racks.${rules.rowUnit}`)});
   const onRack = () => actions.onTap({kind: 'rack', side});
@@ -91,38 +97,51 @@ const Panel = memo(({side, player, actions}: Props) => {
 
   return (
     <View style={styles.side}>
-      <View style={layout.fill}>
+      <View
+        style={layout.fill}
+        onLayout={({nativeEvent}) =>
+          setShape(shapeFor(nativeEvent.layout.height))
+        }>
         <Touchable
           label={`${inPoints ? t(`board.${side}Points`) : rackLabel}: ${joinParts(`${player} ${own}`, status)}`}
           disabled={isOver}
-          style={[styles.panel, view.lead > 0 && styles.leading]}
+          style={[
+            styles.panel,
+            styles[`${shape}Panel`],
+            view.lead > 0 && styles.leading,
+          ]}
           disabledStyle={null}
           onPress={inPoints ? () => actions.onOpen(side) : onRack}>
-          <Text face="boardLabel" numberOfLines={1} style={styles.player}>
+          <Text
+            face="boardLabel"
+            numberOfLines={1}
+            style={shape === 'tall' ? styles.player : styles.playerBeside}>
             {player}
           </Text>
           <Numeral value={own} digits={view.digits} isDim={view.lead < 0} />
         </Touchable>
-        <View style={styles.status}>
-          <Text
-            aria-hidden
-            face="gridLabel"
-            color={isOnHill ? 'gold' : 'muted'}
-            numberOfLines={1}>
-            {status || (!isOver && hint)}
-          </Text>
-          {view.isBreaking && (
-            <View
-              accessible
-              role="group"
-              aria-label={t('board.breakingIs', {player})}
-              style={styles.breaking}>
-              <Text face="disc" color="onBright">
-                {t('board.breaking')}
-              </Text>
-            </View>
-          )}
-        </View>
+        {shape !== 'flat' && (
+          <View style={styles.status}>
+            <Text
+              aria-hidden
+              face="gridLabel"
+              color={isOnHill ? 'gold' : 'muted'}
+              numberOfLines={1}>
+              {status || (!isOver && hint)}
+            </Text>
+            {view.isBreaking && (
+              <View
+                accessible
+                role="group"
+                aria-label={t('board.breakingIs', {player})}
+                style={styles.breaking}>
+                <Text face="disc" color="onBright">
+                  {t('board.breaking')}
+                </Text>
+              </View>
+            )}
+          </View>
+        )}
       </View>
       {rackButton && (
         <Chip

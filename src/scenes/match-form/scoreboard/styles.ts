@@ -5,6 +5,9 @@ import {layout} from 'theme/layout';
 export const DISC_GAP = 2;
 
 const GAP = 6;
+const STATUS_HEIGHT = 44;
+
+const sideBySide = {flexDirection: 'row', paddingLeft: spacing.sm} as const;
 
 const key = {
   ...layout.centered,
@@ -15,7 +18,13 @@ const key = {
 } as const;
 
 export const styles = StyleSheet.create({
-  board: {flex: 1, gap: GAP, padding: spacing.sm, paddingTop: spacing.xs},
+  board: {
+    flex: 1,
+    gap: GAP,
+    padding: spacing.sm,
+    paddingTop: GAP,
+    paddingBottom: spacing.xs,
+  },
   row: {flexDirection: 'row', gap: GAP},
   details: {flexGrow: 0, borderWidth: 0},
   fixed: {flexGrow: 0},
@@ -25,14 +34,17 @@ export const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     padding: GAP,
-    paddingBottom: 44,
     borderRadius: radii.xl,
     borderWidth: 2,
     borderColor: colors.track,
     backgroundColor: colors.sunken,
   },
+  tallPanel: {paddingBottom: STATUS_HEIGHT},
+  lowPanel: {...sideBySide, paddingBottom: STATUS_HEIGHT},
+  flatPanel: sideBySide,
   leading: {borderColor: colors.redText},
   player: {maxWidth: '100%'},
+  playerBeside: {maxWidth: '50%'},
   numeralRoom: {...layout.centered, flex: 1, alignSelf: 'stretch'},
   // Out of the flow, so that its size cannot change the room that sets it.
   numeral: {position: 'absolute', includeFontPadding: false},
