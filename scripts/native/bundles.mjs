@@ -1,4 +1,4 @@
-import {reactNative, read, run} from './project.mjs';
+import {bundleRelease, read, run} from './project.mjs';
 
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
@@ -9,12 +9,9 @@ const HERMESC = {
 export function* bundles(scratch) {
   for (const platform of ['android', 'ios']) {
     const bundle = `${scratch}/${platform}.js`;
-    reactNative(
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--entry-file=index.js',
-      `--bundle-output=${bundle}`,
+    bundleRelease(
+      platform,
+      bundle,
       `--sourcemap-output=${bundle}.map`,
       `--assets-dest=${scratch}/${platform}-assets`,
     );

@@ -35,3 +35,13 @@ export const run = (program, args) =>
 
 export const reactNative = (...args) =>
   run(process.execPath, ['node_modules/react-native/cli.js', ...args]);
+
+export const bundleRelease = (platform, output, ...options) =>
+  reactNative(
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--entry-file=index.js',
+    `--bundle-output=${output}`,
+    ...options,
+  );

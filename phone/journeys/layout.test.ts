@@ -1,0 +1,110 @@
+import {SMALL, USUAL} from '../models';
+import {
+  LONG_NAME,
+  makeSeason,
+  phoneWith,
+  startBoard,
+  subscribedPhone,
+} from './steps';
+
+const MODELS = [SMALL, USUAL].flatMap(model =>
+  [1, 2].map(textScale => ({...model, textScale})),
+);
+
+const RACK = 'Rack to me…';
+const points = (side, count) => [
+  `Points to ${side}…`,
+  ...count,
+  `Add ${count}`,
+];
+const SKILL_LEVELS = ['APA skill levels', 'My level 5', 'Opponent level 6'];
+
+// A discipline and format, and the taps that play it.
+const BOARDS = [
+  [
+    ['9-ball', 'Race to 3'],
+    [
+      'I break',
+      'Run: 0',
+      'Run of 5',
+      RACK,
+      'Correct the racks…',
+      'Close',
+      RACK,
+      RACK,
+    ],
+  ],
+  [['8-ball', 'No race'], Array(10).fill(RACK)],
+  [['10-ball', 'No race'], ['Break-and-run']],
+  [['One pocket', 'No race'], [RACK]],
+  [['Bank pool', 'No race'], [RACK]],
+  [
+    ['Snooker', 'No race'],
+    ['Run, your break…', ...'147', 'Set to 147', 'Frame to me…'],
+  ],
+  [
+    ['Straight pool', 'Race to 100'],
+    [...points('me', '12'), ...points('opponent', '100')],
+  ],
+  [
+    ['9-ball', ...SKILL_LEVELS],
+    ['I break', ...points('me', '12'), RACK, ...points('me', '26')],
+  ],
+];
+
+describe.each(MODELS)('$width×$height, text ×$textScale', model => {
+  /** Checks the screen as it is, and after each tap. */
+  async function faultsAlong(phone, ...taps) {
+    const faults = phone.layoutFaults();
+    for (const name of taps) {
+      await phone.tap(name);
+      faults.push(...phone.layoutFaults());
+    }
+    return [...new Set(faults)];
+  }
+
+  test('Home, Records and Settings', async () => {
+    const phone = await phoneWith(makeSeason(), model);
+    expect(
+      await faultsAlong(
+        phone,
+        'Records',
+        '9-ball',
+        'Snooker',
+        'Straight pool',
+        'Back',
+        'Settings',
+      ),
+    ).toEqual([]);
+  });
+
+  test('the match form', async () => {
+    const phone = await phoneWith(makeSeason(), model);
+    await phone.tap('Log match');
+    const taps = [
+      ['9-ball', 'Search rivals', LONG_NAME, 'Race to 7', 'Won 7–5'],
+      ['Racks…', 'Rack 1 run', 'Run of 4', 'Edit rack 5'],
+      ['Handicap', ...SKILL_LEVELS, 'Forfeit', 'Straight pool', 'Race to 100'],
+    ];
+    expect(await faultsAlong(phone, ...taps.flat())).toEqual([]);
+  });
+
+  test.each([
+    ['9-ball', '12', '10'],
+    ['9-ball', '120', '100'],
+    ['Straight pool', '9999', '1000'],
+  ])('a typed %s score of %s–%s', async (discipline, mine, theirs) => {
+    const phone = await subscribedPhone(model);
+    await phone.tap('Log match', discipline, 'Solo', 'No race');
+    await phone.type('My score', mine);
+    await phone.type('Opponent score', theirs);
+    await phone.pressReturn();
+    expect(await faultsAlong(phone, 'Save…', 'Done', 'Matches')).toEqual([]);
+  });
+
+  test.each(BOARDS)('the board for %j', async (format, taps) => {
+    const phone = await subscribedPhone(model);
+    await startBoard(phone, ...format);
+    expect(await faultsAlong(phone, ...taps)).toEqual([]);
+  });
+});
