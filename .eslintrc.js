@@ -73,7 +73,10 @@ module.exports = {
       files: ['*.mjs'],
       parserOptions: {sourceType: 'module', ecmaVersion: 2022},
     },
-    {files: ['tests/**', 'phone/**'], env: {jest: true, node: true, es2021: true}},
+    {
+      files: ['tests/**', 'phone/**'],
+      env: {jest: true, node: true, es2021: true},
+    },
     {
       files: ['e2e/**', 'scripts/**', 'bench/**'],
       env: {browser: true, node: true, es2021: true},
