@@ -44,7 +44,7 @@ export const styles = StyleSheet.create({
   flatPanel: sideBySide,
   leading: {borderColor: colors.redText},
   player: {maxWidth: '100%'},
-  playerBeside: {maxWidth: '50%'},
+  playerBeside: {width: '50%'},
   numeralRoom: {...layout.centered, flex: 1, alignSelf: 'stretch'},
   // Out of the flow, so that its size cannot change the room that sets it.
   numeral: {position: 'absolute', includeFontPadding: false},
