@@ -11,4 +11,6 @@ module.exports = {
     globals: {platform},
   })),
   testTimeout: 180000,
+  // Each launch is a whole engine, which Node is slow to free.
+  workerIdleMemoryLimit: '400MB',
 };

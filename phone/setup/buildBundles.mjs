@@ -21,8 +21,7 @@ export default function buildBundles() {
     if (changedAt(bundle) <= lastChange) {
       const startedAt = new Date();
       mkdirSync(dirname(bundle), {recursive: true});
-      // Neither phone's build minifies a bundle that Hermes will compile.
-      bundleRelease(name, bundle, '--minify=false');
+      bundleRelease(name, bundle);
       // An edit made during the build must count as newer.
       utimesSync(bundle, startedAt, startedAt);
     }

@@ -41,6 +41,8 @@ export const bundleRelease = (platform, output, ...options) =>
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Neither phone's build minifies a bundle that Hermes will compile.
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${output}`,
     ...options,
