@@ -13,6 +13,44 @@ const layers = {
   scenes: [...shared, 'features'],
 };
 
+// Each part of the core may import only those before it.
+const coreOrder = [
+  'memo.ts',
+  'progress.ts',
+  'time',
+  'paging',
+  'input',
+  'fields.ts',
+  'entitlement',
+  'drills',
+  'rivals',
+  'matches',
+  'stats',
+  'search',
+  'records',
+  'csv',
+  'preferences',
+  'entry',
+  'scoreboard',
+  'draft',
+  'schedule',
+  'career',
+  'backup',
+];
+
+const zones = [
+  ...Object.entries(layers).map(([layer, allowed]) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: [layer, ...allowed].map(folder => `./${folder}`),
+  })),
+  ...coreOrder.map((part, place) => ({
+    target: `./src/core/${part}`,
+    from: './src/core',
+    except: coreOrder.slice(0, place + 1).map(earlier => `./${earlier}`),
+  })),
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -34,16 +72,7 @@ module.exports = {
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         'import/no-cycle': ['error', {ignoreExternal: true}],
-        'import/no-restricted-paths': [
-          'error',
-          {
-            zones: Object.entries(layers).map(([layer, allowed]) => ({
-              target: `./src/${layer}`,
-              from: './src',
-              except: [layer, ...allowed].map(folder => `./${folder}`),
-            })),
-          },
-        ],
+        'import/no-restricted-paths': ['error', {zones}],
       },
     },
     {

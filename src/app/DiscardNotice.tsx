@@ -18,7 +18,7 @@ export function DiscardNotice() {
       <Banner isAboveScreens>
         <View style={layout.row}>
           <Text face="boardLabel" numberOfLines={2} style={layout.fill}>
-            {t('home.draftDiscarded', {match: describeDraft(draft)})}
+            {t('home.draftDiscarded', {match: describeDraft(draft.entry)})}
           </Text>
           <Announcement text={t('home.canUndoDiscard')} />
           <View>

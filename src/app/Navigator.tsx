@@ -12,6 +12,7 @@ import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {selectIsUnlocked} from 'data/subscription/thunks';
 import {PaywallScene} from 'features/subscription/Paywall';
 import type {Routes} from 'navigation';
+import {BreaksScene} from 'scenes/breaks';
 import {DrillDetailScene} from 'scenes/drill-detail';
 import {DrillFormScene} from 'scenes/drill-form';
 import {EventFormScene} from 'scenes/event-form';
@@ -75,6 +76,7 @@ export function Navigator() {
             <Stack.Screen name="MatchForm" component={MatchFormScene} />
             <Stack.Screen name="MatchDetail" component={MatchDetailScene} />
             <Stack.Screen name="Records" component={RecordsScene} />
+            <Stack.Screen name="Breaks" component={BreaksScene} />
             <Stack.Screen name="RivalDetail" component={RivalDetailScene} />
             <Stack.Screen name="RivalForm" component={RivalFormScene} />
             <Stack.Screen name="DrillDetail" component={DrillDetailScene} />

@@ -1,4 +1,3 @@
-import {FORMAT_VERSION} from 'core/career/migrations';
 import {repairCareer, type PlaceholderNames} from 'core/career/repair';
 import type {Services} from 'services';
 import {NewerStorageError} from './storage/format';
@@ -38,9 +37,7 @@ async function open(
   state: Persisted,
   findDamage: () => Promise<OpeningFault | null>,
 ): Promise<Opening> {
-  const isStored =
-    !isDamaged(loaded) &&
-    (loaded.manifest?.version ?? FORMAT_VERSION) === FORMAT_VERSION;
+  const isStored = !isDamaged(loaded);
   const {store, start} = await createStore(services, loaded, state, isStored);
   async function verify() {
     await letScreenDraw();

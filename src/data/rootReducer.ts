@@ -1,6 +1,6 @@
 import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
-import {followCareer} from 'core/entry/drafts';
-import type {MatchEntry} from 'core/entry/matchEntry';
+import {followCareer} from 'core/career/followCareer';
+import type {Draft} from 'core/draft';
 import {careerSlice} from './career/slice';
 import {deviceSlice} from './device/slice';
 import {discardedDraftSlice, draftsSlice} from './drafts/slice';
@@ -29,7 +29,7 @@ export function rootReducer(
   if (!before || before.career === state.career) {
     return state;
   }
-  const follow = (draft: MatchEntry) =>
+  const follow = (draft: Draft) =>
     followCareer(draft, before.career, state.career);
   return {
     ...state,

@@ -36,7 +36,7 @@ export type ReduxStore = Awaited<ReturnType<typeof createStore>>['store'];
 
 /**
  * Nothing is written until `start`. `state` is what the load found, and
- * `isStored` is false if it has been migrated or mended since.
+ * `isStored` is false if it has been mended since.
  */
 export async function createStore(
   services: Services,

@@ -1,5 +1,5 @@
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {scoreOf} from 'core/entry/readEntry';
+import {scoreOf} from 'core/entry/score';
 import {formatDateTime} from './dates';
 import {disciplineName, joinParts, scoreText} from './describeMatch';
 

@@ -11,13 +11,13 @@ import type {LeagueEvent} from 'core/schedule/event';
 import {winRate, type WinLoss} from 'core/stats/rates';
 import {t} from '.';
 import {formatDateTime} from './dates';
-import {formatNumber} from './numbers';
+import {formatNumber, signed} from './numbers';
 
 export const disciplineName = (discipline: Discipline) =>
   t(`disciplines.${discipline}`);
 
 export const scoreText = ({myScore, oppScore}: Score) =>
-  `${myScore}–${oppScore}`;
+  `${signed(myScore)}–${signed(oppScore)}`;
 
 export const resultText = (result: Result, score: Score) =>
   t(`match.${result}Score`, {score: scoreText(score)});

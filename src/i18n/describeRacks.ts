@@ -1,6 +1,11 @@
+import type {Refusal} from 'core/draft/actions';
+import {pointsText} from 'core/entry/rowEntry';
+import type {Concern} from 'core/entry/saveConcerns';
 import {RULES, type DisciplineRules} from 'core/matches/disciplines';
-import type {RackTotals} from 'core/matches/rackTotals';
-import type {Warning} from 'core/matches/warnings';
+import {sumRacks, type RackTotals} from 'core/matches/rackTotals';
+import type {Inning, Play, Row, Turn} from 'core/matches/rows';
+import type {Side} from 'core/matches/sides';
+import type {Step} from 'core/matches/timeline';
 import {percentOf, type Rate} from 'core/records/breakAndRunRate';
 import type {Overview} from 'core/stats/overview';
 import {t} from '.';
@@ -30,12 +35,14 @@ export const amountInRows = (
 ) => t('racks.countInRows', {amount, rows: rowCount(rows, rules)});
 
 export const describeWarning = (
-  {code, values}: Warning,
+  {code, index = 0, values}: Refusal | Concern,
   rules: DisciplineRules,
 ) =>
-  t(`racks.${code}`, {
+  t(`warnings.${code}`, {
     ...values,
     row: rowWord(rules),
+    place: rowPlace(rules, index),
+    Place: rowName(rules, index),
     run: t(`racks.${rules.runWord}Column`).toLowerCase(),
   });
 
@@ -48,6 +55,18 @@ export const perBreakText = ({breakAndRuns, chances}: Rate) =>
     rows: t('racks.breakCount', {count: chances}),
   });
 
+export const controlText = (
+  play: Pick<Play, 'safetiesAttempted' | 'safetiesSuccessful' | 'fouls'>,
+) =>
+  joinParts(
+    play.safetiesAttempted > 0 &&
+      t('racks.safetiesSummary', {
+        made: play.safetiesSuccessful,
+        attempted: play.safetiesAttempted,
+      }),
+    play.fouls > 0 && t('racks.foulsSummary', {count: play.fouls}),
+  );
+
 export const summariseRacks = (
   totals: RackTotals,
   {runWord}: DisciplineRules,
@@ -55,13 +74,63 @@ export const summariseRacks = (
   joinParts(
     totals.breakAndRuns > 0 && t('match.breakAndRunsShort', {...totals}),
     totals.highRun > 0 && t(`racks.${runWord}Summary`, {run: totals.highRun}),
-    totals.safetiesAttempted > 0 &&
-      t('racks.safetiesSummary', {
-        made: totals.safetiesSuccessful,
-        attempted: totals.safetiesAttempted,
-      }),
-    totals.fouls > 0 && t('racks.foulsSummary', {count: totals.fouls}),
+    controlText(totals),
   );
+
+/** "won", or how the rack was won. */
+export const outcomeText = (row: Row, winner: Side | null) =>
+  winner &&
+  joinParts(
+    t(`racks.${winner}Outcome`),
+    row.kind === 'rack' &&
+      row.finish &&
+      !row.breakAndRun &&
+      t(`finishes.${winner}_${row.finish}`).toLowerCase(),
+  );
+
+const turnText = (side: Side, {run, end}: Turn) =>
+  t(`straight.${side}Turn`, {
+    turn: end ? `${run}, ${t(`straight.${end}`).toLowerCase()}` : run,
+  });
+
+/** "them 4, miss · you 14, safety" */
+export const inningText = ({opponentTurns, highRun: run, end}: Inning) =>
+  joinParts(
+    ...opponentTurns.map(turn => turnText('opponent', turn)),
+    (run > 0 || end) && turnText('me', {run, end}),
+  );
+
+/** All that is known of one row. */
+export function stepText({row, winner, breaker}: Step, rules: DisciplineRules) {
+  const summary = summariseRacks(sumRacks([row]), rules);
+  switch (row.kind) {
+    case 'rack':
+      return joinParts(
+        pointsText(row.points),
+        summary,
+        outcomeText(row, winner),
+        breaker && t(`racks.${breaker}Broke`),
+        row.breakShot && t(`finishes.${row.breakShot}`).toLowerCase(),
+      );
+    case 'frame':
+      return joinParts(
+        pointsText(row.points),
+        row.runs.length > 0 &&
+          t('snooker.breaks', {
+            count: row.runs.length,
+            runs: row.runs.join(', '),
+          }),
+        row.breakAndRun && t('racks.breakAndRunMark'),
+        row.opponentRun > 0 && t('snooker.theirRun', {run: row.opponentRun}),
+        controlText(row),
+        outcomeText(row, winner),
+      );
+    case 'inning':
+      return row.end || row.opponentTurns.length > 0
+        ? inningText(row)
+        : summary;
+  }
+}
 
 /** "points · Snooker" */
 export const bestRunUnit = (best: Overview['bestRun']) =>

@@ -3,7 +3,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import {useNavigation} from '@react-navigation/native';
-import type {MatchEntry} from 'core/entry/matchEntry';
+import type {Prefilled} from 'core/draft';
+import type {Discipline} from 'core/matches/disciplines';
 
 export type Routes = {
   Tabs: undefined;
@@ -11,10 +12,11 @@ export type Routes = {
   MatchForm: {
     matchId?: string;
     draftId?: string;
-    prefilled?: Partial<MatchEntry>;
+    prefilled?: Prefilled;
   };
   MatchDetail: {id: string; isJustLogged?: boolean};
   Records: undefined;
+  Breaks: {discipline: Discipline; least: number};
   RivalDetail: {id: string};
   RivalForm: {id?: string; startsInNotes?: boolean};
   DrillDetail: {id: string};

@@ -41,6 +41,7 @@ export const ballColors = [
 
 export const glows = {
   soft: '0 4px 14px rgba(255, 20, 20, 0.22)',
+  ball: 'inset 0 -4px 8px rgba(0, 0, 0, 0.25)',
   halo: '0 0 16px rgba(255, 20, 20, 0.45)',
 } as const;
 
@@ -58,3 +59,14 @@ export const spacing = {
 
 export const MIN_TARGET = 44;
 export const COLUMN_WIDTH = 520;
+
+/** Each ball's colour, and the colour of the value written on it. */
+export const snookerBalls = {
+  red: {fill: colors.red, ink: 'text'},
+  yellow: {fill: '#F5C518', ink: 'onBright'},
+  green: {fill: '#0B7A3B', ink: 'text'},
+  brown: {fill: '#7A4A1E', ink: 'text'},
+  blue: {fill: '#1558C8', ink: 'text'},
+  pink: {fill: '#F59BC1', ink: 'onBright'},
+  black: {fill: '#111111', ink: 'text'},
+} as const;

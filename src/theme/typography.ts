@@ -21,6 +21,7 @@ const tabular: TextStyle = {fontVariant: ['tabular-nums']};
 export const typography = {
   eyebrow: face(11, '800', 2, {letterSpacing: 1.2, textTransform: 'uppercase'}),
   gridLabel: face(11, '600', 1.3),
+  keyLabel: face(11, '700', 1.1),
   disc: face(12, '900', 1),
   caption: face(13, '400'),
   prose: face(16, '400'),
@@ -29,6 +30,7 @@ export const typography = {
   strong: face(16, '700'),
   badge: face(14, '900', 1.3),
   cell: face(16, '800', 1.4, tabular),
+  key: face(17, '900', 1, tabular),
   boardLabel: face(14, '700', 1.2),
   title: face(18, '800', 1.5),
   figure: face(28, '900', 1.4, tabular),

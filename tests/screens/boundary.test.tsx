@@ -1,7 +1,7 @@
-import {rankRivals} from 'core/rivals/standings';
+import {rankRivals} from 'core/stats/standings';
 import {has, launch, shows, tab, tap} from '../support/app';
 
-jest.mock('core/rivals/standings', () => ({rankRivals: jest.fn()}));
+jest.mock('core/stats/standings', () => ({rankRivals: jest.fn()}));
 
 test('a fault in one scene leaves the others working, and can be tried again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -1,5 +1,10 @@
 import {useContext, useEffect, useRef, useState} from 'react';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {RevealContext} from 'components/ScrollArea/useReveal';
 import {colors, MIN_TARGET, radii, spacing} from 'theme';
 import {typography, type Typeface} from 'theme/typography';
@@ -18,6 +23,16 @@ export const NUMBER_INPUT = {
   limit: 10,
   inputMode: 'numeric',
   returnKeyType: 'done',
+  selectTextOnFocus: true,
+} as const;
+
+/** Several numbers. The iPhone's number pad has no key to part them with. */
+export const NUMBERS_INPUT = {
+  limit: 400,
+  keyboardType:
+    Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
+  returnKeyType: 'done',
+  autoCorrect: false,
   selectTextOnFocus: true,
 } as const;
 

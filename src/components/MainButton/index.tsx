@@ -3,22 +3,31 @@ import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors, glows, radii, spacing} from 'theme';
+import type {Typeface} from 'theme/typography';
 import {useTitleFace} from 'theme/useTitleFace';
 import {Backdrop} from './Backdrop';
 
-interface Props extends TouchableProps {
+export interface MainButtonProps extends TouchableProps {
   icon?: IconName;
   isBusy?: boolean;
+  /** By default, the largest that its label fits in. */
+  face?: Typeface;
 }
 
-export function MainButton({icon, isBusy, style, ...rest}: Props) {
-  const face = useTitleFace(rest.label);
+export function MainButton({
+  icon,
+  isBusy,
+  face,
+  style,
+  ...rest
+}: MainButtonProps) {
+  const fitting = useTitleFace(rest.label);
   return (
     <Touchable style={[styles.button, style]} aria-busy={isBusy} {...rest}>
       <Backdrop />
       {isBusy && <ActivityIndicator aria-hidden color={colors.gold} />}
       {icon && <Icon name={icon} color="gold" size={22} />}
-      <Text face={face} color="gold" style={styles.text}>
+      <Text face={face ?? fitting} color="gold" style={styles.text}>
         {rest.label}
       </Text>
     </Touchable>

@@ -1,23 +1,28 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'components/Text';
-import {colors, radii, spacing} from 'theme';
+import {colors, radii, spacing, type Color} from 'theme';
 
 interface Props {
   player: string;
-  isLeading: boolean;
+  outline?: Color;
   /** Makes the panel one spoken item, for a score that is only read. */
   label?: string;
   children: ReactNode;
 }
 
-export function ScorePanel({player, isLeading, label, children}: Props) {
+export function ScorePanel({
+  player,
+  outline = 'track',
+  label,
+  children,
+}: Props) {
   return (
     <View
       accessible={label !== undefined}
       role={label === undefined ? undefined : 'group'}
       aria-label={label}
-      style={[styles.panel, isLeading && styles.leading]}>
+      style={[styles.panel, {borderColor: colors[outline]}]}>
       <Text face="label" numberOfLines={1} style={styles.player}>
         {player}
       </Text>
@@ -33,9 +38,7 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderColor: colors.track,
     backgroundColor: colors.sunken,
   },
-  leading: {borderColor: colors.redText},
   player: {maxWidth: '100%', paddingHorizontal: spacing.xxs},
 });

@@ -1,4 +1,4 @@
-import {instant} from 'core/career/fields';
+import {instant} from 'core/fields';
 import {
   SCHEMAS,
   type Career,

@@ -1,4 +1,4 @@
-import type {Stamped} from 'core/career/fields';
+import type {Stamped} from 'core/fields';
 import {
   highestScore,
   MAX_DESCRIPTION,

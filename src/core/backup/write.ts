@@ -1,5 +1,6 @@
 import {CAREER_LISTS, type CareerList} from 'core/career/lists';
 import {FORMAT_VERSION, type Fields} from 'core/career/migrations';
+import type {Match} from 'core/matches/match';
 import type {Page, Paged} from 'core/paging';
 import type {Progressing} from 'core/progress';
 import {BACKUP_FORMAT, fieldsOf, timeFieldsOf, type BackedUp} from './format';
@@ -16,6 +17,13 @@ function writePage(list: CareerList, page: Page<Fields>) {
     timeFields.forEach(
       field => (written[field] = isoTime(record[field] as number)),
     );
+    if (list === 'matches') {
+      // A row's kind follows from the discipline.
+      written.racks = (record as Match).racks.map(row => ({
+        ...row,
+        kind: undefined,
+      }));
+    }
     return JSON.stringify(written);
   });
   return lines.join(',\n');

@@ -1,11 +1,11 @@
-import type {MatchEntry} from 'core/entry/matchEntry';
-import {toMatch} from 'core/entry/readEntry';
+import type {Draft} from 'core/draft';
+import {chosenRival} from 'core/entry/opponentChoice';
+import {toMatch} from 'core/entry/toMatch';
 import {joinNotes} from 'core/input/notes';
 import type {Match} from 'core/matches/match';
-import {findById, removeById, revise, type Paged} from 'core/paging';
+import {findById, removeById, revise} from 'core/paging';
 import {
   cleanRival,
-  findByName,
   newRival,
   type Opponent,
   type RivalEntry,
@@ -15,23 +15,15 @@ import type {Career} from './lists';
 import {saveRecord} from './saveRecord';
 
 export interface Saving {
-  entry: MatchEntry;
+  draft: Draft;
   now: number;
   /** Used only if the entry names a rival who does not exist yet. */
   newRivalId: string;
 }
 
-export const chosenRival = (
-  opponents: Paged<Opponent>,
-  choice: MatchEntry['opponent'],
-) =>
-  choice?.kind === 'rival'
-    ? (findById(opponents, choice.id) ?? findByName(opponents, choice.name))
-    : undefined;
-
 export function saveMatch(
   career: Career,
-  {entry, now, newRivalId}: Saving,
+  {draft: {id, eventId, entry}, now, newRivalId}: Saving,
 ): Career {
   let opponentId = chosenRival(career.opponents, entry.opponent)?.id ?? null;
   let saved = career;
@@ -40,10 +32,11 @@ export function saveMatch(
     const rival = cleanRival(newRival(opponentId, entry.opponent.name));
     saved = saveRecord(saved, 'opponents', rival, now);
   }
+  const content = toMatch(entry, findById(career.matches, id));
   return {
-    ...saveRecord(saved, 'matches', toMatch(entry, opponentId), now),
+    ...saveRecord(saved, 'matches', {...content, id, opponentId}, now),
     leagueEvents: revise(career.leagueEvents, event =>
-      event.id === entry.eventId ? {...event, loggedMatchId: entry.id} : event,
+      event.id === eventId ? {...event, loggedMatchId: id} : event,
     ),
   };
 }

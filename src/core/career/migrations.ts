@@ -1,14 +1,15 @@
 import * as v from 'valibot';
+import {DraftSchema} from 'core/draft';
 import {EntitlementCacheSchema} from 'core/entitlement';
-import {MatchEntrySchema} from 'core/entry/matchEntry';
 import {PreferencesSchema} from 'core/preferences';
 import {SCHEMAS} from './lists';
 import {PLACEHOLDER_TIME} from './repair';
+import {fromSecondDraft} from './secondDraft';
 
 /** Every kind of record that is stored or backed up. */
 export const STORED_SCHEMAS = {
   ...SCHEMAS,
-  drafts: MatchEntrySchema,
+  drafts: DraftSchema,
   preferences: PreferencesSchema,
   entitlement: EntitlementCacheSchema,
 };
@@ -41,10 +42,14 @@ const MIGRATIONS: Migration[] = [
         ? {...preferences, chosenAt: {countsSolo: 0}}
         : preferences,
   },
+  {drafts: draft => fromSecondDraft(draft) ?? draft},
 ];
 
 /** The version of both storage and backup files. */
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+export const needsMigration = (list: StoredList, version: number) =>
+  MIGRATIONS.slice(version - 1).some(step => list in step);
 
 /** Reads a record that was written at `version` as today's. */
 export const readRecord = <List extends StoredList>(

@@ -1,7 +1,7 @@
 import {dequal} from 'dequal';
 import {memoByReference} from 'core/memo';
 import {findById, insert, removeById, type Page, type Paged} from 'core/paging';
-import {timeAfter, type Stamped, type Unstamped} from './fields';
+import {timeAfter, type Stamped, type Unstamped} from 'core/fields';
 import {
   CAREER_LISTS,
   ORDERS,

@@ -1,5 +1,5 @@
 import type {Match} from 'core/matches/match';
-import {sumRacks, type RackTotals} from 'core/matches/rackTotals';
+import {totalsOf} from 'core/matches/rackTotals';
 import type {Paged} from 'core/paging';
 import type {Progressing} from 'core/progress';
 import {DAY, HOUR, MINUTE} from 'core/time';
@@ -47,10 +47,9 @@ function createDateCell() {
 
 type OpponentLabel = (match: Match) => string;
 
-/** A match without racks has no totals. */
 type Cell = (
   match: Match,
-  totals?: RackTotals,
+  totals: Match['totals'],
 ) => string | number | boolean | null | undefined;
 
 /** By heading, in the file's order. */
@@ -87,7 +86,7 @@ export function* writeCsv(
   const columns = createColumns(opponentLabel);
   const cells = Object.values(columns);
   function row(match: Match) {
-    const totals = match.racks.length > 0 ? sumRacks(match.racks) : undefined;
+    const totals = totalsOf(match);
     return line(cells.map(cell => cell(match, totals)));
   }
 

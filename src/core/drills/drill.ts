@@ -5,7 +5,7 @@ import {
   mergedIds,
   optionalStamps,
   type Unstamped,
-} from 'core/career/fields';
+} from 'core/fields';
 import {
   checkDate,
   checkLength,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {listOf} from 'core/career/fields';
+import {listOf} from 'core/fields';
 import {HOUR} from 'core/time';
 import type {Drill, DrillSession} from './drill';
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {orNull} from 'core/career/fields';
+import {orNull} from 'core/fields';
 import {DAY} from 'core/time';
 
 export const EntitlementCacheSchema = v.object({

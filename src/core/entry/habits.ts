@@ -11,7 +11,7 @@ import {allItems, type Paged} from 'core/paging';
 import type {Tally} from 'core/paging/runningTally';
 import type {Opponent} from 'core/rivals/opponent';
 
-/** How a discipline is played in one unit: its last format, and how often each race. */
+/** How a discipline is played in one unit: its last even format, and how often each race. */
 interface FormatHabits {
   last: Match | null;
   races: Record<number, number>;
@@ -24,13 +24,20 @@ interface DisciplineHabits {
   inPoints: FormatHabits;
 }
 
+/** The last match with a handicap or a head start. It stands until the two play on even terms. */
+interface LastHandicap {
+  match: Match;
+  isStanding: boolean;
+}
+
 /** The latest logged match of each kind; the form's defaults come from these. */
 export interface Habits {
   last: Match | null;
   byDiscipline: Partial<Record<Discipline, DisciplineHabits>>;
   byRival: Map<string, Match>;
   byVenue: Map<string, Match>;
-  byHandicap: Map<string, Match>;
+  /** By discipline and rival. */
+  byHandicap: Map<string, LastHandicap>;
 }
 
 const VENUE_SUGGESTIONS = 3;
@@ -58,15 +65,28 @@ function countDiscipline({byDiscipline}: Habits, match: Match) {
   if (isNewer(match, own.last)) {
     own.last = match;
   }
-  if (match.breaks && !match.isSolo && isNewer(match, own.lastWithBreaks)) {
+  const choseOrder = match.breaks && !match.isSolo && !match.skillLevels;
+  if (choseOrder && isNewer(match, own.lastWithBreaks)) {
     own.lastWithBreaks = match;
   }
   const format = match.inPoints ? own.inPoints : own.plain;
-  if (!match.forfeit && isNewer(match, format.last)) {
+  if (!match.forfeit && !match.handicap && isNewer(match, format.last)) {
     format.last = match;
   }
   if (match.raceTo !== null) {
     format.races[match.raceTo] = (format.races[match.raceTo] ?? 0) + 1;
+  }
+}
+
+function countHandicap({byHandicap}: Habits, match: Match, opponentId: string) {
+  const isEven = !match.handicap && !match.headStart;
+  if (match.forfeit || (isEven && byHandicap.size === 0)) {
+    return;
+  }
+  const key = handicapKey(opponentId, match.discipline);
+  const last = isEven ? byHandicap.get(key)?.match : match;
+  if (last) {
+    byHandicap.set(key, {match: last, isStanding: !isEven});
   }
 }
 
@@ -81,7 +101,7 @@ export const habitsTally: Tally<Match, Habits> = {
     byHandicap: new Map(),
   }),
   add(habits, match) {
-    const {discipline, opponentId, handicap, venue} = match;
+    const {opponentId, venue} = match;
     if (isNewer(match, habits.last)) {
       habits.last = match;
     }
@@ -91,9 +111,7 @@ export const habitsTally: Tally<Match, Habits> = {
     }
     if (opponentId !== null) {
       remember(habits.byRival, opponentId, match);
-      if (handicap) {
-        remember(habits.byHandicap, handicapKey(opponentId, discipline), match);
-      }
+      countHandicap(habits, match, opponentId);
     }
   },
   copy: habits => ({
@@ -114,7 +132,7 @@ export const habitsTally: Tally<Match, Habits> = {
   }),
 };
 
-export const lastHandicapMatch = (
+export const lastHandicap = (
   habits: Habits,
   opponentId: string,
   discipline: Discipline,
@@ -123,7 +141,7 @@ export const lastHandicapMatch = (
 const formatHabits = ({byDiscipline}: Habits, {discipline, inPoints}: Game) =>
   discipline && byDiscipline[discipline]?.[inPoints ? 'inPoints' : 'plain'];
 
-/** The last match whose format can be used again; in either unit, unless one is given. */
+/** The last match whose format can be used against anyone; in either unit, unless one is given. */
 export function lastFormat(
   habits: Habits,
   discipline: Discipline | null,

@@ -1,174 +1,110 @@
-import type {Unstamped} from 'core/career/fields';
 import {checkName} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, parseNumber} from 'core/input/text';
-import {racksPlayed, type BreakFacts} from 'core/matches/breaks';
-import {
-  MATCH_LIMITS,
-  type Match,
-  type Result,
-  type Score,
-  type Scoreline,
-  type Targets,
-} from 'core/matches/match';
-import {decideResult, isUnderWay, targetsOf} from 'core/matches/result';
-import {
-  checkMatch,
-  checkRackOnce,
-  checkTarget,
-  type MatchFacts,
-} from 'core/matches/validate';
-import {matchWarnings} from 'core/matches/warnings';
+import {checkRowOnce} from 'core/matches/checkRow';
+import {impossibleIn} from 'core/matches/impossible';
+import type {Result} from 'core/matches/match';
+import {decideResult} from 'core/matches/result';
+import {timelineOf, type Played} from 'core/matches/timeline';
+import {checkMatch, type MatchFacts} from 'core/matches/validate';
+import {odditiesIn} from 'core/matches/warnings';
 import {memoByReference} from 'core/memo';
-import type {MatchEntry} from './matchEntry';
 import {
-  BLANK_RACK,
-  isBlankRack,
-  readRack,
-  withoutBlankEnd,
-  type RackEntry,
-} from './rackEntry';
+  canNameResult,
+  formatOf,
+  readFormat,
+  rulesFor,
+  validTargets,
+} from './format';
+import {isSolo, type MatchEntry} from './matchEntry';
+import {areRowsLogged, enteredCount, shownRows, storedCount} from './rows';
+import {isToldByRows, readScore, scoreOf, shownScore} from './score';
 
-const readScore = ({format}: MatchEntry, text: string) =>
-  parseNumber(text) ?? (format === 'forfeit' ? 0 : NaN);
+/** A match joined midway has no count of innings. */
+export function inningsInRows(entry: MatchEntry) {
+  const start = entry.scoring?.start;
+  // Rows that were typed in hold the player's innings, and none of the opponent's points.
+  const isFromTheStart =
+    start?.me === 0 && (start.opponent === 0 || !entry.rows[0]?.inning);
+  return (isToldByRows(entry) && isFromTheStart && storedCount(entry)) || null;
+}
 
-const readScoreline = memoByReference((entry: MatchEntry): Scoreline => ({
-  ...readRace(entry),
-  forfeit: entry.format === 'forfeit',
-  inPoints: entry.inPoints,
-  myScore: readScore(entry, entry.myScore),
-  oppScore: readScore(entry, entry.oppScore),
-}));
+export function namedResultOf(entry: MatchEntry) {
+  const {forfeit, noRace} = entry.namedResults;
+  const named = entry.terms.isForfeit ? forfeit : noRace;
+  return canNameResult(entry) ? named : null;
+}
 
-const readRace = ({format, raceTo, myTarget, oppTarget}: MatchEntry) => ({
-  raceTo: format === 'race' ? parseNumber(raceTo) : null,
-  handicap:
-    format === 'handicap'
-      ? {
-          myTarget: parseNumber(myTarget) ?? NaN,
-          oppTarget: parseNumber(oppTarget) ?? NaN,
-        }
-      : null,
+/** What Save would store, valid or not. */
+export const factsOf = memoByReference((entry: MatchEntry): MatchFacts => {
+  const first = isSolo(entry) ? 'me' : entry.firstBreaker;
+  return {
+    ...readFormat(entry),
+    ...readScore(entry),
+    result: namedResultOf(entry),
+    isSolo: isSolo(entry),
+    breaks: first && {order: formatOf(entry).breakOrder, first},
+    racks: shownRows(entry).read.slice(0, storedCount(entry)),
+    totals: null,
+    innings:
+      rulesFor(entry).rowUnit === 'inning'
+        ? (parseNumber(entry.innings) ?? inningsInRows(entry))
+        : null,
+    playedAt: entry.playedAt,
+    venue: cleanLine(entry.venue),
+    notes: entry.notes,
+  };
 });
 
-/** Null until both sides hold a possible score. */
-export function scoreOf(entry: MatchEntry): Score | null {
-  const {myScore, oppScore} = readScoreline(entry);
-  return [myScore, oppScore].every(side => Number.isInteger(side) && side >= 0)
-    ? {myScore, oppScore}
-    : null;
-}
-
-export function validTargets(entry: MatchEntry): Targets | null {
-  const targets = targetsOf(readScoreline(entry));
-  return targets && !Object.values(targets).some(checkTarget) ? targets : null;
-}
-
-export const canNameResult = (entry: MatchEntry) =>
-  !targetsOf(readScoreline(entry));
-
-export const playedIn = (entry: MatchEntry) =>
-  racksPlayed(scoreOf(entry), entry);
-
-function isRaceUnderWay(entry: MatchEntry) {
-  const score = scoreOf(entry);
-  const targets = validTargets(entry);
-  return score !== null && targets !== null && isUnderWay(score, targets);
-}
-
-/** A row for each rack played or being played. Only a blank row is ever dropped. */
-export const shownRacks = memoByReference(
-  (entry: MatchEntry): readonly RackEntry[] => {
-    const played = playedIn(entry);
-    if (played !== null && played === entry.rowsHeldAt) {
-      return entry.racks;
-    }
-    const rows = played === null ? entry.racks : withoutBlankEnd(entry.racks);
-    const wanted = (played ?? 0) + Number(isRaceUnderWay(entry));
-    const missing = Math.min(wanted || 1, MATCH_LIMITS.racks) - rows.length;
-    return missing > 0
-      ? [...rows, ...Array<RackEntry>(missing).fill(BLANK_RACK)]
-      : rows;
-  },
-);
-
-/** The racks that Save would store. */
-export const racksOf = memoByReference((entry: MatchEntry) =>
-  entry.keepsRacks || !entry.racks.every(isBlankRack)
-    ? shownRacks(entry).map(readRack)
-    : [],
-);
-
-export const breakFactsOf = (entry: MatchEntry): BreakFacts => ({
-  discipline: entry.discipline,
-  inPoints: entry.inPoints,
-  isSolo: entry.opponent?.kind === 'solo',
-  breaks: entry.firstBreaker && {
-    order: entry.breakOrder,
-    first: entry.firstBreaker,
-  },
-  racks: racksOf(entry),
+/** The match so far, with the row being played, and without a race that is still being typed. */
+export const playedSoFar = memoByReference((entry: MatchEntry) => {
+  const facts = factsOf(entry);
+  const count = Math.max(facts.racks.length, enteredCount(entry));
+  const played: Played = {
+    ...facts,
+    ...(!validTargets(entry) && {raceTo: null, handicap: null}),
+    racks: shownRows(entry).read.slice(0, count),
+  };
+  const timeline = timelineOf(played);
+  return {played, timeline, impossible: impossibleIn(played, timeline)};
 });
 
-export const warningsOf = (entry: MatchEntry) =>
-  matchWarnings(breakFactsOf(entry), scoreOf(entry), isRaceUnderWay(entry));
-
-const namedResultOf = (entry: MatchEntry) =>
-  canNameResult(entry) ? entry.namedResult : null;
-
-const readFacts = (entry: MatchEntry): MatchFacts & BreakFacts => ({
-  ...readScoreline(entry),
-  ...breakFactsOf(entry),
-  result: namedResultOf(entry),
-  innings: parseNumber(entry.innings),
-  playedAt: entry.playedAt,
-  venue: cleanLine(entry.venue),
-  notes: entry.notes,
+/** All that the form points out about the rows. */
+export const warningsOf = memoByReference((entry: MatchEntry) => {
+  const {played, impossible} = playedSoFar(entry);
+  const racks = areRowsLogged(entry) ? shownRows(entry).read : [];
+  return [...odditiesIn({...played, racks}), ...impossible];
 });
 
 /** The result that Save would store, once the entry settles it. */
 export function resultOf(entry: MatchEntry): Result | null {
-  const decided =
-    scoreOf(entry) && decideResult(readScoreline(entry), namedResultOf(entry));
+  const facts = factsOf(entry);
+  const decided = scoreOf(entry) && decideResult(facts, facts.result);
   return typeof decided === 'string' ? decided : null;
 }
 
-export function checkEntry(entry: MatchEntry): Problems {
-  const {opponent, format} = entry;
+export const checkEntry = memoByReference((entry: MatchEntry): Problems => {
+  const {opponent} = entry;
+  const facts = factsOf(entry);
+  const {targets, headStart} = formatOf(entry);
+  const score = shownScore(entry);
   const isEmpty = (text: string) => parseNumber(text) === null;
   const checkSide = (text: string) =>
-    format !== 'forfeit' && isEmpty(text) && ({code: 'scoreRequired'} as const);
-  const checkTyped = (text: string) =>
-    format === 'handicap' && isEmpty(text) && ({code: 'required'} as const);
+    !facts.forfeit && isEmpty(text) && ({code: 'scoreRequired'} as const);
+  const checkFilled = (text: string) =>
+    isEmpty(text) && ({code: 'required'} as const);
+  const {racks} = playedSoFar(entry).played;
   return {
-    ...checkMatch(readFacts(entry), checkRackOnce),
+    ...checkMatch({...facts, racks}, checkRowOnce),
     ...collectProblems({
       opponent: opponent
         ? opponent.kind === 'rival' && checkName(cleanLine(opponent.name))
         : {code: 'opponentRequired'},
-      myScore: checkSide(entry.myScore),
-      oppScore: checkSide(entry.oppScore),
-      myTarget: checkTyped(entry.myTarget),
-      oppTarget: checkTyped(entry.oppTarget),
+      myScore: checkSide(score.myScore),
+      oppScore: checkSide(score.oppScore),
+      myTarget: facts.handicap && checkFilled(targets.myTarget),
+      oppTarget: facts.handicap && checkFilled(targets.oppTarget),
+      headStart: facts.headStart && checkFilled(headStart.points),
     }),
   };
-}
-
-export function toMatch(
-  entry: MatchEntry,
-  opponentId: string | null,
-): Unstamped<Match> {
-  const {discipline} = entry;
-  const result = resultOf(entry);
-  if (!discipline || !result || Object.keys(checkEntry(entry)).length > 0) {
-    throw new Error('Only a valid entry becomes a match');
-  }
-  return {
-    ...readFacts(entry),
-    opponentId,
-    id: entry.id,
-    discipline,
-    result,
-    isLeague: entry.isLeague,
-  };
-}
+});

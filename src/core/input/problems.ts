@@ -25,6 +25,11 @@ export type ProblemCode =
   | 'conflictingFormats'
   | 'soloWithRival'
   | 'tooManyRacks'
+  | 'tooManyBreaks'
+  | 'notPoints'
+  | 'notBreaks'
+  | 'conflictingFinish'
+  | 'unknownLevel'
   | 'safetiesExceedAttempts'
   | 'belowBestScore';
 

@@ -1,4 +1,5 @@
 import {memoByReference} from 'core/memo';
+import {FINISHES, type Finish, type RowKind} from './rows';
 
 export const DISCIPLINES = [
   'eight_ball',
@@ -17,16 +18,20 @@ export interface DisciplineRules {
   ball: number | null;
   scoreUnit: 'racks' | 'frames' | 'points';
   /** What a row of a match stands for. Only racks add to "Total racks". */
-  rowUnit: 'rack' | 'frame' | 'inning';
+  rowUnit: RowKind;
   runUnit: 'balls' | 'points';
   runWord: 'run' | 'break';
   /** Long runs are typed, grouped in tens and lead the records. Short ones are picked. */
   hasLongRuns: boolean;
   /** Asks who breaks, and always shows the break-and-run. */
   tracksBreaks: boolean;
+  /** The break scatters the balls, so its outcome is noted and racks are often won in one visit. */
+  hasOpenBreak: boolean;
+  /** The ways to win a rack that are noted. */
+  finishes: readonly Finish[];
   /** The run that a break-and-run implies. */
   clearance: number | null;
-  /** A longer run earns a warning. */
+  /** A longer run is impossible. */
   longestRun: number | null;
   /** Runs of at least these lengths are counted as records. */
   milestones: readonly number[];
@@ -34,7 +39,20 @@ export interface DisciplineRules {
   /** Offered until the player has races of their own. */
   defaultRaces: readonly number[];
   canScoreInPoints: boolean;
+  /** In points: the most that both players can take from one rack. */
+  mostRackPoints: number;
+  /** In points: what a break-and-run is worth, where every league agrees. */
+  clearancePoints: number | null;
+  /** In points: how far one shot can take a score past its target. */
+  mostPastTarget: number;
 }
+
+// Leagues score 8-ball and 10-ball in many ways, so only a wild figure is refused.
+const ANY_POINTS = {
+  mostRackPoints: 30,
+  clearancePoints: null,
+  mostPastTarget: Infinity,
+};
 
 const pool = (
   ball: number,
@@ -48,24 +66,36 @@ const pool = (
   runWord: 'run',
   hasLongRuns: false,
   tracksBreaks: true,
+  hasOpenBreak: clearance !== null,
+  finishes: clearance === null ? ['breakAndRun'] : FINISHES,
   clearance,
   longestRun,
   milestones: [],
   raceStyle: 'raceTo',
   defaultRaces: [3, 5, 7, 9],
   canScoreInPoints: clearance !== null,
+  ...ANY_POINTS,
 });
 
 const LONG_RUNS = {
   hasLongRuns: true,
   tracksBreaks: false,
+  hasOpenBreak: false,
+  finishes: [],
   clearance: null,
   canScoreInPoints: false,
+  ...ANY_POINTS,
 };
 
 export const RULES: Record<Discipline, DisciplineRules> = {
   eight_ball: pool(8, 8, 8),
-  nine_ball: pool(9, 9, 9),
+  // Each ball is a point, and the 9 is two.
+  nine_ball: {
+    ...pool(9, 9, 9),
+    mostRackPoints: 10,
+    clearancePoints: 10,
+    mostPastTarget: 1,
+  },
   ten_ball: pool(10, 10, 10),
   snooker: {
     ...LONG_RUNS,
@@ -75,7 +105,7 @@ export const RULES: Record<Discipline, DisciplineRules> = {
     runUnit: 'points',
     runWord: 'break',
     longestRun: 155,
-    milestones: [20, 30, 50, 100],
+    milestones: [10, 20, 30, 50, 100],
     raceStyle: 'bestOf',
     defaultRaces: [1, 2, 3, 4],
   },

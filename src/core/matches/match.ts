@@ -1,27 +1,25 @@
 import * as v from 'valibot';
-import {instant, line, listOf, orNull, stamps} from 'core/career/fields';
+import {instant, line, listOf, orNull, stamps} from 'core/fields';
 import {byId, type Order} from 'core/paging';
-import {DISCIPLINES} from './disciplines';
+import {DISCIPLINES, RULES} from './disciplines';
+import {toRow, WrittenRowSchema, type Row} from './rows';
+import {numberBySide, SideSchema} from './sides';
 
 export const RESULTS = ['win', 'loss'] as const;
-export const SIDES = ['me', 'opponent'] as const;
 export const BREAK_ORDERS = ['alternate', 'winner', 'loser'] as const;
 
 export type Result = (typeof RESULTS)[number];
-export type Side = (typeof SIDES)[number];
 export type BreakOrder = (typeof BREAK_ORDERS)[number];
 
-/** The player's own play, and who won. A rack's index is its place in its match's list. */
-const RackSchema = v.object({
-  breakAndRun: v.boolean(),
+const TotalsSchema = v.object({
   highRun: v.number(),
+  breakAndRuns: v.number(),
   safetiesAttempted: v.number(),
   safetiesSuccessful: v.number(),
   fouls: v.number(),
-  winner: orNull(v.picklist(SIDES)),
 });
 
-export const MatchSchema = v.object({
+const WrittenMatchSchema = v.object({
   id: v.string(),
   discipline: v.picklist(DISCIPLINES),
   playedAt: instant,
@@ -30,6 +28,10 @@ export const MatchSchema = v.object({
   venue: line,
   raceTo: v.nullable(v.number()),
   handicap: v.nullable(v.object({myTarget: v.number(), oppTarget: v.number()})),
+  /** The APA levels that set the handicap. */
+  skillLevels: orNull(numberBySide),
+  /** Points to one side in every frame. */
+  headStart: orNull(v.object({side: SideSchema, points: v.number()})),
   forfeit: v.boolean(),
   /** A pool match whose score counts points instead of racks. */
   inPoints: v.optional(v.boolean(), false),
@@ -37,17 +39,27 @@ export const MatchSchema = v.object({
   oppScore: v.number(),
   result: v.picklist(RESULTS),
   breaks: orNull(
-    v.object({order: v.picklist(BREAK_ORDERS), first: v.picklist(SIDES)}),
+    v.object({order: v.picklist(BREAK_ORDERS), first: SideSchema}),
   ),
   innings: orNull(v.number()),
   isLeague: v.boolean(),
   notes: v.string(),
   ...stamps,
-  racks: listOf(RackSchema),
+  racks: listOf(WrittenRowSchema),
+  /** The sums of its rows, for a match that came without the rows themselves. */
+  totals: orNull(TotalsSchema),
 });
 
+export const MatchSchema = v.pipe(
+  WrittenMatchSchema,
+  v.transform(match => {
+    const {rowUnit} = RULES[match.discipline];
+    const racks: readonly Row[] = match.racks.map(row => toRow(rowUnit, row));
+    return {...match, racks};
+  }),
+);
+
 export type Match = v.InferOutput<typeof MatchSchema>;
-export type Rack = v.InferOutput<typeof RackSchema>;
 export type Targets = NonNullable<Match['handicap']>;
 export type Score = Pick<Match, 'myScore' | 'oppScore'>;
 
@@ -61,6 +73,8 @@ export const MATCH_LIMITS = {
   rackCount: 99,
   racks: 999,
   innings: 999,
+  breaksInFrame: 999,
+  headStart: 147,
   venue: 80,
   notes: 1000,
 } as const;

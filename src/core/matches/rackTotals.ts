@@ -1,4 +1,5 @@
-import type {Rack} from './match';
+import type {Match} from './match';
+import type {Play} from './rows';
 
 export interface RackTotals {
   racks: number;
@@ -12,7 +13,7 @@ export interface RackTotals {
   fouls: number;
 }
 
-export function sumRacks(racks: readonly Rack[]): RackTotals {
+export function sumRacks(racks: readonly Play[]): RackTotals {
   let highRun = 0;
   let highRunIndex = 0;
   let breakAndRuns = 0;
@@ -44,3 +45,7 @@ export function sumRacks(racks: readonly Rack[]): RackTotals {
     fouls,
   };
 }
+
+/** Null for a match that has neither rows nor their sums. */
+export const totalsOf = ({racks, totals}: Match): Match['totals'] =>
+  racks.length > 0 ? sumRacks(racks) : totals;

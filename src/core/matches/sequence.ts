@@ -1,19 +1,20 @@
-import {breakerOf, winnerOf} from './breaks';
 import {rulesOf} from './disciplines';
-import type {Match, Score, Side} from './match';
+import type {Match, Score} from './match';
+import {bySide, type BySide} from './sides';
+import {timelineOf, type Step, type Timeline} from './timeline';
 
 export interface Share {
   won: number;
   racks: number;
 }
 
-/** What the order of a match's racks shows. */
+/** What the order of a match's racks shows. All but the first need every winner. */
 export interface Sequence {
   /** Own breaks run one after another; adjacent racks where the breaker is unknown. */
   breakAndRunsInARow: number;
   racksInARow: number;
-  /** By who broke, where both the breaker and the winner are known. */
-  onBreakOf: Record<Side, Share>;
+  /** The player's racks, by who broke. */
+  onBreakOf: BySide<Share>;
   /** The lowest point of an even race that was won. */
   comebackFrom: Score | null;
 }
@@ -21,54 +22,51 @@ export interface Sequence {
 export const deficitOf = (score: Score | null) =>
   score ? score.oppScore - score.myScore : 0;
 
-function lowestPoint(match: Match) {
-  if (
-    match.result !== 'win' ||
-    match.raceTo === null ||
-    rulesOf(match).scoreUnit === 'points'
-  ) {
-    return null;
-  }
-  let lowest: Score | null = null;
-  let myScore = 0;
-  let oppScore = 0;
-  for (const rack of match.racks) {
-    const winner = winnerOf(rack);
-    if (winner === 'me') {
-      myScore++;
-    } else if (!winner || ++oppScore > match.oppScore) {
-      break;
-    } else if (oppScore - myScore > deficitOf(lowest)) {
-      lowest = {myScore, oppScore};
-    }
-  }
-  return lowest;
+function longestStreak(steps: Step[], goesOn: (step: Step) => boolean) {
+  let [length, longest] = [0, 0];
+  steps.forEach(step => {
+    length = goesOn(step) ? length + 1 : 0;
+    longest = Math.max(longest, length);
+  });
+  return longest;
 }
 
-export function sequenceOf(match: Match): Sequence {
-  const onBreakOf = {me: {won: 0, racks: 0}, opponent: {won: 0, racks: 0}};
-  const hasWinners = rulesOf(match).rowUnit !== 'inning';
-  let breakAndRunsInARow = 0;
-  let racksInARow = 0;
-  let run = 0;
-  let won = 0;
-  for (let index = 0; index < match.racks.length; index++) {
-    const rack = match.racks[index]!;
-    const breaker = match.breaks && breakerOf(match, index);
-    const winner = hasWinners ? winnerOf(rack) : null;
-    run = rack.breakAndRun ? run + 1 : breaker === 'opponent' ? run : 0;
-    won = winner === 'me' ? won + 1 : 0;
-    breakAndRunsInARow = run > breakAndRunsInARow ? run : breakAndRunsInARow;
-    racksInARow = won > racksInARow ? won : racksInARow;
-    if (breaker && winner) {
-      onBreakOf[breaker].racks++;
-      onBreakOf[breaker].won += Number(winner === 'me');
-    }
+function sharesOf(match: Match, steps: Step[]) {
+  const shares = bySide(() => ({won: 0, racks: 0}));
+  const {isSolo, forfeit, myScore, oppScore} = match;
+  if (isSolo && !forfeit && rulesOf(match).scoreUnit === 'racks') {
+    return {...shares, me: {won: myScore, racks: myScore + oppScore}};
   }
+  steps.forEach(({breaker, winner}) => {
+    if (breaker && winner) {
+      shares[breaker].racks++;
+      shares[breaker].won += Number(winner === 'me');
+    }
+  });
+  return shares;
+}
+
+const lowestPoint = (match: Match, steps: Step[]) =>
+  match.result === 'win' && match.raceTo !== null && !match.inPoints
+    ? steps.reduce<Score | null>(
+        (lowest, {score}) =>
+          deficitOf(score) > deficitOf(lowest) ? score : lowest,
+        null,
+      )
+    : null;
+
+export function sequenceOf(
+  match: Match,
+  {steps, isComplete}: Timeline = timelineOf(match),
+): Sequence {
+  const told = isComplete ? steps : [];
   return {
-    breakAndRunsInARow,
-    racksInARow,
-    onBreakOf,
-    comebackFrom: lowestPoint(match),
+    breakAndRunsInARow: longestStreak(
+      steps.filter(step => step.row.breakAndRun || step.breaker !== 'opponent'),
+      step => step.row.breakAndRun,
+    ),
+    racksInARow: longestStreak(told, step => step.winner === 'me'),
+    onBreakOf: sharesOf(match, told),
+    comebackFrom: lowestPoint(match, told),
   };
 }

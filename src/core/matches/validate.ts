@@ -4,28 +4,21 @@ import {
   type Problem,
   type Problems,
 } from 'core/input/problems';
-import {memoByReference} from 'core/memo';
-import {rulesOf, type Discipline, type Game} from './disciplines';
-import {
-  MATCH_LIMITS,
-  type Match,
-  type Rack,
-  type Result,
-  type Scoreline,
-} from './match';
+import {checkRow} from './checkRow';
+import {rulesOf, type Game} from './disciplines';
+import {MATCH_LIMITS, type Match, type Result} from './match';
 import {decideResult} from './result';
+import {SKILL_TABLES} from './skillLevels';
+import type {Played} from './timeline';
 
 /** What a player says about a match; a form may not have all of it yet. */
-export interface MatchFacts
-  extends
-    Scoreline,
-    Pick<
-      Match,
-      'playedAt' | 'venue' | 'notes' | 'racks' | 'innings' | 'breaks'
-    > {
-  discipline: Discipline | null;
-  result: Result | null;
-}
+export type MatchFacts = Played &
+  Pick<
+    Match,
+    'playedAt' | 'venue' | 'notes' | 'headStart' | 'skillLevels' | 'totals'
+  > & {
+    result: Result | null;
+  };
 
 export const checkTarget = (target: number) =>
   checkWholeNumber(target, 1, MATCH_LIMITS.race);
@@ -39,27 +32,24 @@ function checkScore(score: number, game: Game): Problem | null {
     : checkWholeNumber(score, 0, MATCH_LIMITS.score);
 }
 
-const checkCount = (count: number) =>
-  checkWholeNumber(count, 0, MATCH_LIMITS.rackCount);
-
-export function checkRack(rack: Rack): Problems {
-  const attempted = rack.safetiesAttempted;
-  return collectProblems({
-    highRun: checkWholeNumber(rack.highRun, 0, MATCH_LIMITS.score),
-    safetiesAttempted: checkCount(attempted),
-    safetiesSuccessful:
-      checkCount(rack.safetiesSuccessful) ??
-      (attempted >= 0 &&
-        rack.safetiesSuccessful > attempted && {
-          code: 'safetiesExceedAttempts',
-          values: {attempted},
-        }),
-    fouls: checkCount(rack.fouls),
-  });
+function checkLevels({skillLevels, discipline}: MatchFacts): Problem | null {
+  const known = (discipline && SKILL_TABLES[discipline]?.levels) ?? [];
+  return Object.values(skillLevels ?? {}).every(level => known.includes(level))
+    ? null
+    : {code: 'unknownLevel'};
 }
 
-/** For a form, which validates the same racks again at every tap. */
-export const checkRackOnce = memoByReference(checkRack);
+function checkTotals(totals: NonNullable<Match['totals']>) {
+  const {safetiesAttempted: attempted, safetiesSuccessful} = totals;
+  const most = MATCH_LIMITS.racks * MATCH_LIMITS.rackCount;
+  return (
+    checkWholeNumber(totals.highRun, 0, MATCH_LIMITS.score) ??
+    checkWholeNumber(totals.breakAndRuns, 0, MATCH_LIMITS.racks) ??
+    checkWholeNumber(totals.fouls, 0, most) ??
+    checkWholeNumber(attempted, 0, most) ??
+    checkWholeNumber(safetiesSuccessful, 0, attempted)
+  );
+}
 
 function checkOutcome(facts: MatchFacts): Problem | null {
   const formats = [facts.raceTo !== null, facts.handicap, facts.forfeit];
@@ -78,7 +68,7 @@ function checkOutcome(facts: MatchFacts): Problem | null {
 /** The one validator behind the match form and a restored backup. */
 export function checkMatch(
   facts: MatchFacts,
-  problemsOfRack = checkRack,
+  problemsOfRow = checkRow,
 ): Problems {
   const {discipline, raceTo, handicap, racks} = facts;
   const numbers = collectProblems({
@@ -101,12 +91,17 @@ export function checkMatch(
     innings:
       facts.innings !== null &&
       checkWholeNumber(facts.innings, 1, MATCH_LIMITS.innings),
+    skillLevels: facts.skillLevels && checkLevels(facts),
+    headStart:
+      facts.headStart &&
+      checkWholeNumber(facts.headStart.points, 1, MATCH_LIMITS.headStart),
+    totals: facts.totals && checkTotals(facts.totals),
     playedAt: checkDate(facts.playedAt),
     venue: checkVenue(facts.venue),
     notes: checkLength(facts.notes, MATCH_LIMITS.notes),
   });
-  racks.forEach((rack, index) => {
-    const found = problemsOfRack(rack);
+  racks.forEach((row, index) => {
+    const found = problemsOfRow(row);
     for (const field in found) {
       problems[`racks/${index + 1}/${field}`] = found[field];
     }

@@ -1,89 +1,81 @@
-import {breakerOf, racksPlayed, winnerOf, type BreakFacts} from './breaks';
-import type {DisciplineRules} from './disciplines';
-import {MATCH_LIMITS, type Rack, type Score} from './match';
+import {rulesOf} from './disciplines';
+import {MATCH_LIMITS} from './match';
+import {isUnderWay, targetsOf} from './result';
+import type {Played} from './timeline';
 
-/** Something unlikely but possible, so it never blocks a save. */
-export interface Warning {
-  code:
-    | 'moreRowsThanPlayed'
-    | 'fewerRowsThanPlayed'
-    | 'moreMarkedWon'
-    | 'moreMarkedLost'
-    | 'breakAndRunOnTheirBreak'
-    | 'moreBreakAndRunsThanWon'
-    | 'interruptedBreakAndRun'
-    | 'longRun';
-  values: Record<string, number>;
+/** Something about a match's rows that the player should hear. It never blocks a save. */
+export interface Warning<Code extends string> {
+  code: Code;
+  /** The row that it is about. */
+  index?: number;
+  /** They fill the gaps in its message. */
+  values?: Record<string, number>;
 }
 
-export function rackWarnings(rack: Rack, rules: DisciplineRules): Warning[] {
-  const warnings: Warning[] = [];
-  if (rack.breakAndRun && rack.fouls + rack.safetiesAttempted > 0) {
-    warnings.push({code: 'interruptedBreakAndRun', values: {}});
+export type Oddity = Warning<
+  | 'moreRowsThanPlayed'
+  | 'fewerRowsThanPlayed'
+  | 'moreMarkedWon'
+  | 'moreMarkedLost'
+  | 'moreBreakAndRunsThanWon'
+  | 'interruptedBreakAndRun'
+>;
+
+const countsRows = (match: Played) =>
+  rulesOf(match).scoreUnit !== 'points' &&
+  match.myScore >= 0 &&
+  match.oppScore >= 0;
+
+/** A race under way has a row for the rack being played, too. */
+export function miscountIn(match: Played): Oddity[] {
+  const rows = match.racks.length;
+  const played = match.myScore + match.oppScore;
+  const targets = targetsOf(match);
+  if (!countsRows(match) || rows === 0) {
+    return [];
   }
-  if (rules.longestRun !== null && rack.highRun > rules.longestRun) {
-    warnings.push({code: 'longRun', values: {max: rules.longestRun}});
+  if (rows > played + Number(targets !== null && isUnderWay(match, targets))) {
+    return [{code: 'moreRowsThanPlayed', values: {rows, played}}];
   }
-  return warnings;
+  return rows < Math.min(played, MATCH_LIMITS.racks)
+    ? [{code: 'fewerRowsThanPlayed', values: {count: rows, played}}]
+    : [];
 }
 
-function scoreWarnings(
-  racks: readonly Rack[],
-  score: Score,
-  played: number,
-  isUnderWay: boolean,
-) {
-  const rows = racks.length;
-  let [breakAndRuns, won, lost] = [0, 0, 0];
-  for (const rack of racks) {
-    breakAndRuns += Number(rack.breakAndRun);
-    won += Number(winnerOf(rack) === 'me');
-    lost += Number(winnerOf(rack) === 'opponent');
+/** Where a side is marked as the winner of more rows than it won. */
+export function surplusMarksIn(match: Played): Oddity[] {
+  const {racks, myScore, oppScore} = match;
+  const found: Oddity[] = [];
+  if (!countsRows(match)) {
+    return found;
   }
-  const warnings: Warning[] = [];
-  if (rows > played + Number(isUnderWay)) {
-    warnings.push({code: 'moreRowsThanPlayed', values: {rows, played}});
-  } else if (rows > 0 && rows < Math.min(played, MATCH_LIMITS.racks)) {
-    warnings.push({code: 'fewerRowsThanPlayed', values: {count: rows, played}});
-  }
-  if (breakAndRuns > score.myScore) {
-    warnings.push({
+  const breakAndRuns = racks.filter(row => row.breakAndRun).length;
+  const won = racks.filter(row => row.winner === 'me').length;
+  const lost = racks.filter(row => row.winner === 'opponent').length;
+  if (breakAndRuns > myScore) {
+    found.push({
       code: 'moreBreakAndRunsThanWon',
-      values: {breakAndRuns, won: score.myScore},
+      values: {breakAndRuns, won: myScore},
     });
-  } else if (won > score.myScore) {
-    warnings.push({
-      code: 'moreMarkedWon',
-      values: {marked: won, score: score.myScore},
-    });
+  } else if (won > myScore) {
+    found.push({code: 'moreMarkedWon', values: {marked: won, score: myScore}});
   }
-  if (lost > score.oppScore) {
-    warnings.push({
+  if (lost > oppScore) {
+    found.push({
       code: 'moreMarkedLost',
-      values: {marked: lost, score: score.oppScore},
+      values: {marked: lost, score: oppScore},
     });
   }
-  return warnings;
+  return found;
 }
 
-/** Where the rows disagree with the score or the breaks. A race under way has one row more. */
-export function matchWarnings(
-  match: BreakFacts,
-  score: Score | null,
-  isUnderWay: boolean,
-): Warning[] {
-  const played = racksPlayed(score, match);
-  const warnings =
-    score && played !== null
-      ? scoreWarnings(match.racks, score, played, isUnderWay)
-      : [];
-  const misplaced = match.racks.findIndex(
-    (rack, index) => rack.breakAndRun && breakerOf(match, index) === 'opponent',
-  );
-  return misplaced < 0
-    ? warnings
-    : [
-        ...warnings,
-        {code: 'breakAndRunOnTheirBreak', values: {rack: misplaced + 1}},
-      ];
-}
+/** What is unlikely, but which a match can be saved with unasked. */
+export const odditiesIn = (match: Played): Oddity[] => [
+  ...miscountIn(match),
+  ...surplusMarksIn(match),
+  ...match.racks.flatMap((row, index): Oddity[] =>
+    row.breakAndRun && row.fouls + row.safetiesAttempted > 0
+      ? [{code: 'interruptedBreakAndRun', index}]
+      : [],
+  ),
+];

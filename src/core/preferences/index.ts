@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {orNull, timeAfter} from 'core/career/fields';
+import {orNull, timeAfter} from 'core/fields';
 import {RoutineRunSchema} from 'core/drills/routine';
 import {EIGHT_BALL_LEVELS, NINE_BALL_LEVELS} from 'core/matches/skillLevels';
 import {SeasonSchema} from 'core/stats/scope';
@@ -7,6 +7,8 @@ import {SeasonSchema} from 'core/stats/scope';
 /** The choices that change figures or defaults, and so go into a backup. */
 const ChoicesSchema = v.object({
   countsSolo: v.optional(v.boolean(), true),
+  notesBreaks: v.optional(v.boolean(), false),
+  countsPoints: v.optional(v.boolean(), true),
   season: orNull(SeasonSchema),
   eightBallLevel: orNull(v.picklist(EIGHT_BALL_LEVELS)),
   nineBallLevel: orNull(v.picklist(NINE_BALL_LEVELS)),

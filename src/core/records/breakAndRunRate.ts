@@ -1,5 +1,7 @@
 import {ownBreaks} from 'core/matches/breaks';
 import type {Match} from 'core/matches/match';
+import type {Timeline} from 'core/matches/timeline';
+import {difference, halves} from 'core/stats/change';
 import {COMPARED_MATCHES, percent} from 'core/stats/rates';
 import {monthOf, type Period} from 'core/time';
 
@@ -24,8 +26,12 @@ export const percentOf = ({breakAndRuns, chances}: Rate) =>
   percent(breakAndRuns, chances, 1);
 
 /** Null where the breaks are unknown. A wrongly placed star cannot take it past 100%. */
-export function ratePerBreak(match: Match, breakAndRuns: number): Rate | null {
-  const chances = ownBreaks(match);
+export function ratePerBreak(
+  match: Match,
+  timeline: Timeline,
+  breakAndRuns: number,
+): Rate | null {
+  const chances = ownBreaks(match, timeline);
   return chances === null
     ? null
     : {breakAndRuns: Math.min(breakAndRuns, chances), chances};
@@ -70,3 +76,21 @@ export const sumOfRates = (rates: readonly Rate[]) =>
 
 export const recentRate = ({recent}: RateHistory) =>
   sumOfRates(recent.slice(-RECENT_MATCHES));
+
+export function breakAndRunChange(
+  own: RateHistory,
+  before: RateHistory | null,
+) {
+  if (before) {
+    const side = (history: RateHistory) => ({
+      matches: history.matches,
+      rate: percentOf(history),
+    });
+    return difference(side(own), side(before));
+  }
+  const [latest, earlier] = halves(own.recent).map(rates => ({
+    matches: rates.length,
+    rate: percentOf(sumOfRates(rates)),
+  }));
+  return difference(latest!, earlier!);
+}

@@ -13,7 +13,7 @@ export interface PersonalBest {
 
 const measure = (match: Match, kind: PersonalBest['kind']) =>
   kind === 'breakAndRunsInARow'
-    ? sequenceOf(match)[kind]
+    ? sumRacks(match.racks).breakAndRuns && sequenceOf(match)[kind]
     : sumRacks(match.racks)[kind];
 
 /** What the match did better than every earlier one in its discipline, if it counts at all. */

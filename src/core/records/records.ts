@@ -1,10 +1,14 @@
+import cloneDeep from 'lodash/cloneDeep';
 import type {Discipline} from 'core/matches/disciplines';
-import type {Match, Side} from 'core/matches/match';
+import type {Match} from 'core/matches/match';
 import {sumRacks} from 'core/matches/rackTotals';
 import {deficitOf, sequenceOf, type Share} from 'core/matches/sequence';
+import type {BySide} from 'core/matches/sides';
+import {timelineOf, type Timeline} from 'core/matches/timeline';
 import type {Tally} from 'core/paging/runningTally';
 import {biggerWin} from 'core/stats/overview';
 import {NO_RESULTS, withResult, type WinLoss} from 'core/stats/rates';
+import {monthOf, type Period} from 'core/time';
 import {
   copyHistory,
   countRate,
@@ -12,15 +16,11 @@ import {
   ratePerBreak,
   type RateHistory,
 } from './breakAndRunRate';
+import {framePoints, NO_FRAME_POINTS, type FramePoints} from './frameFigures';
+import {countRackFigures, noRackFigures, type RackFigures} from './rackFigures';
+import {runsIn, type Run} from './runs';
 
 const TOP_RUNS = 5;
-
-export interface Run {
-  length: number;
-  rackIndex: number;
-  breakAndRun: boolean;
-  match: Match;
-}
 
 export interface Best {
   count: number;
@@ -39,15 +39,19 @@ export interface Records {
   results: WinLoss;
   perRack: RateHistory;
   perBreak: RateHistory;
-  onBreakOf: Record<Side, Share>;
+  onBreakOf: BySide<Share>;
+  rackFigures: RackFigures;
+  framePoints: FramePoints;
+  /** The longest run of each month that has one. */
+  monthlyRuns: (Period & {length: number})[];
   topRuns: Run[];
   mostInAMatch: Best | null;
   mostInARow: Best | null;
   mostRacksInARow: Best | null;
   /** Its count is the deficit. */
   biggestComeback: Best | null;
-  /** How many racks had each high run, by its length. */
-  racksByRun: Record<number, number>;
+  /** How many runs there were of each length. */
+  runsByLength: Record<number, number>;
   racks: number;
   safetiesAttempted: number;
   safetiesSuccessful: number;
@@ -87,39 +91,58 @@ const addShares = (first: Share, second: Share) => ({
   racks: first.racks + second.racks,
 });
 
-function countRuns({topRuns, racksByRun}: Records, match: Match) {
-  match.racks.forEach(({highRun: length, breakAndRun}, rackIndex) => {
-    racksByRun[length] = (racksByRun[length] ?? 0) + 1;
-    if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
-      const place = topRuns.filter(run => run.length > length).length;
-      topRuns.splice(place, 0, {length, rackIndex, breakAndRun, match});
-      topRuns.splice(TOP_RUNS);
-    }
-  });
+function countRuns({topRuns, runsByLength}: Records, match: Match) {
+  match.racks.forEach((row, rackIndex) =>
+    runsIn(row).forEach(length => {
+      runsByLength[length] = (runsByLength[length] ?? 0) + 1;
+      if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
+        const {breakAndRun} = row;
+        const place = topRuns.filter(run => run.length > length).length;
+        topRuns.splice(place, 0, {length, rackIndex, breakAndRun, match});
+        topRuns.splice(TOP_RUNS);
+      }
+    }),
+  );
 }
 
-function countTotals(records: Records, match: Match) {
+function countMonthlyRun(
+  {monthlyRuns}: Records,
+  length: number,
+  playedAt: number,
+) {
+  const last = monthlyRuns[monthlyRuns.length - 1];
+  if (length > 0 && (!last || playedAt >= last.end)) {
+    monthlyRuns.push({...monthOf(playedAt), length});
+  } else if (last && length > last.length) {
+    monthlyRuns[monthlyRuns.length - 1] = {...last, length};
+  }
+}
+
+function countTotals(records: Records, match: Match, timeline: Timeline) {
   const totals = sumRacks(match.racks);
   const {breakAndRuns} = totals;
   records.racks += totals.racks;
   records.safetiesAttempted += totals.safetiesAttempted;
   records.safetiesSuccessful += totals.safetiesSuccessful;
   records.fouls += totals.fouls;
+  countMonthlyRun(records, totals.highRun, match.playedAt);
   records.mostInAMatch = better(records.mostInAMatch, breakAndRuns, match);
   countRate(
     records.perRack,
     {breakAndRuns, chances: totals.racks},
     match.playedAt,
   );
-  const perBreak = ratePerBreak(match, breakAndRuns);
+  const perBreak = ratePerBreak(match, timeline, breakAndRuns);
   if (perBreak) {
     countRate(records.perBreak, perBreak, match.playedAt);
   }
 }
 
-function countSequence(records: Records, match: Match) {
-  const {breakAndRunsInARow, racksInARow, onBreakOf, comebackFrom} =
-    sequenceOf(match);
+function countSequence(records: Records, match: Match, timeline: Timeline) {
+  const {breakAndRunsInARow, racksInARow, onBreakOf, comebackFrom} = sequenceOf(
+    match,
+    timeline,
+  );
   records.mostInARow = better(records.mostInARow, breakAndRunsInARow, match);
   records.mostRacksInARow = better(records.mostRacksInARow, racksInARow, match);
   records.biggestComeback = better(
@@ -141,12 +164,15 @@ export const recordsTally = (
     perRack: emptyHistory(),
     perBreak: emptyHistory(),
     onBreakOf: {me: NO_SHARE, opponent: NO_SHARE},
+    rackFigures: noRackFigures(),
+    framePoints: NO_FRAME_POINTS,
+    monthlyRuns: [],
     topRuns: [],
     mostInAMatch: null,
     mostInARow: null,
     mostRacksInARow: null,
     biggestComeback: null,
-    racksByRun: {},
+    runsByLength: {},
     racks: 0,
     safetiesAttempted: 0,
     safetiesSuccessful: 0,
@@ -161,9 +187,12 @@ export const recordsTally = (
     records.results = withResult(records.results, match.result);
     records.biggestWin = biggerWin(records.biggestWin, match);
     records.byInning = inningTotals(match, records.byInning);
+    const timeline = timelineOf(match);
+    countSequence(records, match, timeline);
     if (match.racks.length > 0) {
-      countTotals(records, match);
-      countSequence(records, match);
+      records.framePoints = framePoints(match, records.framePoints);
+      countTotals(records, match, timeline);
+      countRackFigures(records.rackFigures, timeline);
       countRuns(records, match);
     }
   },
@@ -171,8 +200,10 @@ export const recordsTally = (
     ...records,
     perRack: copyHistory(records.perRack),
     perBreak: copyHistory(records.perBreak),
+    rackFigures: cloneDeep(records.rackFigures),
+    monthlyRuns: [...records.monthlyRuns],
     topRuns: [...records.topRuns],
-    racksByRun: {...records.racksByRun},
+    runsByLength: {...records.runsByLength},
   }),
 });
 

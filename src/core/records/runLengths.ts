@@ -8,22 +8,22 @@ export interface RunBand {
   from: number;
   /** Infinity for the last band, which takes every longer run. */
   to: number;
-  racks: number;
+  count: number;
 }
 
-/** Racks whose high run lies in `from`–`to`. */
-export const racksWithRun = (
-  {racksByRun}: Records,
+/** The runs whose length lies in `from`–`to`. */
+export const countRunsOf = (
+  {runsByLength}: Records,
   from: number,
   to = Infinity,
 ) =>
-  Object.entries(racksByRun).reduce(
-    (sum, [length, racks]) =>
-      Number(length) >= from && Number(length) <= to ? sum + racks : sum,
+  Object.entries(runsByLength).reduce(
+    (sum, [length, count]) =>
+      Number(length) >= from && Number(length) <= to ? sum + count : sum,
     0,
   );
 
-/** Racks by length of run. A run of 0 was not recorded, so it has no band. */
+/** Runs by length. A run of 0 was not recorded, so it has no band. */
 export function runBands(records: Records, rules: DisciplineRules): RunBand[] {
   const longest = records.topRuns[0]?.length ?? 0;
   const {hasLongRuns} = rules;
@@ -36,7 +36,7 @@ export function runBands(records: Records, rules: DisciplineRules): RunBand[] {
     const from = Math.max(start, 1);
     const end = start + step - 1;
     const to = start + step > lastStart && longest > end ? Infinity : end;
-    bands.push({from, to, racks: racksWithRun(records, from, to)});
+    bands.push({from, to, count: countRunsOf(records, from, to)});
   }
   return bands;
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {line, mergedIds, stamps, type Unstamped} from 'core/career/fields';
+import {line, mergedIds, stamps, type Unstamped} from 'core/fields';
 import {checkLength, checkName} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, nameKey} from 'core/input/text';

@@ -5,8 +5,9 @@ import {
   optionalStamps,
   orNull,
   type Unstamped,
-} from 'core/career/fields';
-import {rivalChoice, type MatchEntry} from 'core/entry/matchEntry';
+} from 'core/fields';
+import type {Prefilled} from 'core/draft';
+import {rivalChoice} from 'core/entry/opponentChoice';
 import {checkDate, checkLength} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine} from 'core/input/text';
@@ -22,6 +23,9 @@ export const EventSchema = v.object({
   id: v.string(),
   startsAt: instant,
   title: line,
+  opponentId: orNull(v.string()),
+  /** Shared by the events of one weekly league. */
+  seriesId: orNull(v.string()),
   venue: line,
   discipline: v.nullable(v.picklist(DISCIPLINES)),
   reminderMinutes: v.picklist(REMINDER_LEADS),
@@ -44,6 +48,8 @@ export const newEvent = (id: string, now: number): EventEntry => ({
   id,
   startsAt: nextEvening(now),
   title: '',
+  opponentId: null,
+  seriesId: null,
   venue: '',
   discipline: null,
   reminderMinutes: 60,
@@ -104,7 +110,7 @@ export const rivalOf = (
 export function resultEntry(
   event: LeagueEvent,
   opponents: Paged<Opponent>,
-): Partial<MatchEntry> {
+): Prefilled {
   const rival = rivalOf(event, opponents);
   return {
     eventId: event.id,

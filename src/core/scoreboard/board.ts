@@ -1,47 +1,51 @@
+import findLastIndex from 'lodash/findLastIndex';
+import {rulesFor, validTargets} from 'core/entry/format';
 import type {MatchEntry} from 'core/entry/matchEntry';
-import {BLANK_RACK, readRack} from 'core/entry/rackEntry';
-import {
-  breakFactsOf,
-  resultOf,
-  scoreOf,
-  validTargets,
-} from 'core/entry/readEntry';
-import {parseNumber} from 'core/input/text';
-import {breakerOf, racksPlayed, SCORE_OF, winnerOf} from 'core/matches/breaks';
-import {rulesOf} from 'core/matches/disciplines';
-import type {Side} from 'core/matches/match';
+import {checkEntry, playedSoFar, resultOf} from 'core/entry/readEntry';
+import {racksInScore, shownRows} from 'core/entry/rows';
+import {runningScore} from 'core/entry/score';
 import {isUnderWay} from 'core/matches/result';
+import {BLANK_ROWS, type Finish, type Row} from 'core/matches/rows';
+import {bySide, SCORE_OF, TARGET_OF} from 'core/matches/sides';
+import {breakerAt, pointsOf} from 'core/matches/timeline';
 import {memoByReference} from 'core/memo';
+import {straightTable} from './straightTable';
 
-export const TARGET_OF = {me: 'myTarget', opponent: 'oppTarget'} as const;
+/** These can wait for Save. */
+const LATER_FIELDS = ['result', 'playedAt', 'venue', 'notes'];
 
-/** In points, a row is over once it has a winner, or its inning has been entered. */
-function finishedRows(entry: MatchEntry) {
-  const isInning = rulesOf(entry).rowUnit === 'inning';
-  const marked = entry.racks.reduce(
-    (count, row, index) =>
-      (isInning ? readRack(row).highRun > 0 : winnerOf(row))
-        ? index + 1
-        : count,
-    0,
-  );
-  return Math.max(marked, (isInning && parseNumber(entry.innings)) || 0);
+/** The fields that must be mended before play can start. */
+export const faultySetup = (entry: MatchEntry) =>
+  Object.entries(checkEntry(entry))
+    .filter(
+      ([field, problem]) =>
+        !LATER_FIELDS.includes(field) && problem?.code !== 'scoreRequired',
+    )
+    .map(([field]) => field);
+
+function rowInPlay(entry: MatchEntry) {
+  const {rowUnit, scoreUnit} = rulesFor(entry);
+  if (rowUnit === 'inning') {
+    return straightTable(entry).index;
+  }
+  const finished =
+    findLastIndex(shownRows(entry).read, row => row.winner !== null) + 1;
+  return entry.typedScore && scoreUnit !== 'points'
+    ? racksInScore(entry)
+    : Math.max(finished, racksInScore(entry));
 }
 
-/** Where a match stands, read from its draft. */
+/** Where a match stands, in any game. */
 export const boardOf = memoByReference((entry: MatchEntry) => {
-  const rules = rulesOf(entry);
-  const score = scoreOf(entry) ?? {myScore: 0, oppScore: 0};
+  const rules = rulesFor(entry);
+  const score = runningScore(entry);
   const targets = validTargets(entry);
   const isOver = targets !== null && !isUnderWay(score, targets);
-  const index = racksPlayed(score, entry) ?? finishedRows(entry);
-  const breaker = breakerOf(breakFactsOf(entry), index);
-  const isOnHill = (side: Side) =>
-    !isOver &&
-    rules.scoreUnit !== 'points' &&
-    targets !== null &&
-    targets[TARGET_OF[side]] > 1 &&
-    score[SCORE_OF[side]] === targets[TARGET_OF[side]] - 1;
+  const index = rowInPlay(entry);
+  const {played, timeline} = playedSoFar(entry);
+  const lastWinner = timeline.steps[index - 1]?.winner ?? null;
+  const current: Row =
+    shownRows(entry).read[index] ?? BLANK_ROWS[rules.rowUnit];
   return {
     rules,
     score,
@@ -49,15 +53,28 @@ export const boardOf = memoByReference((entry: MatchEntry) => {
     isOver,
     /** The row being played. */
     index,
-    current: readRack(entry.racks[index] ?? BLANK_RACK),
-    breaker: isOver ? null : breaker,
-    onHill: {me: isOnHill('me'), opponent: isOnHill('opponent')},
+    current,
+    /** How many rows have been played or begun. */
+    rowCount: index + Number(!isOver || index < entry.rows.length),
+    breaker: breakerAt(played, index, lastWinner),
+    onHill: bySide(
+      side =>
+        !isOver &&
+        rules.scoreUnit !== 'points' &&
+        targets !== null &&
+        targets[TARGET_OF[side]] > 1 &&
+        score[SCORE_OF[side]] === targets[TARGET_OF[side]] - 1,
+    ),
     /** Points can end a match before its last rack has been given. */
-    canGiveRack:
-      rules.rowUnit !== 'inning' &&
-      (!isOver || (entry.inPoints && index < entry.racks.length)),
+    canGiveRow: !isOver || (played.inPoints && index < entry.rows.length),
     canSave: isOver || resultOf(entry) !== null,
   };
 });
 
 export type Board = ReturnType<typeof boardOf>;
+
+/** A rack in points cannot be given like this before its points are known. */
+export const lacksPoints = ({rules, current}: Board, finish?: Finish) =>
+  rules.scoreUnit === 'points' &&
+  pointsOf(current) === null &&
+  !(finish === 'breakAndRun' && rules.clearancePoints !== null);

@@ -2,11 +2,6 @@ import type {Match} from 'core/matches/match';
 import {memoByReference} from 'core/memo';
 import {lastItems, type Page, type Paged} from 'core/paging';
 import {
-  percentOf,
-  sumOfRates,
-  type RateHistory,
-} from 'core/records/breakAndRunRate';
-import {
   addResults,
   COMPARED_MATCHES,
   NO_RESULTS,
@@ -23,7 +18,7 @@ const resultsOnPage = memoByReference((page: Page<Match>) => resultsOf(page));
 const resultsIn = (pages: Paged<Match>) =>
   pages.map(resultsOnPage).reduce(addResults, NO_RESULTS);
 
-const halves = <Item>(last: readonly Item[]) =>
+export const halves = <Item>(last: readonly Item[]) =>
   [
     last.slice(-COMPARED_MATCHES),
     last.slice(-2 * COMPARED_MATCHES, -COMPARED_MATCHES),
@@ -35,7 +30,7 @@ interface Side {
 }
 
 /** The difference of the rates as shown; null while either side is too small. */
-const difference = (own: Side, before: Side) =>
+export const difference = (own: Side, before: Side) =>
   Math.min(own.matches, before.matches) < FEWEST_TO_COMPARE ||
   own.rate === null ||
   before.rate === null
@@ -52,22 +47,4 @@ export function winRateChange(own: Paged<Match>, before: Paged<Match> | null) {
   return before
     ? difference(side(resultsIn(own)), side(resultsIn(before)))
     : difference(side(resultsOf(latest)), side(resultsOf(earlier)));
-}
-
-export function breakAndRunChange(
-  own: RateHistory,
-  before: RateHistory | null,
-) {
-  if (before) {
-    const side = (history: RateHistory) => ({
-      matches: history.matches,
-      rate: percentOf(history),
-    });
-    return difference(side(own), side(before));
-  }
-  const [latest, earlier] = halves(own.recent).map(rates => ({
-    matches: rates.length,
-    rate: percentOf(sumOfRates(rates)),
-  }));
-  return difference(latest!, earlier!);
 }

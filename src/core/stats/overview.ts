@@ -1,5 +1,6 @@
 import {RULES, type Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
+import {racksPlayed} from 'core/matches/timeline';
 import type {Tally} from 'core/paging/runningTally';
 import {weekOf, type Period} from 'core/time';
 import {
@@ -31,6 +32,10 @@ export interface Overview {
   /** In matches scored in racks, without forfeits. */
   racksWon: number;
   racksLost: number;
+  /** The same three in snooker. */
+  totalFrames: number;
+  framesWon: number;
+  framesLost: number;
   /** Races in which both players stood one rack or frame from their target. */
   deciders: WinLoss;
   soloEntries: number;
@@ -59,6 +64,10 @@ function countResult(results: ResultsByDiscipline, match: Match) {
 export const overallResults = (results: ResultsByDiscipline) =>
   Object.values(results).reduce(addResults, NO_RESULTS);
 
+/** Such a player reads of frames and breaks, not racks and runs. */
+export const isOnlySnooker = ({byDiscipline}: Overview) =>
+  Object.keys(byDiscipline).join() === 'snooker';
+
 function countStreak(overview: Overview, {result, playedAt}: Match) {
   if (overview.streak?.result !== result) {
     overview.streak = {result, length: 0, since: playedAt};
@@ -79,15 +88,19 @@ function isDecider({raceTo, handicap, myScore, oppScore}: Match) {
 function countScore(overview: Overview, match: Match) {
   const {scoreUnit} = RULES[match.discipline];
   if (match.inPoints) {
-    overview.totalRacks += match.racks.length;
+    overview.totalRacks += racksPlayed(match) ?? 0;
     return;
   }
+  const won = match.forfeit ? 0 : match.myScore;
+  const lost = match.forfeit ? 0 : match.oppScore;
   if (scoreUnit === 'racks') {
     overview.totalRacks += match.myScore + match.oppScore;
-    if (!match.forfeit) {
-      overview.racksWon += match.myScore;
-      overview.racksLost += match.oppScore;
-    }
+    overview.racksWon += won;
+    overview.racksLost += lost;
+  } else if (scoreUnit === 'frames') {
+    overview.totalFrames += match.myScore + match.oppScore;
+    overview.framesWon += won;
+    overview.framesLost += lost;
   }
   if (scoreUnit !== 'points' && isDecider(match)) {
     overview.deciders = withResult(overview.deciders, match.result);
@@ -142,6 +155,9 @@ export const overviewTally: Tally<Match, Overview> = {
     totalRacks: 0,
     racksWon: 0,
     racksLost: 0,
+    totalFrames: 0,
+    framesWon: 0,
+    framesLost: 0,
     deciders: NO_RESULTS,
     soloEntries: 0,
     breakAndRuns: 0,

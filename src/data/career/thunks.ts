@@ -1,17 +1,17 @@
-import type {Unstamped} from 'core/career/fields';
+import type {Unstamped} from 'core/fields';
 import type {CareerList, RecordOf} from 'core/career/lists';
 import {saveRecord} from 'core/career/saveRecord';
-import type {MatchEntry} from 'core/entry/matchEntry';
+import type {Draft} from 'core/draft';
 import type {Opponent, RivalEntry} from 'core/rivals/opponent';
 import {commit} from 'data/commit';
 import type {AppThunk} from 'data/store';
 import {matchSaved, recordsSaved, rivalMerged} from './slice';
 
 export const saveMatch =
-  (entry: MatchEntry): AppThunk =>
+  (draft: Draft): AppThunk =>
   (dispatch, _getState, {clock, newId}) =>
     dispatch(
-      commit(matchSaved({entry, now: clock.now(), newRivalId: newId()})),
+      commit(matchSaved({draft, now: clock.now(), newRivalId: newId()})),
     );
 
 /** Several records are one commit. */

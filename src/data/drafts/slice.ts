@@ -1,5 +1,5 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {MatchEntry} from 'core/entry/matchEntry';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import type {Draft} from 'core/draft';
 import {everythingDeleted, matchSaved} from 'data/career/slice';
 
 const without = <Entry extends {id: string}>(drafts: Entry[], id: string) =>
@@ -10,22 +10,24 @@ const without = <Entry extends {id: string}>(drafts: Entry[], id: string) =>
 /** Unsaved match forms, oldest first. A new one never replaces another. */
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: [] as MatchEntry[],
+  initialState: [] as Draft[],
   reducers: {
-    draftChanged: (drafts, {payload}: PayloadAction<MatchEntry>) => [
-      ...without(drafts, payload.id),
-      payload,
-    ],
+    draftChanged(drafts, {payload}: PayloadAction<Draft>) {
+      const held = original(drafts) as Draft[];
+      return held.includes(payload)
+        ? held
+        : [...without(held, payload.id), payload];
+    },
     /** Its form is back to what it opened with, so nothing is lost. */
     draftEmptied: (drafts, {payload}: PayloadAction<string>) =>
       without(drafts, payload),
-    draftDiscarded: (drafts, {payload}: PayloadAction<MatchEntry>) =>
+    draftDiscarded: (drafts, {payload}: PayloadAction<Draft>) =>
       without(drafts, payload.id),
   },
   extraReducers: builder =>
     builder
       .addCase(matchSaved, (drafts, {payload}) =>
-        without(drafts, payload.entry.id),
+        without(drafts, payload.draft.id),
       )
       .addCase(everythingDeleted, () => []),
 });
@@ -35,7 +37,7 @@ export const {draftChanged, draftEmptied, draftDiscarded} = draftsSlice.actions;
 /** The draft that Undo would bring back. It is not stored. */
 export const discardedDraftSlice = createSlice({
   name: 'discardedDraft',
-  initialState: null as MatchEntry | null,
+  initialState: null as Draft | null,
   reducers: {discardedDraftForgotten: () => null},
   extraReducers: builder =>
     builder

@@ -2,9 +2,10 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Discipline} from 'core/matches/disciplines';
 import {memoByReference} from 'core/memo';
 import {runningTally} from 'core/paging/runningTally';
+import {breakAndRunChange} from 'core/records/breakAndRunRate';
 import {headlineOf, recordsTally} from 'core/records/records';
-import {rankRivals} from 'core/rivals/standings';
-import {breakAndRunChange, winRateChange} from 'core/stats/change';
+import {rankRivals} from 'core/stats/standings';
+import {winRateChange} from 'core/stats/change';
 import {overviewTally} from 'core/stats/overview';
 import {
   CAREER,

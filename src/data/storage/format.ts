@@ -1,4 +1,5 @@
 import {str as crc32} from 'crc-32';
+import range from 'lodash/range';
 import * as v from 'valibot';
 import {CAREER_LISTS} from 'core/career/lists';
 import {
@@ -82,7 +83,7 @@ export function readManifest(text: string | null): Manifest | null {
   if (
     v.is(Versioned, parsed) &&
     parsed.version > FORMAT_VERSION &&
-    !isFrom(FORMAT_VERSION)
+    !range(2, FORMAT_VERSION + 1).some(isFrom)
   ) {
     throw new NewerStorageError();
   }

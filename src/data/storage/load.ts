@@ -32,6 +32,8 @@ export type PlacedPages = Record<StoredList, Map<Page<object>, PageEntry>>;
 export interface Loaded extends Omit<Stored, 'pages'> {
   placed: PlacedPages;
   nextId: number;
+  /** The ids of the pages that an earlier version wrote. */
+  olderIds: number[];
   /** How many records each list's damaged pages held; 0 when salvage cannot tell. */
   lostRows: Partial<Record<StoredList, number>>;
 }
@@ -83,6 +85,7 @@ export function loadPages(
 ): Loaded {
   const placed: PlacedPages = mapLists(() => new Map());
   const lostRows: Loaded['lostRows'] = {};
+  const olderIds: number[] = [];
   let nextId = manifest?.nextId ?? 0;
   for (const {list, entry, text} of pages) {
     const [id, rows, , length] = entry;
@@ -93,18 +96,21 @@ export function loadPages(
       throw new NewerStorageError();
     }
     const isAsNamed =
-      !manifest || (text.length === length && version === manifest.version);
+      !manifest || (text.length === length && version <= manifest.version);
     const page =
       isAsNamed &&
       (checksums === 'trusted' || isIntact()) &&
       readPage(list, version, json);
     if (page) {
       placed[list].set(page, entry);
+      if (version < FORMAT_VERSION) {
+        olderIds.push(id);
+      }
     } else {
       lostRows[list] = (lostRows[list] ?? 0) + rows;
     }
   }
-  return {manifest, isSalvaged, placed, nextId, lostRows};
+  return {manifest, isSalvaged, placed, nextId, olderIds, lostRows};
 }
 
 export const isDamaged = ({isSalvaged, lostRows}: Loaded) =>

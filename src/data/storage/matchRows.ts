@@ -1,11 +1,8 @@
-import type {Discipline} from 'core/matches/disciplines';
-import {
-  MATCH_LIMITS,
-  type BreakOrder,
-  type Match,
-  type Rack,
-  type Side,
-} from 'core/matches/match';
+import pickBy from 'lodash/pickBy';
+import {RULES, type Discipline} from 'core/matches/disciplines';
+import type {BreakOrder, Match} from 'core/matches/match';
+import {byCode, SIDE_CODES, SIDES} from './codes';
+import {packRow, ROW_READERS, type PackedRow} from './packedRows';
 
 // Released codes and places never change. Each table must name every value.
 const DISCIPLINE_CODES: Record<Discipline, number> = {
@@ -17,22 +14,17 @@ const DISCIPLINE_CODES: Record<Discipline, number> = {
   one_pocket: 5,
   bank_pool: 6,
 };
-const SIDE_CODES: Record<Side, number> = {me: 1, opponent: 2};
 const ORDER_CODES: Record<BreakOrder, number> = {
   alternate: 1,
   winner: 2,
   loser: 3,
 };
 
-function byCode<Name extends string>(codes: Record<Name, number>) {
-  const names: (Name | undefined)[] = [];
-  (Object.keys(codes) as Name[]).forEach(name => (names[codes[name]] = name));
-  return names;
-}
-
 const DISCIPLINES = byCode(DISCIPLINE_CODES);
-const SIDES = byCode(SIDE_CODES);
 const ORDERS = byCode(ORDER_CODES);
+
+/** Few matches have these, so they are stored by name. */
+type RareFields = Pick<Match, 'skillLevels' | 'headStart' | 'totals'>;
 
 type MatchRow = [
   id: string,
@@ -47,8 +39,9 @@ type MatchRow = [
   oppScore: number,
   flags: number,
   notes: string,
-  racks: number[],
-  innings?: number,
+  racks: PackedRow[],
+  innings?: number | null,
+  rare?: Partial<RareFields>,
 ];
 
 const WIN = 1;
@@ -62,41 +55,11 @@ const FIRST_SHIFT = 7;
 
 /* eslint-disable no-bitwise */
 
-// A higher limit needs wider digits, and so a new version.
-const HIGHEST: {score: 9999; rackCount: 99} = MATCH_LIMITS;
-
-// A rack is one number. These are its digits' places.
-const RUN = 2;
-const ATTEMPTED = RUN * (HIGHEST.score + 1);
-const SUCCESSFUL = ATTEMPTED * (HIGHEST.rackCount + 1);
-const FOULS = SUCCESSFUL * (HIGHEST.rackCount + 1);
-const WINNER = FOULS * (HIGHEST.rackCount + 1);
-
-const packRack = (rack: Rack) =>
-  Number(rack.breakAndRun) +
-  rack.highRun * RUN +
-  rack.safetiesAttempted * ATTEMPTED +
-  rack.safetiesSuccessful * SUCCESSFUL +
-  rack.fouls * FOULS +
-  (rack.winner ? SIDE_CODES[rack.winner] * WINNER : 0);
-
-// A career repeats a few hundred racks, so equal ones share one object.
-const knownRacks = new Map<number, Rack>();
-
-function unpackRack(code: number): Rack {
-  let rack = knownRacks.get(code);
-  if (rack === undefined) {
-    rack = {
-      breakAndRun: code % RUN === 1,
-      highRun: Math.floor((code % ATTEMPTED) / RUN),
-      safetiesAttempted: Math.floor((code % SUCCESSFUL) / ATTEMPTED),
-      safetiesSuccessful: Math.floor((code % FOULS) / SUCCESSFUL),
-      fouls: Math.floor((code % WINNER) / FOULS),
-      winner: SIDES[Math.floor(code / WINNER)] ?? null,
-    };
-    knownRacks.set(code, rack);
+function tailOf({innings, skillLevels, headStart, totals}: Match) {
+  if (skillLevels || headStart || totals) {
+    return [innings, pickBy({skillLevels, headStart, totals})] as const;
   }
-  return rack;
+  return innings === null ? ([] as const) : ([innings] as const);
 }
 
 export const packMatch = (match: Match): MatchRow => [
@@ -122,8 +85,8 @@ export const packMatch = (match: Match): MatchRow => [
         (SIDE_CODES[match.breaks.first] << FIRST_SHIFT)
       : 0),
   match.notes,
-  match.racks.map(packRack),
-  ...(match.innings === null ? ([] as const) : ([match.innings] as const)),
+  match.racks.map(packRow),
+  ...tailOf(match),
 ];
 
 /** Reads by index: destructuring walks an iterator, which is slow on Hermes. */
@@ -133,6 +96,7 @@ export function unpackMatch(row: MatchRow): Match {
     throw new Error('Not a match row');
   }
   const race = row[7];
+  const rare = row[14];
   const flags = row[10];
   const order = ORDERS[(flags >> ORDER_SHIFT) & 3];
   const first = SIDES[(flags >> FIRST_SHIFT) & 3];
@@ -147,6 +111,8 @@ export function unpackMatch(row: MatchRow): Match {
     venue: row[6],
     raceTo: isHandicap ? null : race,
     handicap: isHandicap ? {myTarget: race[0], oppTarget: race[1]} : null,
+    skillLevels: rare?.skillLevels ?? null,
+    headStart: rare?.headStart ?? null,
     forfeit: (flags & FORFEIT) !== 0,
     inPoints: (flags & IN_POINTS) !== 0,
     myScore: row[8],
@@ -158,6 +124,7 @@ export function unpackMatch(row: MatchRow): Match {
     notes: row[11],
     createdAt,
     updatedAt: createdAt + row[4],
-    racks: row[12].map(unpackRack),
+    racks: row[12].map(ROW_READERS[RULES[discipline].rowUnit]),
+    totals: rare?.totals ?? null,
   };
 }

@@ -1,6 +1,8 @@
 import {
   FORMAT_VERSION,
+  needsMigration,
   readRecord,
+  STORED_SCHEMAS,
   type Fields,
   type StoredList,
 } from 'core/career/migrations';
@@ -45,6 +47,16 @@ export function splitPage(text: string) {
   };
 }
 
+/**
+ * A career has too many records to parse at each launch. A page is taken as it is when a
+ * checksum vouches for it and it has today's fields; one build wrote all of its records.
+ */
+const isReady = (list: StoredList, version: number, first: Fields) =>
+  isCareerList(list) &&
+  version > 1 &&
+  !needsMigration(list, version) &&
+  Object.keys(STORED_SCHEMAS[list].entries).every(field => field in first);
+
 /** Null when the text is not a page of that list. */
 export function readPage(
   list: StoredList,
@@ -57,8 +69,7 @@ export function readPage(
       return null;
     }
     const records: Fields[] = list === 'matches' ? rows.map(unpackMatch) : rows;
-    // Too many to parse at each launch; the checksum vouches for them.
-    if (version === FORMAT_VERSION && isCareerList(list)) {
+    if (isReady(list, version, records[0]!)) {
       return records;
     }
     const parsed = records.map(record => readRecord(list, record, version));

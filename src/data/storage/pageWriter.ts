@@ -1,4 +1,3 @@
-import {FORMAT_VERSION} from 'core/career/migrations';
 import {inBatches} from './batches';
 import {
   chunkKeys,
@@ -45,22 +44,22 @@ export class PageWriter {
     private readonly disk: WatchedDisk,
     {manifest, isSalvaged, placed, nextId}: Loaded,
   ) {
-    // Older and salvaged pages are all written anew, and stay until that commit.
-    this.committed =
-      manifest?.version === FORMAT_VERSION ? placed : nonePlaced();
+    // Salvaged pages are all written anew, and stay until that commit.
+    this.committed = manifest ? placed : nonePlaced();
     this.nextId = nextId;
     this.hasManifest = manifest !== null || isSalvaged;
   }
 
-  async commit(lists: Lists) {
+  /** The pages with `renewedIds` are written again although they have not changed. */
+  async commit(lists: Lists, renewedIds: readonly number[] = []) {
     const hadStrays = this.mayHaveStrays || this.isUnsure;
     this.mayHaveStrays = this.isUnsure = true;
-    const placed = await this.write(lists);
+    const placed = await this.write(lists, renewedIds);
     this.mayHaveStrays = hadStrays;
     this.isUnsure = false;
     for (const list of LIST_NAMES) {
       this.committed[list].forEach((entry, page) => {
-        if (!placed[list].has(page)) {
+        if (placed[list].get(page) !== entry) {
           this.replacedKeys.push(...chunkKeys(list, entry));
         }
       });
@@ -75,7 +74,7 @@ export class PageWriter {
     this.written = nonePlaced();
   }
 
-  private async write(lists: Lists) {
+  private async write(lists: Lists, renewedIds: readonly number[]) {
     if (!this.hasManifest) {
       // Pages without a manifest would look like damage after a kill.
       await this.disk.setMany(this.manifestOf(nonePlaced()));
@@ -88,7 +87,7 @@ export class PageWriter {
       for (const page of lists[list]) {
         let entry: PageEntry | undefined =
           this.committed[list].get(page) ?? this.written[list].get(page);
-        if (!entry) {
+        if (!entry || renewedIds.includes(entry[0])) {
           const text = writePage(list, page);
           const chunks = toChunks(text);
           entry = [this.nextId++, page.length, chunks.length, text.length];

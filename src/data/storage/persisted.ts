@@ -6,7 +6,7 @@ import {
   type RecordOf,
 } from 'core/career/lists';
 import type {EntitlementCache} from 'core/entitlement';
-import type {MatchEntry} from 'core/entry/matchEntry';
+import type {Draft} from 'core/draft';
 import {memoByReference} from 'core/memo';
 import {allItems, paginate, type Identified, type Paged} from 'core/paging';
 import {DEFAULT_PREFERENCES, type Preferences} from 'core/preferences';
@@ -16,7 +16,7 @@ import type {Loaded} from './load';
 /** The part of the store that outlives the app. */
 export interface Persisted {
   career: Career;
-  drafts: MatchEntry[];
+  drafts: Draft[];
   preferences: Preferences;
   entitlement: EntitlementCache | null;
 }
@@ -40,7 +40,7 @@ export const toLists = (state: Persisted): Lists => ({
 export function fromLoaded({placed, isSalvaged}: Loaded): Persisted {
   // The pages were these types when they were written.
   const lists = mapLists(list => [...placed[list].keys()]) as Career & {
-    drafts: Paged<MatchEntry>;
+    drafts: Paged<Draft>;
     preferences: Paged<Preferences>;
     entitlement: Paged<EntitlementCache>;
   };

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type {KeyValueDisk} from 'services';
 import type {Lists} from './format';
 import type {Loaded} from './load';
@@ -5,6 +6,7 @@ import {PageWriter} from './pageWriter';
 import {watchDisk, type WatchedDisk} from './watchedDisk';
 
 const RETRY_DELAY = 3000;
+const PAGES_PER_RENEWAL = 8;
 
 /** Writes the newest state, one commit at a time, until one succeeds. */
 export class WriteQueue {
@@ -32,6 +34,7 @@ export class WriteQueue {
     this.writer = new PageWriter(this.disk, loaded);
     this.lastTurn = started;
     this.sweep();
+    this.renew(loaded.olderIds);
   }
 
   push(lists: Lists) {
@@ -76,6 +79,28 @@ export class WriteQueue {
       }
       return isClean;
     });
+  }
+
+  /**
+   * Rewrites older pages a few at a time, between the player's own commits, so the disk never
+   * needs room for a second history. What does not fit is left for the next launch.
+   */
+  private async renew(olderIds: number[]) {
+    for (const ids of chunk(olderIds, PAGES_PER_RENEWAL)) {
+      const isRenewed = await this.inTurn(() =>
+        this.writer.commit(this.newest, ids).then(
+          () => true,
+          () => {
+            this.writer.abandonWritten();
+            return false;
+          },
+        ),
+      );
+      await this.sweep();
+      if (!isRenewed) {
+        return;
+      }
+    }
   }
 
   private inTurn<Outcome>(task: () => Promise<Outcome>) {

@@ -57,7 +57,7 @@ export const backup = {
   notUtf8:
     'This file is not UTF-8 text, so its names would be garbled. Use the original file, or save it as UTF-8.',
   wrongVersion:
-    'This backup’s “version” must be a whole number without quotes, such as 2.',
+    'This backup’s “version” must be a whole number without quotes, such as 3.',
   depthLimit: 'This file nests brackets deeper than the limit of %{max}.',
   recordsLimit:
     'This file holds more than the limit of %{max} records and lists.',

@@ -22,6 +22,8 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   chart: '%{title} chart: %{values}',
+  oneMore: '%{label}: one more',
+  oneFewer: '%{label}: one fewer',
   earlier: 'Earlier',
   later: 'Later',
 };

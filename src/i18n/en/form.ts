@@ -42,6 +42,7 @@ export const form = {
   futureTitle: 'Save with a future date?',
   futureMessage:
     '%{date} has not come yet, so this would count as your latest until then.',
+  checkTitle: 'Save it like this?',
   saveAnyway: 'Save anyway',
   scoreInPoints: 'Score in points',
   inningsPlaceholder: 'How many, if you counted',

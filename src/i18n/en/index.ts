@@ -3,6 +3,7 @@ import {board} from './board';
 import {common} from './common';
 import {disciplines} from './disciplines';
 import {drills} from './drills';
+import {finishes} from './finishes';
 import {form} from './form';
 import {home} from './home';
 import {legal} from './legal';
@@ -18,6 +19,10 @@ import {rivals} from './rivals';
 import {schedule} from './schedule';
 import {scope} from './scope';
 import {settings} from './settings';
+import {snooker} from './snooker';
+import {straight} from './straight';
+import {undo} from './undo';
+import {warnings} from './warnings';
 
 export const en = {
   backup,
@@ -25,6 +30,7 @@ export const en = {
   common,
   disciplines,
   drills,
+  finishes,
   form,
   home,
   legal,
@@ -40,4 +46,8 @@ export const en = {
   schedule,
   scope,
   settings,
+  snooker,
+  straight,
+  undo,
+  warnings,
 };

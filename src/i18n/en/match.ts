@@ -16,6 +16,7 @@ export const match = {
   noRace: 'No race',
   forfeit: 'Forfeit',
   handicapOf: 'Handicap %{myTarget} v %{oppTarget}',
+  levels: 'APA level %{me} v %{opponent}',
   league: 'League',
   solo: 'Solo',
   venue: 'Venue',

@@ -30,6 +30,14 @@ const messages: Record<ProblemCode, string> = {
   conflictingFormats: 'A match has only one of a race, a handicap or a forfeit',
   soloWithRival: "A solo entry can't have a rival",
   tooManyRacks: 'A match holds at most %{max} racks',
+  tooManyBreaks: 'A frame holds at most %{max} breaks',
+  notPoints:
+    'Enter both players’ points as whole numbers, yours first, such as 67–43',
+  notBreaks: 'Enter breaks as whole numbers, such as 34, 22',
+  conflictingFinish:
+    "A break-and-run of yours can't have another finish or winner",
+  unknownLevel:
+    'APA skill levels run from 2 to 7 in 8-ball, and from 1 to 9 in 9-ball',
   safetiesExceedAttempts:
     "Successful safeties can't be more than the %{attempted} attempted",
   belowBestScore:

@@ -56,25 +56,18 @@ export const racks = {
   safetiesAttempted: 'Safeties attempted',
   safetiesSuccessful: 'Safeties successful',
   fouls: 'Fouls',
-  moreRowsThanPlayed:
-    'There are %{rows} rows, but the score adds up to %{played}',
-  fewerRowsThanPlayed: {
-    one: 'There is 1 row, but the score adds up to %{played}',
-    other: 'There are %{count} rows, but the score adds up to %{played}',
-  },
-  moreMarkedWon:
-    'More %{row}s are marked as yours (%{marked}) than you won (%{score})',
-  moreMarkedLost:
-    'More %{row}s are marked as theirs (%{marked}) than they won (%{score})',
-  breakAndRunOnTheirBreak:
-    'Rack %{rack} has a break-and-run, but it was the opponent’s break',
-  moreBreakAndRunsThanWon:
-    'There are more break-and-runs (%{breakAndRuns}) than you won (%{won})',
-  interruptedBreakAndRun: 'A break-and-run has no foul or safety in it',
-  longRun: 'A %{run} above %{max} is unusual in this game',
+  highRun: 'High run',
+  opponentRun: 'Their highest break',
+  pointsCell: '%{row} points',
+  runPoints: 'Points: 7–3',
+  breakPoints: 'Points: 67–43',
+  howItEnded: 'How it ended',
+  breakShot: 'The break',
+  inRow: '%{text} in %{row}',
   runPer: 'Run per %{row}',
-  breakPer: 'Break per %{row}',
-  oneByOne: '%{Row} by %{row}',
+  rackByOne: 'Rack by rack',
+  frameByOne: 'Frame by frame',
+  inningByOne: 'Inning by inning',
   ownBreakKey: '● your break',
   breakAndRunKey: '★ break-and-run',
   breakAndRunRate: 'Break-and-run rate',

@@ -4,7 +4,7 @@ import {Banner} from 'components/Banner';
 import {Chip} from 'components/Chip';
 import {Revealed} from 'components/ScrollArea/Revealed';
 import {Text} from 'components/Text';
-import type {MatchEntry} from 'core/entry/matchEntry';
+import type {Draft} from 'core/draft';
 import {selectMatch} from 'data/career/selectors';
 import {draftDiscarded} from 'data/drafts/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
@@ -21,17 +21,19 @@ function NewestFirst() {
   return (
     drafts.length > 0 && (
       <Revealed>
-        {drafts.map(draft => <Draft key={draft.id} draft={draft} />).reverse()}
+        {drafts
+          .map(draft => <DraftBanner key={draft.id} draft={draft} />)
+          .reverse()}
       </Revealed>
     )
   );
 }
 
-function Draft({draft}: {draft: MatchEntry}) {
+function DraftBanner({draft}: {draft: Draft}) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const saved = useAppSelector(state => selectMatch(state, draft.id));
-  const description = describeDraft(draft);
+  const description = describeDraft(draft.entry);
   return (
     <Banner>
       <View>

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {Figure} from 'components/Figure';
-import type {Overview} from 'core/stats/overview';
+import {isOnlySnooker, type Overview} from 'core/stats/overview';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {formatShortDate} from 'i18n/dates';
@@ -9,7 +9,8 @@ import {layout} from 'theme/layout';
 
 export function Tiles({overview}: {overview: Overview}) {
   const now = useNow();
-  const {streak, bestRun, breakAndRuns, totalRacks} = overview;
+  const {streak, bestRun, breakAndRuns, totalRacks, totalFrames} = overview;
+  const isSnooker = isOnlySnooker(overview);
   return (
     <View style={layout.wrap}>
       <Figure
@@ -22,15 +23,15 @@ export function Tiles({overview}: {overview: Overview}) {
       />
       <Figure
         variant="third"
-        label={t('home.bestRun')}
+        label={t(isSnooker ? 'records.breakHighest' : 'home.bestRun')}
         value={bestRun?.length}
         isUnit
         detail={bestRunUnit(bestRun)}
       />
       <Figure
         variant="third"
-        label={t('home.totalRacks')}
-        value={streak && totalRacks}
+        label={t(isSnooker ? 'snooker.totalFrames' : 'home.totalRacks')}
+        value={streak && (isSnooker ? totalFrames : totalRacks)}
         detail={
           breakAndRuns > 0
             ? t('home.breakAndRuns', {count: breakAndRuns})

@@ -44,7 +44,7 @@ export function SoloSwitch({overview, countsSolo, onToggleSolo}: HomeView) {
 /** Home's one focal point: the rate, and which way it is going. */
 export function WinRateCard(home: HomeView) {
   const {overview, overall, change, scope, recentForm} = home;
-  const {racksWon, racksLost, deciders} = overview;
+  const {racksWon, racksLost, framesWon, framesLost, deciders} = overview;
   const rate = winRateText(overall);
   const wonLost = played(overall) > 0 && t('home.wonLost', {...overall});
   return (
@@ -69,6 +69,10 @@ export function WinRateCard(home: HomeView) {
             <SmallFigure
               label={t('home.racksWon')}
               value={percentText(percent(racksWon, racksWon + racksLost))}
+            />
+            <SmallFigure
+              label={t('snooker.framesWon')}
+              value={percentText(percent(framesWon, framesWon + framesLost))}
             />
             <SmallFigure
               label={t('home.deciders')}

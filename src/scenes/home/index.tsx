@@ -6,9 +6,9 @@ import {played} from 'core/stats/rates';
 import {t} from 'i18n';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
 import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
-import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {BackupReminder} from './BackupReminder';
 import {Drafts} from './Drafts';
+import {Footer} from './Footer';
 import {NextMatch} from './NextMatch';
 import {RecordsCard} from './RecordsCard';
 import {Tiles} from './Tiles';
@@ -31,7 +31,7 @@ export function HomeScene() {
           onPress={home.onOpenSettings}
         />
       }
-      footer={<LogMatchButton />}>
+      footer={<Footer />}>
       <ScrollArea isReadOnly>
         <Drafts />
         {!isEmpty && <FigureScope />}

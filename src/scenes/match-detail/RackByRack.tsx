@@ -3,51 +3,41 @@ import {Card} from 'components/Card';
 import {useGrowingCount} from 'components/List/useGrowingCount';
 import {RackDisc} from 'components/RackDisc';
 import {Text} from 'components/Text';
-import {breakerOf, winnerOf} from 'core/matches/breaks';
-import {rulesOf} from 'core/matches/disciplines';
-import type {Match} from 'core/matches/match';
 import {sumRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
 import {joinParts} from 'i18n/describeMatch';
-import {rowPlace, rowWord} from 'i18n/describeRacks';
+import {outcomeText, rowPlace, rowWord} from 'i18n/describeRacks';
 import {rackMark} from 'scenes/shared/rackMark';
+import type {StepsProps} from './RackTable';
 import {styles} from './styles';
 
 const TALLEST_BAR = 72;
 const MOST_IN_A_LINE = 11;
 
-function describe(match: Match, title: string, hasRuns: boolean) {
-  const rules = rulesOf(match);
-  const values = match.racks.flatMap((rack, index) => {
-    const winner = winnerOf(rack);
+function describe({steps, rules}: StepsProps, title: string, hasRuns: boolean) {
+  const values = steps.flatMap(({row: rack, winner}, index) => {
     const run = `${rack.highRun}${rack.breakAndRun ? ` ${t('racks.breakAndRunMark')}` : ''}`;
     const text = hasRuns
       ? (rack.highRun > 0 || rack.breakAndRun) && run
-      : winner && t(`racks.${winner}Outcome`);
+      : outcomeText(rack, winner);
     return text ? `${rowPlace(rules, index)}: ${text}` : [];
   });
   return t('common.chart', {
-    title: hasRuns
-      ? t(`racks.${rules.runWord}Per`, {row: rowWord(rules)})
-      : title,
+    title: hasRuns ? t('racks.runPer', {row: rowWord(rules)}) : title,
     values: values.join(', '),
   });
 }
 
 /** Each rack's run, winner and breaker. Nothing, if no rack has one. */
-export function RackByRack({match}: {match: Match}) {
-  const {racks} = match;
-  const rules = rulesOf(match);
+export function RackByRack({steps, rules}: StepsProps) {
+  const racks = steps.map(step => step.row);
   const drawn = useGrowingCount(racks.length);
   const {highRun, breakAndRuns} = sumRacks(racks);
-  const hasBreaker = breakerOf(match, 0) !== null;
-  if (highRun === 0 && !racks.some(winnerOf)) {
+  const hasBreaker = steps.some(step => step.breaker);
+  if (highRun === 0 && !steps.some(step => step.winner)) {
     return null;
   }
-  const title = t('racks.oneByOne', {
-    Row: t(`racks.${rules.rowUnit}`),
-    row: rowWord(rules),
-  });
+  const title = t(`racks.${rules.rowUnit}ByOne`);
   const columns = Math.ceil(
     racks.length / Math.ceil(racks.length / MOST_IN_A_LINE),
   );
@@ -66,9 +56,9 @@ export function RackByRack({match}: {match: Match}) {
       <View
         accessible
         role="img"
-        aria-label={describe(match, title, highRun > 0)}
+        aria-label={describe({steps, rules}, title, highRun > 0)}
         style={styles.racks}>
-        {racks.slice(0, drawn).map((rack, index) => (
+        {steps.slice(0, drawn).map(({row: rack, winner, breaker}, index) => (
           <View
             key={index}
             style={[styles.rack, {width: `${99.9 / columns}%`}]}>
@@ -85,9 +75,9 @@ export function RackByRack({match}: {match: Match}) {
               </>
             )}
             <RackDisc
-              mark={rackMark(rack)}
+              mark={rackMark(rack, winner)}
               number={index + 1}
-              isOwnBreak={breakerOf(match, index) === 'me'}
+              isOwnBreak={breaker === 'me'}
             />
           </View>
         ))}

@@ -5,7 +5,10 @@ import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {sumRacks} from 'core/matches/rackTotals';
 import {sequenceOf} from 'core/matches/sequence';
+import type {Timeline} from 'core/matches/timeline';
 import {ratePerBreak} from 'core/records/breakAndRunRate';
+import {framePoints} from 'core/records/frameFigures';
+import {countRackFigures, noRackFigures} from 'core/records/rackFigures';
 import {inningTotals} from 'core/records/records';
 import {t} from 'i18n';
 import {
@@ -16,16 +19,28 @@ import {
   rowsWord,
 } from 'i18n/describeRacks';
 import {ControlFigures} from 'scenes/shared/ControlFigures';
-import {OnBreakFigures} from 'scenes/shared/OnBreakFigures';
+import {PointsAFrame} from 'scenes/shared/FrameFigures';
+import {BreakCard, FinishingCard} from 'scenes/shared/RackCards';
 import {layout} from 'theme/layout';
 
-export function RackFigures({match}: {match: Match}) {
+export function RackFigures({
+  match,
+  timeline,
+}: {
+  match: Match;
+  timeline: Timeline;
+}) {
   const rules = rulesOf(match);
   const totals = sumRacks(match.racks);
   const hasRacks = totals.racks > 0;
   const hasRun = totals.highRun > 0;
-  const rate = ratePerBreak(match, totals.breakAndRuns);
-  const {onBreakOf, breakAndRunsInARow, racksInARow} = sequenceOf(match);
+  const rate = ratePerBreak(match, timeline, totals.breakAndRuns);
+  const {onBreakOf, breakAndRunsInARow, racksInARow} = sequenceOf(
+    match,
+    timeline,
+  );
+  const {finishes, breakShots} = countRackFigures(noRackFigures(), timeline);
+  const inRows = t('racks.inRows', {rows: rowCount(totals.racks, rules)});
   return (
     <>
       <View style={layout.wrap}>
@@ -46,22 +61,18 @@ export function RackFigures({match}: {match: Match}) {
               : null
           }
         />
-        {(rules.tracksBreaks || totals.breakAndRuns > 0) && (
+        <PointsAFrame {...framePoints(match)} />
+        {(rules.tracksBreaks ? !hasRacks : totals.breakAndRuns > 0) && (
           <Figure
             label={t('racks.breakAndRuns')}
             value={hasRacks ? totals.breakAndRuns : null}
             isUnit
-            detail={
-              hasRacks
-                ? t('racks.inRows', {rows: rowCount(totals.racks, rules)})
-                : null
-            }
+            detail={hasRacks ? inRows : null}
           />
         )}
         {breakAndRunsInARow > 1 && (
           <Figure label={t('records.mostInARow')} value={breakAndRunsInARow} />
         )}
-        <OnBreakFigures onBreakOf={onBreakOf} />
         {racksInARow > 1 && (
           <Figure
             label={t('records.mostRacksInARow', {rows: rowsWord(rules)})}
@@ -74,7 +85,14 @@ export function RackFigures({match}: {match: Match}) {
           rules={rules}
         />
       </View>
-      {!hasRacks && (
+      <BreakCard onBreakOf={onBreakOf} breakShots={breakShots} />
+      {hasRacks ? (
+        <FinishingCard
+          finishes={finishes}
+          kinds={rules.finishes}
+          own={{unit: inRows}}
+        />
+      ) : (
         <Message
           tone="info"
           text={t('match.noRacks', {rows: rowsWord(rules)})}

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {Ball} from 'components/Ball';
 import {Banner} from 'components/Banner';
@@ -11,6 +12,7 @@ import {ScrollArea} from 'components/ScrollArea';
 import {Text} from 'components/Text';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
+import {timelineOf} from 'core/matches/timeline';
 import {selectMatch} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
@@ -21,11 +23,14 @@ import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
 import {RecordActions} from 'scenes/shared/RecordActions';
 import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 import {layout} from 'theme/layout';
+import {FrameByFrame} from './FrameByFrame';
 import {RackByRack} from './RackByRack';
 import {RackFigures} from './RackFigures';
 import {RackTable} from './RackTable';
 import {styles} from './styles';
 import {useMatchDetail} from './useMatchDetail';
+
+const OUTLINES = {win: 'green', loss: 'redText'} as const;
 
 export function MatchDetailScene({route}: SceneProps<'MatchDetail'>) {
   const match = useAppSelector(state => selectMatch(state, route.params.id));
@@ -44,6 +49,10 @@ function MatchDetail({
 }) {
   const detail = useMatchDetail(match, isJustLogged);
   const rules = rulesOf(match);
+  const timeline = useMemo(() => timelineOf(match), [match]);
+  const rows = {steps: timeline.steps.slice(0, match.racks.length), rules};
+  const rowKind = match.racks[0]?.kind;
+  const {skillLevels, headStart} = match;
   const sides = [
     [t('match.you'), match.myScore, match.result === 'win'],
     [detail.opponent, match.oppScore, match.result === 'loss'],
@@ -90,6 +99,15 @@ function MatchDetail({
                 match.venue,
                 match.isLeague && t('match.league'),
                 match.isSolo && t('match.solo'),
+                skillLevels && t('match.levels', skillLevels),
+                headStart &&
+                  t('snooker.hadStart', {
+                    player:
+                      headStart.side === 'me'
+                        ? t('match.you')
+                        : detail.opponent,
+                    points: headStart.points,
+                  }),
               )}
             </Text>
           </View>
@@ -100,7 +118,7 @@ function MatchDetail({
             <ScorePanel
               key={side}
               player={player}
-              isLeading={hasWon}
+              outline={hasWon ? OUTLINES[match.result] : undefined}
               label={`${player}: ${score} ${t(`form.${rules.scoreUnit}Score`).toLowerCase()}`}>
               <Text
                 face={score > 999 ? 'tightScore' : 'score'}
@@ -127,8 +145,12 @@ function MatchDetail({
             ))}
           </Banner>
         )}
-        <RackByRack match={match} />
-        <RackFigures match={match} />
+        {rowKind === 'frame' ? (
+          <FrameByFrame {...rows} />
+        ) : (
+          <RackByRack {...rows} />
+        )}
+        <RackFigures match={match} timeline={timeline} />
         {match.notes.trim() !== '' && (
           <Card title={t('match.notes')}>
             <Text selectable>{match.notes}</Text>
@@ -143,7 +165,7 @@ function MatchDetail({
             />
           </View>
         )}
-        {match.racks.length > 0 && <RackTable match={match} />}
+        {rowKind && rowKind !== 'frame' && <RackTable {...rows} />}
       </ScrollArea>
       {detail.isDeleting && (
         <DeleteMatchDialog

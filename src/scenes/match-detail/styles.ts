@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
+  end: {textAlign: 'right'},
   number: {minWidth: spacing.lg},
   racks: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xxs},
   rack: {alignItems: 'center', justifyContent: 'flex-end', gap: 2},

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {carriedOver} from 'core/entry/matchEntry';
+import {carriedOver} from 'core/draft';
 import type {Match} from 'core/matches/match';
 import {personalBests} from 'core/records/personalBests';
 import {CAREER} from 'core/stats/scope';

@@ -11,15 +11,14 @@ import {addDays, isInFuture, isSameDay, onDayOf} from 'core/time';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {Suggestions} from 'scenes/shared/Suggestions';
 import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
 import {styles} from './styles';
-import {useEntry, useEntryChange, useHabits} from './useEntry';
 
 export function DetailsSection() {
-  const habits = useHabits();
-  const onChange = useEntryChange();
+  const {act, memory} = useOpenDraft();
   const {values, problems} = useEntry(
     ({playedAt, venue, isLeague, notes}, all) => ({
       values: {playedAt, venue, isLeague, notes},
@@ -31,12 +30,13 @@ export function DetailsSection() {
   const now = useNow();
   const yesterday = addDays(now, -1);
   const isYesterday = isSameDay(playedAt, yesterday);
-  const [venues] = useState(() => knownVenues(habits));
+  const [venues] = useState(() => knownVenues(memory.habits));
   // A second tap gives back the date that the first replaced.
   const onYesterday = () => {
     setBeforeYesterday(isYesterday ? null : playedAt);
-    onChange({
-      playedAt: onDayOf(
+    act({
+      kind: 'playedAt',
+      instant: onDayOf(
         playedAt,
         isYesterday ? (beforeYesterday ?? now) : yesterday,
       ),
@@ -49,7 +49,7 @@ export function DetailsSection() {
         value={playedAt}
         problem={problems.playedAt}
         warning={isInFuture(playedAt, now) ? t('form.futureDate') : null}
-        onChange={instant => onChange({playedAt: instant})}>
+        onChange={instant => act({kind: 'playedAt', instant})}>
         <Chip
           isQuiet
           label={t('form.yesterday')}
@@ -66,7 +66,7 @@ export function DetailsSection() {
             placeholder={t('form.venuePlaceholder')}
             value={values.venue}
             isInvalid={Boolean(problems.venue)}
-            onChangeText={venue => onChange({venue})}
+            onChangeText={text => act({kind: 'venue', text})}
             style={styles.venue}
           />
           <Chip
@@ -74,20 +74,20 @@ export function DetailsSection() {
             label={t('match.league')}
             icon={isLeague ? 'checkbox-marked' : 'checkbox-blank-outline'}
             isSelected={isLeague}
-            onPress={() => onChange({isLeague: !isLeague})}
+            onPress={() => act({kind: 'league', isOn: !isLeague})}
           />
         </View>
         <Message text={describeProblem(problems.venue)} />
         <Suggestions
           texts={suggestVenues(venues, values.venue)}
           icon="map-marker-outline"
-          onChoose={venue => onChange({venue})}
+          onChoose={text => act({kind: 'venue', text})}
         />
       </Section>
       <Field
         value={values.notes}
         error={describeProblem(problems.notes)}
-        onChangeText={notes => onChange({notes})}
+        onChangeText={text => act({kind: 'notes', text})}
         limit={MATCH_LIMITS.notes}
         multiline
         label={t('match.notes')}

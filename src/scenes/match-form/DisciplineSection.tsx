@@ -1,22 +1,22 @@
 import {useDeferredValue, useState} from 'react';
 import {Message} from 'components/Message';
-import {chooseDiscipline} from 'core/entry/formatChanges';
 import {disciplinesByRecency} from 'core/entry/habits';
 import {describeProblem} from 'i18n/describeProblem';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
-import {useEntry, useEntryChoice, useHabits} from './useEntry';
 
 const CHIPS_IN_VIEW = 4;
 
 export function DisciplineSection() {
-  const habits = useHabits();
-  const onChange = useEntryChoice();
+  const {act, memory} = useOpenDraft();
   const {discipline, problem} = useEntry((entry, problems) => ({
     discipline: entry.discipline,
     problem: problems.discipline,
   }));
   const [line] = useState(() =>
-    habits.last ? disciplinesByRecency(habits, discipline) : undefined,
+    memory.habits.last
+      ? disciplinesByRecency(memory.habits, discipline)
+      : undefined,
   );
   const drawn = useDeferredValue(line, line?.slice(0, CHIPS_IN_VIEW));
   return (
@@ -24,7 +24,7 @@ export function DisciplineSection() {
       <DisciplineChips
         line={drawn}
         chosen={discipline}
-        onChoose={chosen => onChange(chooseDiscipline(chosen, habits))}
+        onChoose={chosen => act({kind: 'discipline', discipline: chosen})}
       />
       <Message text={describeProblem(problem)} />
     </>

@@ -1,24 +1,29 @@
+import {dequal} from 'dequal';
 import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Field} from 'components/Field';
 import {NUMBER_INPUT} from 'components/Input';
-import {chooseTargets, typeTargets} from 'core/entry/formatChanges';
-import {lastHandicapMatch} from 'core/entry/habits';
-import {validTargets} from 'core/entry/readEntry';
+import {formatOf, readFormat} from 'core/entry/format';
+import {lastHandicap} from 'core/entry/habits';
+import {allowanceOf} from 'core/entry/terms';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
+import {useEntry, useOpenDraft, useOpponent} from 'scenes/match-draft/useDraft';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
-import {useEntry, useEntryChange, useHabits, useOpponent} from './useEntry';
 
 const TARGET_WIDTH = 130;
 const TARGETS = ['myTarget', 'oppTarget'] as const;
 
 export function HandicapTargets() {
-  const onChange = useEntryChange();
+  const {act} = useOpenDraft();
   const flexBasis = TARGET_WIDTH * useTextScale();
   const fields = useEntry((entry, problems) =>
-    TARGETS.map(name => ({name, value: entry[name], problem: problems[name]})),
+    TARGETS.map(name => ({
+      name,
+      value: formatOf(entry).targets[name],
+      problem: problems[name],
+    })),
   );
   return (
     <View style={layout.wrap}>
@@ -29,7 +34,7 @@ export function HandicapTargets() {
             label={t(`form.${name}`)}
             value={value}
             error={describeProblem(problem)}
-            onChangeText={text => onChange(typeTargets({[name]: text}))}
+            onChangeText={text => act({kind: 'typeTarget', field: name, text})}
           />
         </View>
       ))}
@@ -37,26 +42,36 @@ export function HandicapTargets() {
   );
 }
 
-/** The chosen rival's last handicap in this discipline, unless it is already set. */
+/** The chosen rival's last handicap or head start in this discipline, unless it is already set. */
 export function LastHandicap() {
-  const habits = useHabits();
-  const onChange = useEntryChange();
+  const {act, memory} = useOpenDraft();
   const {rival} = useOpponent();
-  const {discipline, targets} = useEntry(entry => ({
-    discipline: entry.format === 'forfeit' ? null : entry.discipline,
-    targets: validTargets(entry),
-  }));
-  const last =
-    rival && discipline && lastHandicapMatch(habits, rival.id, discipline);
-  const handicap = last?.handicap;
-  if (!handicap || TARGETS.every(name => handicap[name] === targets?.[name])) {
+  const last = useEntry(entry => {
+    const {discipline, forfeit, handicap, headStart} = readFormat(entry);
+    const match =
+      rival &&
+      discipline &&
+      lastHandicap(memory.habits, rival.id, discipline)?.match;
+    return (
+      match &&
+      !forfeit &&
+      !dequal([handicap, headStart], [match.handicap, match.headStart]) &&
+      match
+    );
+  });
+  if (!last) {
     return null;
   }
+  const {handicap, headStart} = last;
   return (
     <Chip
-      label={t('form.lastHandicap', {...handicap})}
+      label={
+        headStart
+          ? t(`snooker.${headStart.side}LastStart`, {points: headStart.points})
+          : t('form.lastHandicap', {...handicap})
+      }
       color="gold"
-      onPress={() => onChange(chooseTargets(handicap, last.inPoints))}
+      onPress={() => act({kind: 'allowance', allowance: allowanceOf(last)})}
     />
   );
 }

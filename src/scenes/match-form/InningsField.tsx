@@ -1,23 +1,25 @@
 import {Field} from 'components/Field';
 import {NUMBER_INPUT} from 'components/Input';
+import {inningsInRows} from 'core/entry/readEntry';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
-import {useEntry, useEntryChange} from './useEntry';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 
 export function InningsField() {
-  const onChange = useEntryChange();
-  const {value, problem} = useEntry((entry, problems) => ({
+  const {act} = useOpenDraft();
+  const {value, counted, problem} = useEntry((entry, problems) => ({
     value: entry.innings,
+    counted: inningsInRows(entry),
     problem: problems.innings,
   }));
   return (
     <Field
       {...NUMBER_INPUT}
       label={t('racks.inningSection')}
-      placeholder={t('form.inningsPlaceholder')}
+      placeholder={counted?.toString() ?? t('form.inningsPlaceholder')}
       value={value}
       error={describeProblem(problem)}
-      onChangeText={innings => onChange({innings})}
+      onChangeText={text => act({kind: 'innings', text})}
     />
   );
 }

@@ -4,9 +4,8 @@ import {Chip} from 'components/Chip';
 import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {chooseOpponent} from 'core/entry/changes';
 import {rivalsByRecency} from 'core/entry/habits';
-import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
+import {rivalChoice, type OpponentChoice} from 'core/entry/opponentChoice';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {findById} from 'core/paging';
 import {opponentIn, rivalOf} from 'core/schedule/event';
@@ -15,24 +14,28 @@ import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {rivalLabel} from 'i18n/describeMatch';
 import {describeProblem} from 'i18n/describeProblem';
+import {
+  useDraft,
+  useEntry,
+  useOpenDraft,
+  useOpponent,
+} from 'scenes/match-draft/useDraft';
 import {layout} from 'theme/layout';
 import {OpponentSheet} from './OpponentSheet';
 import {styles} from './styles';
-import {useEntry, useEntryChoice, useHabits, useOpponent} from './useEntry';
 
 const RECENT_RIVALS = 5;
 
 export function OpponentSection() {
-  const habits = useHabits();
-  const onChange = useEntryChoice();
+  const {act, memory} = useOpenDraft();
   const problem = useEntry((_entry, problems) => problems.opponent);
   const {choice: opponent, rival, name} = useOpponent();
   const opponents = useAppSelector(selectOpponents);
   const rivals = useMemo(
-    () => rivalsByRecency(opponents, habits),
-    [opponents, habits],
+    () => rivalsByRecency(opponents, memory.habits),
+    [opponents, memory.habits],
   );
-  const eventId = useEntry(entry => entry.eventId);
+  const eventId = useDraft(draft => draft.eventId);
   const title = useAppSelector(
     state => findById(selectEvents(state), eventId)?.title,
   );
@@ -52,11 +55,11 @@ export function OpponentSection() {
 
   const onChoose = (choice: OpponentChoice) => {
     setMode('chips');
-    onChange(chooseOpponent(choice));
+    act({kind: 'opponent', opponent: choice});
   };
   const onType = (text: string) => {
     setMode('naming');
-    onChange(chooseOpponent({kind: 'rival', id: null, name: text}));
+    act({kind: 'rivalName', text});
   };
 
   return (

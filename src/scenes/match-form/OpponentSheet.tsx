@@ -5,7 +5,7 @@ import {Message} from 'components/Message';
 import {Row} from 'components/Row';
 import {Sheet} from 'components/Sheet';
 import {searchRivals} from 'core/entry/habits';
-import {rivalChoice, type OpponentChoice} from 'core/entry/matchEntry';
+import {rivalChoice, type OpponentChoice} from 'core/entry/opponentChoice';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {cleanLine} from 'core/input/text';
 import {findByName, type Opponent} from 'core/rivals/opponent';

@@ -3,32 +3,33 @@ import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
-import {chooseRace} from 'core/entry/formatChanges';
+import {formatOf, gameOf, validTargets} from 'core/entry/format';
 import {usualRaces} from 'core/entry/habits';
-import {validTargets} from 'core/entry/readEntry';
 import {bestOf, rulesOf} from 'core/matches/disciplines';
 import {t} from 'i18n';
 import {raceText} from 'i18n/describeMatch';
 import {describeProblem} from 'i18n/describeProblem';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
 import {styles} from './styles';
-import {useEntry, useEntryChange, useHabits} from './useEntry';
 
 const RACE_INPUT_WIDTH = 64;
 
 export function RaceChips() {
-  const habits = useHabits();
-  const onChange = useEntryChange();
+  const {act, memory} = useOpenDraft();
   const [isTyping, setTyping] = useState(false);
   const width = RACE_INPUT_WIDTH * useTextScale();
   const {game, typed, raceTo, problem} = useEntry((entry, problems) => ({
-    game: {discipline: entry.discipline, inPoints: entry.inPoints},
-    typed: entry.format === 'race' ? entry.raceTo : '',
-    raceTo: entry.format === 'race' ? validTargets(entry)?.myTarget : undefined,
+    game: gameOf(entry),
+    typed: formatOf(entry).kind === 'race' ? formatOf(entry).raceTo : '',
+    raceTo:
+      formatOf(entry).kind === 'race'
+        ? validTargets(entry)?.myTarget
+        : undefined,
     problem: problems.raceTo,
   }));
-  const races = usualRaces(habits, game);
+  const races = usualRaces(memory.habits, game);
   const {raceStyle} = rulesOf(game);
   const isTypedRace = raceTo !== undefined && !races.includes(raceTo);
 
@@ -43,7 +44,7 @@ export function RaceChips() {
             isSelected={race === raceTo}
             onPress={() => {
               setTyping(false);
-              onChange(chooseRace(String(race)));
+              act({kind: 'race', raceTo: race});
             }}
           />
         ))}
@@ -55,7 +56,7 @@ export function RaceChips() {
           value={isTyping || raceTo === undefined || isTypedRace ? typed : ''}
           onChangeText={text => {
             setTyping(true);
-            onChange(chooseRace(text));
+            act({kind: 'typeRace', text});
           }}
           onEndEditing={() => setTyping(false)}
           placeholder={t(`form.${raceStyle}Other`)}

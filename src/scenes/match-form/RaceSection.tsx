@@ -4,90 +4,100 @@ import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Revealed} from 'components/ScrollArea/Revealed';
 import {Section} from 'components/Section';
-import {
-  backToRace,
-  chooseForfeit,
-  chooseRace,
-  isNoRace,
-  typeTargets,
-} from 'core/entry/formatChanges';
-import {rulesOf} from 'core/matches/disciplines';
+import {formatOf, isNoRace, readFormat, rulesFor} from 'core/entry/format';
 import {SKILL_TABLES} from 'core/matches/skillLevels';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {layout} from 'theme/layout';
 import {HandicapTargets, LastHandicap} from './Handicap';
+import {HeadStart} from './HeadStart';
 import {RaceChips} from './RaceChips';
 import {ResultChips} from './ResultChips';
 import {SkillLevels} from './SkillLevels';
-import {useEntry, useEntryChange, useEntryChoice} from './useEntry';
+import {styles} from './styles';
 
 export function RaceSection() {
-  const onChange = useEntryChange();
-  const onChoose = useEntryChoice();
-  const {discipline, format, raceStyle, hasNoRace, forfeitProblem} = useEntry(
-    (entry, problems) => ({
-      discipline: entry.discipline,
-      format: entry.format,
-      raceStyle: rulesOf(entry).raceStyle,
-      hasNoRace: isNoRace(entry),
-      forfeitProblem: entry.format === 'forfeit' ? problems.result : undefined,
-    }),
-  );
-  const [firstFormat] = useState(format);
-  const [wantsLevels, setWantsLevels] = useState(false);
+  const {act} = useOpenDraft();
+  const view = useEntry((entry, problems) => ({
+    discipline: entry.discipline,
+    rules: rulesFor(entry),
+    format: formatOf(entry).kind,
+    levels: formatOf(entry).skillLevels,
+    hasNoRace: isNoRace(entry),
+    hasHeadStart: readFormat(entry).headStart !== null,
+    forfeitProblem: entry.terms.isForfeit ? problems.result : undefined,
+  }));
+  const {
+    discipline,
+    rules,
+    format,
+    levels,
+    hasNoRace,
+    hasHeadStart,
+    forfeitProblem,
+  } = view;
+  const [first] = useState(view);
+  const [showsLevels, setShowsLevels] = useState(false);
   const skillTable = discipline && SKILL_TABLES[discipline];
-  const showsLevels = wantsLevels && format === 'handicap';
 
   return (
-    <Section title={t(`form.${raceStyle}Section`)}>
+    <Section title={t(`form.${rules.raceStyle}Section`)}>
       <RaceChips />
       <View style={layout.wrap}>
         <Chip
           isQuiet
           label={t('match.noRace')}
           isSelected={hasNoRace}
-          onPress={() => onChange(chooseRace(''))}
+          onPress={() => act({kind: 'race', raceTo: null})}
         />
         <Chip
           isQuiet
           label={t('form.handicap')}
           isSelected={format === 'handicap'}
-          onPress={() =>
-            onChoose(format === 'handicap' ? backToRace : typeTargets({}))
-          }
+          onPress={() => act({kind: 'handicap', isOn: format !== 'handicap'})}
         />
         {skillTable && (
           <Chip
             label={t('form.skillLevels')}
             text={t('form.skillLevelsShort')}
             aria-expanded={showsLevels}
-            onPress={() => {
-              setWantsLevels(!showsLevels);
-              onChange(typeTargets({}));
-            }}
+            style={levels && styles.typedRace}
+            onPress={() => setShowsLevels(!showsLevels)}
+          />
+        )}
+        {rules.rowUnit === 'frame' && (
+          <Chip
+            isQuiet
+            label={t('snooker.headStart')}
+            isSelected={hasHeadStart}
+            onPress={() => act({kind: 'headStart', isOn: !hasHeadStart})}
           />
         )}
         <Chip
           isQuiet
           label={t('match.forfeit')}
           isSelected={format === 'forfeit'}
-          onPress={() =>
-            onChoose(format === 'forfeit' ? backToRace : chooseForfeit)
-          }
+          onPress={() => act({kind: 'forfeit', isOn: format !== 'forfeit'})}
         />
       </View>
       <LastHandicap />
-      {showsLevels && skillTable && (
-        <SkillLevels key={discipline} table={skillTable} />
+      {showsLevels && skillTable && <SkillLevels table={skillTable} />}
+      {levels && !showsLevels && (
+        <Message tone="info" text={t('match.levels', levels)} />
+      )}
+      {hasHeadStart && (
+        <Revealed isWanted={!first.hasHeadStart}>
+          <HeadStart />
+        </Revealed>
       )}
       {format === 'handicap' && (
-        <Revealed isWanted={firstFormat !== format}>
+        <Revealed isWanted={first.format !== format}>
           <HandicapTargets />
         </Revealed>
       )}
       {format === 'forfeit' && (
-        <Revealed isWanted={firstFormat !== format}>
+        <Revealed isWanted={first.format !== format}>
           <Section title={t('form.whoWon')}>
             <ResultChips />
             <Message text={describeProblem(forfeitProblem)} />

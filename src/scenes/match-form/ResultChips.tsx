@@ -1,16 +1,15 @@
 import {View} from 'react-native';
 import {Chip} from 'components/Chip';
-import {nameResult} from 'core/entry/changes';
-import {resultOf} from 'core/entry/readEntry';
+import {namedResultOf, resultOf} from 'core/entry/readEntry';
 import {RESULTS} from 'core/matches/match';
 import {t} from 'i18n';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {layout} from 'theme/layout';
-import {useEntry, useEntryChange} from './useEntry';
 
 /** Names the winner, where no race does. */
 export function ResultChips() {
-  const onChange = useEntryChange();
-  const chosen = useEntry(entry => resultOf(entry) ?? entry.namedResult);
+  const {act} = useOpenDraft();
+  const chosen = useEntry(entry => resultOf(entry) ?? namedResultOf(entry));
   return (
     <View style={layout.wrap}>
       {RESULTS.map(result => (
@@ -19,7 +18,7 @@ export function ResultChips() {
           label={t(`form.${result}Named`)}
           fill={result === 'win' ? 'green' : 'red'}
           isSelected={result === chosen}
-          onPress={() => onChange(nameResult(result))}
+          onPress={() => act({kind: 'result', result})}
         />
       ))}
     </View>

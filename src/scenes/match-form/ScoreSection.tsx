@@ -2,48 +2,43 @@ import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {chooseScore} from 'core/entry/changes';
-import {chooseUnit} from 'core/entry/formatChanges';
-import type {MatchEntry} from 'core/entry/matchEntry';
 import {
   canNameResult,
-  resultOf,
-  scoreOf,
+  formatOf,
+  rulesFor,
   validTargets,
-} from 'core/entry/readEntry';
+} from 'core/entry/format';
+import type {MatchEntry} from 'core/entry/matchEntry';
+import {resultOf} from 'core/entry/readEntry';
+import {looksLikePoints} from 'core/entry/saveConcerns';
+import {scoreOf, shownScore} from 'core/entry/score';
 import type {Problems} from 'core/input/problems';
-import {rulesOf} from 'core/matches/disciplines';
 import {RESULTS} from 'core/matches/match';
 import {finalScores, resultByScore} from 'core/matches/result';
 import {t} from 'i18n';
 import {describeProblem, hintForProblem} from 'i18n/describeProblem';
+import {useEntry, useOpenDraft, useOpponent} from 'scenes/match-draft/useDraft';
 import {FinalScores} from './FinalScores';
 import {InningsField} from './InningsField';
 import {ResultChips} from './ResultChips';
 import {ScoreStepper} from './ScoreStepper';
 import {styles} from './styles';
-import {
-  useEntry,
-  useEntryChange,
-  useEntryChoice,
-  useHabits,
-  useOpponent,
-} from './useEntry';
 
 function pickScore(entry: MatchEntry, problems: Problems) {
-  const rules = rulesOf(entry);
+  const rules = rulesFor(entry);
   const score = scoreOf(entry);
   const isLevel = !score || score.myScore === score.oppScore;
-  const isForfeit = entry.format === 'forfeit';
+  const isForfeit = entry.terms.isForfeit;
   return {
     rules,
     score,
-    inPoints: entry.inPoints,
+    inPoints: formatOf(entry).inPoints,
+    mayBePoints: looksLikePoints(entry),
     targets: validTargets(entry),
     leader: resultOf(entry) ?? (isLevel ? null : resultByScore(score)),
     isWide:
       rules.scoreUnit === 'points' ||
-      Math.max(entry.myScore.length, entry.oppScore.length) > 2,
+      Object.values(shownScore(entry)).some(text => text.length > 2),
     canOverride: canNameResult(entry) && !isForfeit && !isLevel,
     problem:
       problems.myScore ??
@@ -53,13 +48,12 @@ function pickScore(entry: MatchEntry, problems: Problems) {
 }
 
 export function ScoreSection() {
-  const habits = useHabits();
-  const onChange = useEntryChange();
-  const onChoose = useEntryChoice();
+  const {act} = useOpenDraft();
   const {
     rules,
     score,
     inPoints,
+    mayBePoints,
     targets,
     leader,
     isWide,
@@ -77,7 +71,7 @@ export function ScoreSection() {
       color={inPoints ? 'text' : 'muted'}
       isSelected={inPoints}
       style={styles.link}
-      onPress={() => onChoose(chooseUnit(!inPoints, habits))}
+      onPress={() => act({kind: 'inPoints', isOn: !inPoints})}
     />
   );
   return (
@@ -97,6 +91,19 @@ export function ScoreSection() {
         />
       </View>
       <Message text={describeProblem(problem)} hint={hintForProblem(problem)} />
+      {mayBePoints && (
+        <>
+          <Message
+            tone="warning"
+            text={t('warnings.looksLikePoints', {...score})}
+          />
+          <Chip
+            label={t('snooker.makeOneFrame')}
+            color="gold"
+            onPress={() => act({kind: 'makeOneFrame'})}
+          />
+        </>
+      )}
       {finals?.win.length
         ? RESULTS.map(outcome => (
             <FinalScores
@@ -104,7 +111,7 @@ export function ScoreSection() {
               result={outcome}
               scores={finals[outcome]}
               chosen={score}
-              onChoose={final => onChange(chooseScore(final))}
+              onChoose={final => act({kind: 'finalScore', score: final})}
             />
           ))
         : null}

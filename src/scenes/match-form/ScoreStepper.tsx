@@ -2,14 +2,14 @@ import {useWindowDimensions, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {ScorePanel} from 'components/ScorePanel';
-import {stepScore, typeScore} from 'core/entry/changes';
+import {shownScore} from 'core/entry/score';
 import type {Score} from 'core/matches/match';
 import {t} from 'i18n';
+import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {COLUMN_WIDTH, MIN_TARGET} from 'theme';
 import {sizeToFit} from 'theme/numerals';
 import {SCORE_SIZE} from 'theme/typography';
 import {styles} from './styles';
-import {useEntry, useEntryChange} from './useEntry';
 
 // What margins and borders take from a panel's half of the column.
 const MARGINS = 31;
@@ -23,9 +23,9 @@ interface Props {
 }
 
 export function ScoreStepper({side, player, isLeading, isWide}: Props) {
-  const onChange = useEntryChange();
+  const {act} = useOpenDraft();
   const {value, isInvalid} = useEntry((entry, {result, [side]: problem}) => ({
-    value: entry[side],
+    value: shownScore(entry)[side],
     isInvalid: Boolean(problem ?? (result && result.code !== 'winnerRequired')),
   }));
   const half = Math.min(useWindowDimensions().width, COLUMN_WIDTH) / 2;
@@ -38,11 +38,11 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
       icon={step > 0 ? 'plus' : 'minus'}
       color="onBright"
       style={styles.stepper}
-      onPress={() => onChange(stepScore(side, step))}
+      onPress={() => act({kind: 'stepScore', field: side, step})}
     />
   );
   return (
-    <ScorePanel player={player} isLeading={isLeading}>
+    <ScorePanel player={player} outline={isLeading ? 'text' : undefined}>
       <View style={[styles.stepperRow, isWide && styles.stepperColumn]}>
         {!isWide && stepper(-1)}
         <Input
@@ -52,7 +52,7 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
           face="score"
           value={value}
           isInvalid={isInvalid}
-          onChangeText={text => onChange(typeScore({[side]: text}))}
+          onChangeText={text => act({kind: 'typeScore', field: side, text})}
           style={[
             styles.numeral,
             isWide ? styles.wideNumeral : styles.inlineNumeral,

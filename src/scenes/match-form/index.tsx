@@ -1,19 +1,21 @@
-import {useDeferredValue, useMemo, type ReactNode} from 'react';
+import {useDeferredValue, useMemo} from 'react';
+import type {MatchEntry} from 'core/entry/matchEntry';
 import {checkEntry} from 'core/entry/readEntry';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
+import {OpenDraftContext, useDraft} from 'scenes/match-draft/useDraft';
+import {Scoreboard} from 'scenes/scoreboard';
 import {FormRoot} from 'scenes/shared/EntryForm/FormRoot';
 import {FormScreen} from 'scenes/shared/EntryForm/FormScreen';
 import {DetailsSection} from './DetailsSection';
 import {DisciplineSection} from './DisciplineSection';
-import {Footer} from './Footer';
+import {Footer, StartButton} from './Footer';
 import {OpponentSection} from './OpponentSection';
 import {RaceSection} from './RaceSection';
 import {RackSection} from './racks';
-import {Scoreboard} from './scoreboard';
 import {ScoreSection} from './ScoreSection';
+import {UndoButton} from './UndoButton';
 import {UnsavedEdit} from './UnsavedEdit';
-import {HabitsContext, useEntry} from './useEntry';
 import {useMatchForm} from './useMatchForm';
 
 const FIRST_CHOICES = (
@@ -22,30 +24,38 @@ const FIRST_CHOICES = (
     <OpponentSection />
   </>
 );
+const UNDO = <UndoButton />;
 
 interface ViewsProps {
   isNew: boolean;
-  notice: ReactNode;
+  /** The saved match, for an edit that reopened on its draft. */
+  saved: MatchEntry | undefined;
 }
 
-/** The form and the scoreboard are two views of one draft. */
-function Views({isNew, notice}: ViewsProps) {
+/** The set-up, the form and the scoreboard are views of one draft. */
+function Views({isNew, saved}: ViewsProps) {
   // The screen starts to slide in with its first choices, and the rest joins on the way.
   const hasOpened = useDeferredValue(true, false);
-  const footer = useMemo(() => <Footer isNew={isNew} />, [isNew]);
-  return useEntry(entry => entry.view) === 'scoreboard' ? (
+  const view = useDraft(draft => draft.view);
+  const isSetUp = view === 'setUp';
+  const footer = useMemo(
+    () => (isSetUp ? <StartButton /> : <Footer isNew={isNew} />),
+    [isNew, isSetUp],
+  );
+  return view === 'scoreboard' ? (
     <Scoreboard />
   ) : (
     <FormScreen
-      title={t(isNew ? 'match.log' : 'form.editTitle')}
+      title={t(isSetUp ? 'board.open' : isNew ? 'match.log' : 'form.editTitle')}
+      actions={UNDO}
       footer={footer}>
-      {notice}
+      {saved && <UnsavedEdit saved={saved} />}
       {FIRST_CHOICES}
       {hasOpened && (
         <>
           <RaceSection />
-          <ScoreSection />
-          <RackSection />
+          {!isSetUp && <ScoreSection />}
+          {!isSetUp && <RackSection />}
           <DetailsSection />
         </>
       )}
@@ -54,24 +64,15 @@ function Views({isNew, notice}: ViewsProps) {
 }
 
 export function MatchFormScene(props: SceneProps<'MatchForm'>) {
-  const {habits, saved, onUseSaved, ...handling} = useMatchForm(props);
-  const {isResumed} = handling;
+  const {draft, saved, isResumed, ...handling} = useMatchForm(props);
   return (
-    <HabitsContext value={habits}>
+    <OpenDraftContext value={draft}>
       <FormRoot
-        // Going back to the saved match starts the form afresh.
-        key={String(isResumed)}
         check={checkEntry}
         keepLabel={t('form.keepDraft')}
         {...handling}>
-        <Views
-          isNew={!saved}
-          notice={
-            isResumed &&
-            saved && <UnsavedEdit saved={saved} onUseSaved={onUseSaved} />
-          }
-        />
+        <Views isNew={!saved} saved={isResumed ? saved : undefined} />
       </FormRoot>
-    </HabitsContext>
+    </OpenDraftContext>
   );
 }

@@ -1,36 +1,46 @@
+import type {Store} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useStore} from 'react-redux';
-import {findDraft} from 'core/entry/drafts';
-import {newEntry, toEntry, type MatchEntry} from 'core/entry/matchEntry';
-import {findById} from 'core/paging';
-import {selectHabits} from 'data/career/selectors';
+import {savedDraft} from 'core/career/followCareer';
+import {findDraft, newDraft} from 'core/draft';
+import type {MatchEntry} from 'core/entry/matchEntry';
+import {selectHabits, selectMatch} from 'data/career/selectors';
 import {saveMatch} from 'data/career/thunks';
 import {currentTime} from 'data/device/thunks';
-import {draftChanged, draftDiscarded, draftEmptied} from 'data/drafts/slice';
+import {openDraft} from 'data/drafts/openDraft';
+import {draftDiscarded} from 'data/drafts/slice';
 import {useAppDispatch} from 'data/hooks';
 import type {RootState} from 'data/store';
 import {t} from 'i18n';
 import {describeDraft} from 'i18n/describeDraft';
 import type {Routes, SceneProps} from 'navigation';
-import {futureDateQuestion} from 'scenes/shared/futureDateQuestion';
 import {useFreshStamp} from 'scenes/shared/useFreshStamp';
+import {questionBeforeSave} from './questionBeforeSave';
 
-function openEntry(
-  state: RootState,
+function open(
+  store: Store<RootState>,
   {matchId, draftId, prefilled}: Routes['MatchForm'],
   fresh: {id: string; now: number},
 ) {
+  const state = store.getState();
   const id = draftId ?? matchId;
-  const draft = findDraft(state.drafts, id, prefilled?.eventId);
-  const match = id === undefined ? id : findById(state.career.matches, id);
-  const habits = selectHabits(state);
-  const rival = match && findById(state.career.opponents, match.opponentId);
-  const saved = match && toEntry(match, rival?.name ?? '');
+  const memory = {habits: selectHabits(state), choices: state.preferences};
+  const waiting = findDraft(state.drafts, id, prefilled?.eventId);
+  const saved = id === undefined ? id : savedDraft(state.career, id);
+  const first =
+    waiting ?? saved ?? newDraft(fresh.id, fresh.now, memory, prefilled);
+  const unchanged = (waiting ? saved : first)?.entry ?? null;
+  const draft = openDraft(store, first, unchanged, memory);
   return {
-    habits,
-    saved,
-    isResumed: draft !== undefined,
-    initial: draft ?? saved ?? newEntry(fresh.id, fresh.now, habits, prefilled),
+    draft,
+    saved: saved?.entry,
+    isResumed: waiting !== undefined,
+    initial: first.entry,
+    source: {
+      read: () => draft.read().entry,
+      subscribe: draft.subscribe,
+      unchanged,
+    },
   };
 }
 
@@ -39,22 +49,13 @@ export function useMatchForm({navigation, route}: SceneProps<'MatchForm'>) {
   const store = useStore<RootState>();
   const fresh = useFreshStamp();
   // Read once, so that chips keep their places and a save redraws nothing here.
-  const [opened, setOpened] = useState(() =>
-    openEntry(store.getState(), route.params, fresh),
-  );
-  const {id} = opened.initial;
-  const {saved, isResumed} = opened;
-
+  const [opened] = useState(() => open(store, route.params, fresh));
+  const {draft, saved, isResumed} = opened;
+  const {id} = draft.read();
   return {
     ...opened,
-    onChanged(entry: MatchEntry, hasChanges: boolean) {
-      dispatch(hasChanges ? draftChanged(entry) : draftEmptied(id));
-    },
-    onDiscard(entry: MatchEntry) {
-      dispatch(draftDiscarded(entry));
-    },
-    onUseSaved(initial: MatchEntry) {
-      setOpened({...opened, isResumed: false, initial});
+    onDiscard() {
+      dispatch(draftDiscarded(draft.read()));
     },
     discardQuestion: (entry: MatchEntry) => ({
       title: t(
@@ -64,11 +65,16 @@ export function useMatchForm({navigation, route}: SceneProps<'MatchForm'>) {
         match: describeDraft(entry),
       }),
     }),
-    saveQuestion: ({playedAt}: MatchEntry) =>
-      playedAt === saved?.playedAt
-        ? null
-        : futureDateQuestion(playedAt, dispatch(currentTime())),
-    onSave: (entry: MatchEntry) => dispatch(saveMatch(entry)),
+    saveQuestion: () =>
+      questionBeforeSave(
+        draft,
+        selectMatch(store.getState(), id),
+        dispatch(currentTime()),
+      ),
+    onSave() {
+      draft.noteSaved();
+      return dispatch(saveMatch(draft.read()));
+    },
     onSaved() {
       if (route.params.matchId === undefined) {
         navigation.replace('MatchDetail', {id, isJustLogged: !saved});

@@ -7,7 +7,7 @@ import {SearchBox} from 'components/SearchBox';
 import {SwipeArea} from 'components/SwipeToDelete/SwipeArea';
 import {Text} from 'components/Text';
 import type {Match} from 'core/matches/match';
-import {monthStartingAt} from 'core/matches/search';
+import {monthStartingAt} from 'core/search';
 import {t} from 'i18n';
 import {formatFullMonth} from 'i18n/dates';
 import {wonLostText} from 'i18n/describeMatch';

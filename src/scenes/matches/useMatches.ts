@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useMemo, useState} from 'react';
 import type {Match} from 'core/matches/match';
-import {createMatchSearch, type MatchFilter} from 'core/matches/search';
+import {createMatchSearch, type MatchFilter} from 'core/search';
 import {resultsOf} from 'core/stats/rates';
 import {CAREER, type Scope} from 'core/stats/scope';
 import {selectMatches} from 'data/career/selectors';

@@ -14,6 +14,7 @@ import {
   rowCount,
 } from 'i18n/describeRacks';
 import {Change} from 'scenes/shared/Change';
+import {FinishingCard} from 'scenes/shared/RackCards';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
@@ -30,6 +31,25 @@ function headline({records, rules}: RecordsView) {
   };
 }
 
+const totalDetail = ({records, rules}: RecordsView) =>
+  t('records.rateDetail', {
+    rows: rowCount(records.racks, rules),
+    rate: rateText(records.perRack) ?? '',
+  });
+
+/** While the total of break-and-runs leads the page, its line here goes by another name. */
+export const Finishing = (view: RecordsView) => (
+  <FinishingCard
+    finishes={view.records.rackFigures.finishes}
+    kinds={view.rules.finishes}
+    own={
+      headline(view).isPerBreak
+        ? {unit: totalDetail(view)}
+        : {name: t('rivals.breakAndRuns')}
+    }
+  />
+);
+
 export function BreakAndRunFigures(view: RecordsView) {
   const {records, rules, whereOf, opener} = view;
   const {isPerBreak, history, amountText} = headline(view);
@@ -44,10 +64,7 @@ export function BreakAndRunFigures(view: RecordsView) {
       label={t('racks.breakAndRuns')}
       value={records.perRack.breakAndRuns}
       isUnit
-      detail={t('records.rateDetail', {
-        rows: rowCount(records.racks, rules),
-        rate: rateText(records.perRack) ?? '',
-      })}
+      detail={totalDetail(view)}
       aside={isTotalHero && change}
       note={isTotalHero ? t('records.noBreaksKnown') : undefined}
     />
@@ -69,7 +86,7 @@ export function BreakAndRunFigures(view: RecordsView) {
       )}
       {isTotalHero && total}
       <View style={layout.wrap}>
-        {!isTotalHero && total}
+        {rules.hasLongRuns && total}
         <Figure
           label={t('records.recent')}
           value={rateText(recent)}

@@ -5,18 +5,25 @@ import {t} from 'i18n';
 import {marginText, scoreText, winRateText} from 'i18n/describeMatch';
 import {rowsWord} from 'i18n/describeRacks';
 import {ControlFigures} from 'scenes/shared/ControlFigures';
-import {OnBreakFigures} from 'scenes/shared/OnBreakFigures';
+import {FramesWon, PointsAFrame} from 'scenes/shared/FrameFigures';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
 /** What results and rack winners show; the first two need no racks. */
-export function MatchRecords({records, rules, whereOf, opener}: RecordsView) {
+export function MatchRecords({
+  records,
+  overview,
+  rules,
+  whereOf,
+  opener,
+}: RecordsView) {
   const {biggestWin, mostRacksInARow, biggestComeback, results} = records;
   const comeback = biggestComeback?.match;
   const from = comeback && sequenceOf(comeback).comebackFrom;
   return (
     <View style={layout.wrap}>
-      <OnBreakFigures onBreakOf={records.onBreakOf} />
+      {rules.rowUnit === 'frame' && <FramesWon overview={overview} />}
+      <PointsAFrame {...records.framePoints} />
       {mostRacksInARow && (
         <Figure
           label={t('records.mostRacksInARow', {rows: rowsWord(rules)})}

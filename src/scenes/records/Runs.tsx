@@ -1,15 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
 import {BarChart} from 'components/Chart/BarChart';
+import {LineChart} from 'components/Chart/LineChart';
 import {Figure} from 'components/Figure';
-import {Icon} from 'components/Icon';
-import {Row} from 'components/Row';
-import {Text} from 'components/Text';
-import {racksWithRun, runBands, type RunBand} from 'core/records/runLengths';
+import {countRunsOf, runBands, type RunBand} from 'core/records/runLengths';
 import {t} from 'i18n';
-import {joinParts} from 'i18n/describeMatch';
-import {rowCount, rowPlace} from 'i18n/describeRacks';
+import {formatMonth} from 'i18n/dates';
+import {rowCount} from 'i18n/describeRacks';
 import {formatNumber} from 'i18n/numbers';
+import {RunRow} from 'scenes/shared/RunRow';
 import {spacing} from 'theme';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
@@ -32,9 +31,10 @@ export function HighestRun(view: RecordsView) {
             <Figure
               key={length}
               label={t('records.milestone', {length})}
-              value={racksWithRun(records, length)}
+              value={countRunsOf(records, length)}
               isUnit
               detail={t('racks.inRows', {rows: rowCount(records.racks, rules)})}
+              onPress={() => view.onOpenBreaks(length)}
             />
           ))}
         </View>
@@ -55,7 +55,10 @@ export function RunLengths({records, rules}: RecordsView) {
     .map(band =>
       t(`records.${rules.runWord}Band`, {
         band: bandText(band),
-        rows: rowCount(band.racks, rules),
+        rows:
+          rules.rowUnit === 'frame'
+            ? t('racks.breakCount', {count: band.count})
+            : rowCount(band.count, rules),
       }),
     )
     .join(', ');
@@ -65,8 +68,8 @@ export function RunLengths({records, rules}: RecordsView) {
         description={t('common.chart', {title, values})}
         bars={bands.map(band => ({
           label: bandText(band),
-          value: band.racks,
-          valueText: formatNumber(band.racks),
+          value: band.count,
+          valueText: formatNumber(band.count),
           isGold:
             band.from === (rules.clearance ?? Math.max(...rules.milestones)),
         }))}
@@ -75,40 +78,26 @@ export function RunLengths({records, rules}: RecordsView) {
   );
 }
 
-export function TopRuns({records, rules, ...view}: RecordsView) {
-  return (
-    <Card title={t(`records.${rules.runWord}Top`)} style={styles.card}>
-      <View>
-        {records.topRuns.map(({length, match, rackIndex, breakAndRun}) => {
-          const opponent = view.againstOf(match);
-          const place = joinParts(
-            view.dayOf(match),
-            rowPlace(rules, rackIndex),
-          );
-          return (
-            <Row
-              key={`${match.id}/${rackIndex}`}
-              isInCard
-              title={opponent}
-              subtitle={place}
-              label={joinParts(
-                t(`records.${rules.runWord}Of`, {run: length, opponent, place}),
-                breakAndRun && t('racks.breakAndRunMark'),
-              )}
-              leading={<Text face="figure">{length}</Text>}
-              trailing={
-                <View style={layout.row}>
-                  {breakAndRun && <Icon name="star" color="gold" size={18} />}
-                  <Icon name="chevron-right" color="muted" />
-                </View>
-              }
-              onPress={view.opener(match)}
-            />
-          );
-        })}
-      </View>
-    </Card>
-  );
-}
+export const TopRuns = ({records, rules}: RecordsView) => (
+  <Card title={t(`records.${rules.runWord}Top`)} style={styles.card}>
+    <View>
+      {records.topRuns.map((run, place) => (
+        <RunRow key={place} isInCard run={run} />
+      ))}
+    </View>
+  </Card>
+);
+
+export const BreaksByMonth = ({records}: RecordsView) => (
+  <Card title={t('snooker.byMonth')}>
+    <LineChart
+      title={t('snooker.byMonth')}
+      items={records.monthlyRuns}
+      valueOf={month => month.length}
+      labelOf={month => formatMonth(month.start)}
+      describe={month => `${formatMonth(month.start)}: ${month.length}`}
+    />
+  </Card>
+);
 
 const styles = StyleSheet.create({card: {paddingBottom: spacing.xxs}});

@@ -6,9 +6,10 @@ import {t} from 'i18n';
 import {disciplineName} from 'i18n/describeMatch';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
 import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
-import {BreakAndRunFigures, BreakAndRunTrend} from './BreakAndRuns';
+import {BreakCard} from 'scenes/shared/RackCards';
+import {BreakAndRunFigures, BreakAndRunTrend, Finishing} from './BreakAndRuns';
 import {MatchRecords} from './MatchRecords';
-import {HighestRun, RunLengths, TopRuns} from './Runs';
+import {BreaksByMonth, HighestRun, RunLengths, TopRuns} from './Runs';
 import {useRecords, type RecordsView} from './useRecords';
 
 function DisciplineRecords(view: RecordsView) {
@@ -21,11 +22,17 @@ function DisciplineRecords(view: RecordsView) {
     <>
       {hasRacks && rules.hasLongRuns && <HighestRun {...view} />}
       {showsBreakAndRuns && <BreakAndRunFigures {...view} />}
+      <BreakCard
+        onBreakOf={records.onBreakOf}
+        breakShots={records.rackFigures.breakShots}
+      />
+      {hasRacks && <Finishing {...view} />}
       <MatchRecords {...view} />
       {records.topRuns.length > 0 && (
         <>
           <TopRuns {...view} />
           <RunLengths {...view} />
+          {rules.rowUnit === 'frame' && <BreaksByMonth {...view} />}
         </>
       )}
       {showsBreakAndRuns && <BreakAndRunTrend {...view} />}

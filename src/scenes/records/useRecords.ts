@@ -25,7 +25,7 @@ export function useRecords() {
   const opponentLabel = useOpponentLabel();
   const scope = useAppSelector(selectScope);
   const matches = useAppSelector(state => selectCountedMatches(state, scope));
-  const {byDiscipline} = useAppSelector(state => selectOverview(state, scope));
+  const overview = useAppSelector(state => selectOverview(state, scope));
   // It opens on the game that the player last logged racks in.
   const [first] = useState(
     () =>
@@ -35,9 +35,9 @@ export function useRecords() {
       )?.discipline,
   );
   const [chosen, setChosen] = useState(first);
-  const disciplines = DISCIPLINES.filter(own => byDiscipline[own]).sort(
-    (one, other) => Number(other === first) - Number(one === first),
-  );
+  const disciplines = DISCIPLINES.filter(
+    own => overview.byDiscipline[own],
+  ).sort((one, other) => Number(other === first) - Number(one === first));
   const discipline =
     disciplines.find(own => own === chosen) ?? disciplines[0] ?? DISCIPLINES[0];
   const records = useAppSelector(state =>
@@ -51,19 +51,20 @@ export function useRecords() {
     discipline,
     rules: RULES[discipline],
     records,
+    overview,
     scope,
     change: useAppSelector(state =>
       selectBreakAndRunChange(state, scope, discipline),
     ),
     hasMatches: played(records.results) > 0,
     countsSolo: useAppSelector(state => state.preferences.countsSolo),
-    dayOf,
-    againstOf,
     whereOf: (match: Match) => joinParts(againstOf(match), dayOf(match)),
     opener: (match: Match | null | undefined) =>
       match
         ? () => navigation.navigate('MatchDetail', {id: match.id})
         : undefined,
+    onOpenBreaks: (least: number) =>
+      navigation.navigate('Breaks', {discipline, least}),
     onChoose: setChosen,
     onBack: navigation.goBack,
   };

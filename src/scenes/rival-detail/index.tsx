@@ -8,8 +8,9 @@ import {Message} from 'components/Message';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import {rivalChoice} from 'core/entry/matchEntry';
-import {overallResults} from 'core/stats/overview';
+import {rivalChoice} from 'core/entry/opponentChoice';
+import {FINISHES} from 'core/matches/rows';
+import {isOnlySnooker, overallResults} from 'core/stats/overview';
 import {useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
@@ -22,8 +23,10 @@ import {
 import {bestRunUnit} from 'i18n/describeRacks';
 import type {SceneProps} from 'navigation';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
+import {FramesWon, PointsAFrame} from 'scenes/shared/FrameFigures';
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {MatchRow} from 'scenes/shared/MatchRow';
+import {BreakCard, FinishingCard} from 'scenes/shared/RackCards';
 import {RecentForm} from 'scenes/shared/RecentForm';
 import {RecordActions} from 'scenes/shared/RecordActions';
 import {layout} from 'theme/layout';
@@ -63,15 +66,18 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
           onPress={last && (() => view.onOpenMatch(last))}
         />
         <Figure
-          label={t('rivals.bestRun')}
+          label={t(
+            isOnlySnooker(overview) ? 'snooker.ownBest' : 'rivals.bestRun',
+          )}
           value={overview.bestRun?.length}
           isUnit
           detail={bestRunUnit(overview.bestRun)}
         />
-        <Figure
-          label={t('rivals.breakAndRuns')}
-          value={view.hasRacks ? overview.breakAndRuns : null}
-        />
+        {view.theirBestBreak > 0 && (
+          <Figure label={t('snooker.theirBest')} value={view.theirBestBreak} />
+        )}
+        <FramesWon overview={overview} />
+        <PointsAFrame {...view.framePoints} />
       </View>
       <Card title={t('rivals.notes')}>
         <Text selectable color={notes ? 'text' : 'muted'}>
@@ -83,6 +89,14 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
           onPress={view.onEditNotes}
         />
       </Card>
+      {view.hasRacks && (
+        <FinishingCard
+          finishes={view.rackFigures.finishes}
+          kinds={FINISHES}
+          own={{name: t('rivals.breakAndRuns')}}
+        />
+      )}
+      <BreakCard breakShots={view.rackFigures.breakShots} />
       {last && <DisciplineRates results={overview.byDiscipline} />}
       <Section title={t('matches.count', {count: matches.length})} />
     </View>

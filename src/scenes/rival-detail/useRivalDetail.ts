@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import type {Match} from 'core/matches/match';
-import {rivalry} from 'core/rivals/standings';
+import {rivalry} from 'core/records/rivalry';
 import {CAREER} from 'core/stats/scope';
 import {selectRival} from 'data/career/selectors';
 import {rivalDeleted} from 'data/career/slice';

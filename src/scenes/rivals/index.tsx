@@ -11,7 +11,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {hasWords} from 'core/entry/habits';
 import {searchWords} from 'core/input/text';
-import type {Standing} from 'core/rivals/standings';
+import type {Standing} from 'core/stats/standings';
 import {selectStandings} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';

@@ -1,11 +1,13 @@
 import type {RackMark} from 'components/RackDisc';
-import {winnerOf} from 'core/matches/breaks';
-import type {Rack} from 'core/matches/match';
+import type {Row} from 'core/matches/rows';
+import type {Side} from 'core/matches/sides';
 
-export function rackMark(rack: Rack | undefined): RackMark {
-  const winner = winnerOf(rack);
-  if (rack?.breakAndRun) {
-    return 'star';
+export function rackMark(row: Row, winner: Side | null): RackMark {
+  if (!winner || row.kind === 'inning') {
+    return 'unknown';
   }
-  return winner === null ? 'unknown' : winner === 'me' ? 'win' : 'loss';
+  if (row.kind === 'rack' && row.finish) {
+    return `${winner}_${row.finish}`;
+  }
+  return winner === 'me' ? 'win' : 'loss';
 }

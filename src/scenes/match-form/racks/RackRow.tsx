@@ -1,122 +1,226 @@
+import {dequal} from 'dequal';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
-import {Input, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
+import {RackDisc} from 'components/RackDisc';
+import {Revealed} from 'components/ScrollArea/Revealed';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {COUNTED_TAPS, readRack, tapCounts} from 'core/entry/rackEntry';
-import {winnerOf} from 'core/matches/breaks';
-import {checkRackOnce} from 'core/matches/validate';
-import {rackWarnings} from 'core/matches/warnings';
+import type {warningsOf} from 'core/entry/readEntry';
+import {COUNTERS, countersOf, pointsText} from 'core/entry/rowEntry';
+import {checkRowOnce} from 'core/matches/checkRow';
+import {pointsOf} from 'core/matches/timeline';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
-import {describeWarning, rowName, rowPlace} from 'i18n/describeRacks';
+import {
+  describeWarning,
+  outcomeText,
+  rowName,
+  rowPlace,
+} from 'i18n/describeRacks';
+import {
+  COUNTER_ICONS,
+  starAction,
+  TurnEndChoice,
+} from 'scenes/match-draft/RowChoices';
+import {RunChips} from 'scenes/match-draft/RunChips';
+import {useOpenDraft} from 'scenes/match-draft/useDraft';
+import {rackMark} from 'scenes/shared/rackMark';
 import {CountCell} from './CountCell';
-import {RackFields, RunPanel, type RackProps} from './RackPanels';
+import {RowFields} from './RowFields';
+import {RowInput, type TypedRowProps} from './RowInput';
 import {styles} from './styles';
-import type {PanelKind} from './useRacks';
 
-const EDIT_MARK = {name: 'pencil-outline', color: 'muted'} as const;
-const WINNER_MARKS = {
-  me: {name: 'alpha-w-circle', color: 'green'},
-  opponent: {name: 'alpha-l-circle', color: 'redText'},
-} as const;
-
-const TAP_ICONS = {
-  safetyMade: 'check-bold',
-  safetyMissed: 'close-thick',
-  foul: undefined,
-} as const;
-
-interface Props extends RackProps {
-  showsStar: boolean;
-  isOwnBreak: boolean;
-  panel: PanelKind | null;
+/** What is open beneath one row. */
+export interface Panel {
+  index: number;
+  kind: 'run' | 'fields';
 }
 
-export const RackRow = memo((props: Props) => {
-  const {index, rack, rules, showsStar, isOwnBreak, panel, actions} = props;
-  const counts = readRack(rack);
-  const problems = checkRackOnce(counts);
-  const row = rowName(rules, index);
-  const winner = winnerOf(rack);
-  const runCaption = t(`racks.${rules.runWord}Column`);
+interface Props extends TypedRowProps {
+  warnings: ReturnType<typeof warningsOf>;
+  panel: Panel['kind'] | null;
+  onPanel(panel: Panel | null): void;
+}
 
+const toggle = ({index, panel, onPanel}: Props, kind: Panel['kind']) =>
+  onPanel(panel === kind ? null : {index, kind});
+
+function RowNumber(props: Props) {
+  const {index, row, rules, panel} = props;
+  return (
+    <Touchable
+      label={t('racks.edit', {row: rowPlace(rules, index)})}
+      accessibilityHint={outcomeText(row, row.winner) ?? undefined}
+      aria-expanded={panel === 'fields'}
+      style={styles.number}
+      onPress={() => toggle(props, 'fields')}>
+      <Text face="keyLabel">{index + 1}</Text>
+      {row.winner && row.kind !== 'inning' ? (
+        <RackDisc mark={rackMark(row, row.winner)} number={index + 1} />
+      ) : (
+        <Icon name="pencil-outline" color="muted" size={14} />
+      )}
+    </Touchable>
+  );
+}
+
+function RackCells(props: Props) {
+  const {index, row, rules, breaker, panel} = props;
+  const {act} = useOpenDraft();
+  const name = {row: rowName(rules, index)};
+  return (
+    <>
+      <Touchable
+        label={t('racks.breakAndRunCell', name)}
+        isSelected={row.breakAndRun}
+        style={[
+          styles.cell,
+          breaker === 'me' && styles.ownBreak,
+          row.breakAndRun && styles.starred,
+        ]}
+        onPress={() => act(starAction(index, row))}>
+        <Icon
+          name={row.breakAndRun ? 'star' : 'star-outline'}
+          color={row.breakAndRun ? 'onBright' : 'muted'}
+        />
+      </Touchable>
+      <CountCell
+        label={t('racks.runCell', name)}
+        caption={t('racks.runColumn')}
+        count={row.highRun}
+        aria-expanded={panel === 'run'}
+        style={panel === 'run' && styles.openCell}
+        onPress={() => toggle(props, 'run')}
+      />
+    </>
+  );
+}
+
+function CounterCells({index, row, rules}: Props) {
+  const {act} = useOpenDraft();
+  return COUNTERS.map(counter => (
+    <CountCell
+      key={counter}
+      label={t(`racks.${counter}Cell`, {row: rowName(rules, index)})}
+      caption={t(
+        counter === 'foul' ? 'racks.foulColumn' : 'racks.safetyColumn',
+      )}
+      icon={COUNTER_ICONS[counter]}
+      count={countersOf(row)[counter]}
+      onPress={() => act({kind: 'count', index, counter, step: 1})}
+    />
+  ));
+}
+
+function Lines(props: Props) {
+  const {index, row, rules} = props;
+  const name = {row: rowName(rules, index)};
+  const points = (
+    <RowInput
+      of={props}
+      field="points"
+      label={t('racks.pointsCell', name)}
+      placeholder={
+        pointsText(pointsOf(row)) || t(`racks.${rules.runWord}Points`)
+      }
+      style={[styles.cell, styles.cellInput, styles.wideCell]}
+    />
+  );
+  const run = (
+    <RowInput
+      of={props}
+      field={row.kind === 'frame' ? 'runs' : 'highRun'}
+      label={t('racks.runCell', name)}
+      placeholder={t(
+        row.kind === 'frame' ? 'snooker.breaksPlaceholder' : 'racks.runColumn',
+      )}
+      style={[
+        styles.cell,
+        styles.cellInput,
+        row.kind === 'frame' && styles.wideCell,
+      ]}
+    />
+  );
+  const control =
+    row.kind === 'inning' && row.end ? (
+      <View style={styles.ends}>
+        <TurnEndChoice
+          {...props}
+          place={null}
+          turn={{run: row.highRun, end: row.end}}
+        />
+      </View>
+    ) : (
+      <CounterCells {...props} />
+    );
+  const [first, second] = {
+    rack: [
+      <>
+        <RackCells {...props} />
+        {control}
+      </>,
+      rules.scoreUnit === 'points' && points,
+    ],
+    frame: [
+      <>
+        {points}
+        {run}
+      </>,
+      control,
+    ],
+    inning: [
+      <>
+        {run}
+        {control}
+      </>,
+    ],
+  }[row.kind];
   return (
     <>
       <View style={styles.row}>
-        <Touchable
-          label={t('racks.edit', {row: rowPlace(rules, index)})}
-          aria-expanded={panel === 'fields'}
-          style={styles.number}
-          onPress={() => actions.onTogglePanel(index, 'fields')}>
-          <Text face="gridLabel">{index + 1}</Text>
-          <Icon {...(winner ? WINNER_MARKS[winner] : EDIT_MARK)} size={14} />
-        </Touchable>
-        {showsStar && (
-          <Touchable
-            label={t('racks.breakAndRunCell', {row})}
-            isSelected={rack.breakAndRun}
-            style={[
-              styles.cell,
-              isOwnBreak && styles.ownBreak,
-              rack.breakAndRun && styles.starred,
-            ]}
-            onPress={() => actions.onStar(index, !rack.breakAndRun)}>
-            <Icon
-              name={rack.breakAndRun ? 'star' : 'star-outline'}
-              color={rack.breakAndRun ? 'onBright' : 'muted'}
-            />
-          </Touchable>
-        )}
-        {rules.hasLongRuns ? (
-          <Input
-            {...NUMBER_INPUT}
-            label={t('racks.runCell', {row})}
-            placeholder={runCaption}
-            face={rack.highRun === '' ? 'gridLabel' : 'cell'}
-            value={rack.highRun}
-            isInvalid={Boolean(problems.highRun)}
-            onChangeText={text => actions.onType(index, 'highRun', text)}
-            style={[styles.cell, styles.cellInput]}
-          />
-        ) : (
-          <CountCell
-            label={t('racks.runCell', {row})}
-            caption={runCaption}
-            count={counts.highRun}
-            aria-expanded={panel === 'run'}
-            style={panel === 'run' && styles.openCell}
-            onPress={() => actions.onTogglePanel(index, 'run')}
-          />
-        )}
-        {COUNTED_TAPS.map(tap => (
-          <CountCell
-            key={tap}
-            label={t(`racks.${tap}Cell`, {row})}
-            caption={t(
-              tap === 'foul' ? 'racks.foulColumn' : 'racks.safetyColumn',
-            )}
-            icon={TAP_ICONS[tap]}
-            count={tapCounts(counts)[tap]}
-            onPress={() => actions.onCount(index, tap)}
-          />
-        ))}
+        <RowNumber {...props} />
+        {first}
       </View>
-      {panel === 'run' && !rules.hasLongRuns && <RunPanel {...props} />}
-      {panel === 'fields' ? (
-        <RackFields {...props} problems={problems} />
-      ) : (
-        <Message text={describeProblem(Object.values(problems)[0])} />
-      )}
-      {rackWarnings(counts, rules).map(warning => (
+      {second && <View style={[styles.row, styles.secondLine]}>{second}</View>}
+    </>
+  );
+}
+
+export const RackRow = memo((props: Props) => {
+  const {index, row, rules, warnings, panel, onPanel} = props;
+  const {act} = useOpenDraft();
+  return (
+    <>
+      <Lines {...props} />
+      {Object.entries(checkRowOnce(row)).map(([field, problem]) => (
+        <Message key={field} text={describeProblem(problem)} />
+      ))}
+      {warnings.map(warning => (
         <Message
           key={warning.code}
           tone="warning"
           text={describeWarning(warning, rules)}
         />
       ))}
+      {panel === 'run' && row.kind === 'rack' && (
+        <Revealed>
+          <RunChips
+            rules={rules}
+            chosen={row.highRun}
+            onChoose={amount => {
+              onPanel(null);
+              act({kind: 'run', index, amount});
+            }}
+          />
+        </Revealed>
+      )}
+      {panel === 'fields' && (
+        <Revealed>
+          <RowFields {...props} onRemoved={() => onPanel(null)} />
+        </Revealed>
+      )}
     </>
   );
-});
+}, dequal);

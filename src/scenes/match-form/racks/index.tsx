@@ -1,3 +1,4 @@
+import {useEffectEvent, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -5,15 +6,11 @@ import {Disclosure} from 'components/Disclosure';
 import {useGrowingCount} from 'components/List/useGrowingCount';
 import {Message} from 'components/Message';
 import {Revealed} from 'components/ScrollArea/Revealed';
-import {isBlankRack} from 'core/entry/rackEntry';
-import {
-  breakFactsOf,
-  racksOf,
-  shownRacks,
-  warningsOf,
-} from 'core/entry/readEntry';
-import {breakerOf} from 'core/matches/breaks';
-import {rulesOf} from 'core/matches/disciplines';
+import {rulesFor} from 'core/entry/format';
+import {isSolo} from 'core/entry/matchEntry';
+import {playedSoFar, warningsOf} from 'core/entry/readEntry';
+import {shownRows} from 'core/entry/rows';
+import {checkRowOnce} from 'core/matches/checkRow';
 import {sumRacks} from 'core/matches/rackTotals';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
@@ -23,84 +20,110 @@ import {
   rowWord,
   summariseRacks,
 } from 'i18n/describeRacks';
-import {layout} from 'theme/layout';
-import {BreakChoice} from '../BreakChoice';
-import {useEntry} from '../useEntry';
-import {RackRow} from './RackRow';
+import {BreakChoice} from 'scenes/match-draft/BreakChoice';
+import {RefusalMessage} from 'scenes/match-draft/RefusalMessage';
+import {useDraft, useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
+import {useFormFrame} from 'scenes/shared/EntryForm/formContext';
+import {RackRow, type Panel} from './RackRow';
 import {styles} from './styles';
-import {useRacks, type RacksView} from './useRacks';
 
-function Rows({panel, actions, canUndo, onUndo}: RacksView) {
-  const {rules, rows, facts, isBlank, keepsRacks} = useEntry(entry => ({
-    rules: rulesOf(entry),
-    rows: shownRacks(entry),
-    facts: breakFactsOf(entry),
-    isBlank: entry.racks.every(isBlankRack),
-    keepsRacks: entry.keepsRacks,
+interface RowsProps {
+  panel: Panel | null;
+  onPanel(panel: Panel | null): void;
+}
+
+function Rows({panel, onPanel}: RowsProps) {
+  const {act} = useOpenDraft();
+  const view = useEntry(entry => ({
+    ...shownRows(entry),
+    rules: rulesFor(entry),
+    breakers: playedSoFar(entry).timeline.steps.map(step => step.breaker),
+    warnings: warningsOf(entry),
+    isSolo: isSolo(entry),
+    isBlank: entry.rows.length === 0,
+    areAskedFor: entry.leastRows > 0,
   }));
-  const drawn = Math.max(useGrowingCount(rows.length), (panel?.index ?? 0) + 1);
-  const showsStars = rules.tracksBreaks || rows.some(row => row.breakAndRun);
+  const {rules, read, isBlank, areAskedFor} = view;
+  const drawn = Math.max(useGrowingCount(read.length), (panel?.index ?? 0) + 1);
   return (
     <View style={styles.rows}>
-      {rules.tracksBreaks && !facts.isSolo && (
-        <BreakChoice
-          onFirst={actions.onFirstBreaker}
-          onOrder={actions.onBreakOrder}
-        />
-      )}
+      {rules.tracksBreaks && !view.isSolo && <BreakChoice />}
       <Chip
         isQuiet
         label={t('racks.nothingToRecord')}
-        isSelected={isBlank && keepsRacks}
+        isSelected={isBlank && areAskedFor}
         disabled={!isBlank}
-        onPress={actions.onToggleKept}
+        onPress={() => act({kind: 'nothingToRecord', isOn: !areAskedFor})}
       />
-      {rows.slice(0, drawn).map((rack, index) => (
+      {read.slice(0, drawn).map((row, index) => (
         <RackRow
           key={index}
           index={index}
-          rack={rack}
+          row={row}
+          entered={view.entered[index]!}
           rules={rules}
-          showsStar={showsStars}
-          isOwnBreak={breakerOf(facts, index) === 'me'}
+          breaker={view.breakers[index] ?? null}
+          isSolo={view.isSolo}
+          warnings={view.warnings.filter(warning => warning.index === index)}
           panel={panel?.index === index ? panel.kind : null}
-          actions={actions}
+          onPanel={onPanel}
         />
       ))}
-      <View style={layout.wrap}>
-        <Chip
-          repeats
-          label={t('common.undo')}
-          icon="undo"
-          disabled={!canUndo}
-          onPress={onUndo}
-        />
-        <Chip
-          repeats
-          label={t('racks.add', {row: rowWord(rules)})}
-          icon="plus"
-          onPress={actions.onAdd}
-        />
-      </View>
+      <Chip
+        repeats
+        label={t('racks.add', {row: rowWord(rules)})}
+        icon="plus"
+        onPress={() => act({kind: 'addRow'})}
+      />
+      <RefusalMessage />
     </View>
   );
 }
 
+/** A refused save opens the first row that has a fault. */
+function useFaultyRow(onFound: (index: number) => void) {
+  const {read} = useOpenDraft();
+  const {refusals} = useFormFrame();
+  const onRefused = useEffectEvent(() => {
+    const index = shownRows(read().entry).read.findIndex(
+      row => Object.keys(checkRowOnce(row)).length > 0,
+    );
+    if (index >= 0) {
+      onFound(index);
+    }
+  });
+  useLayoutEffect(() => {
+    if (refusals > 0) {
+      onRefused();
+    }
+  }, [refusals]);
+}
+
 export function RackSection() {
-  const view = useRacks();
-  const {rules, totals, warnings, isHeld, problem} = useEntry(
+  const {act, show} = useOpenDraft();
+  const isOpen = useDraft(draft => draft.areRowsOpen);
+  const [panel, setPanel] = useState<Panel | null>(null);
+  useFaultyRow(index => {
+    show({areRowsOpen: true});
+    setPanel({index, kind: 'fields'});
+  });
+  const {rules, totals, warnings, canFit, problem} = useEntry(
     (entry, problems) => ({
-      rules: rulesOf(entry),
-      totals: sumRacks(racksOf(entry)),
-      warnings: warningsOf(entry),
-      isHeld: entry.rowsHeldAt !== null,
+      rules: rulesFor(entry),
+      totals: sumRacks(playedSoFar(entry).played.racks),
+      // Open rows show their own.
+      warnings: warningsOf(entry).filter(
+        ({index}) => !isOpen || index === undefined,
+      ),
+      canFit:
+        entry.unloggedRacks > 0 ||
+        entry.leastRows > Math.max(1, entry.rows.length),
       problem: problems.racks,
     }),
   );
   const isMiscounted = warnings.some(({code}) =>
     code.endsWith('RowsThanPlayed'),
   );
-
   return (
     <Card style={styles.card}>
       <Disclosure
@@ -110,23 +133,23 @@ export function RackSection() {
             ? summariseRacks(totals, rules) || rowCount(totals.racks, rules)
             : t(`racks.${rules.rowUnit}Invitation`)
         }
-        isOpen={view.isOpen}
-        onToggle={view.onToggle}
+        isOpen={isOpen}
+        onToggle={() => show({areRowsOpen: !isOpen})}
       />
-      {view.isOpen && (
+      {isOpen && (
         <Revealed>
-          <Rows {...view} />
+          <Rows panel={panel} onPanel={setPanel} />
         </Revealed>
       )}
       {warnings.map(warning => (
         <Message
-          key={warning.code}
+          key={`${warning.code}/${warning.index}`}
           tone="warning"
           text={describeWarning(warning, rules)}
         />
       ))}
-      {isMiscounted && isHeld && (
-        <Chip label={t('racks.fit')} onPress={view.actions.onFit} />
+      {isMiscounted && canFit && (
+        <Chip label={t('racks.fit')} onPress={() => act({kind: 'fitRows'})} />
       )}
       <Message text={describeProblem(problem)} />
     </Card>

@@ -3,18 +3,30 @@ import {Keyboard} from 'react-native';
 import {Form, useForm} from 'react-final-form';
 import {Dialog} from 'components/Dialog';
 import type {Problems} from 'core/input/problems';
-import {FormFrameContext, type FormFrame} from './formContext';
+import {
+  FormFrameContext,
+  FormReaderContext,
+  type FormFrame,
+  type FormReader,
+} from './formContext';
 import {LeaveGuard, type LeaveEvents} from './LeaveGuard';
 
-interface SaveQuestion {
+export interface SaveQuestion {
   title: string;
   message: string;
   confirmLabel: string;
+  /** A way to put it right instead. */
+  mend?: {label: string; onPress(): void};
 }
 
 export interface FormRootProps<Values> extends LeaveEvents<Values> {
   /** Read once: later values would erase what has been typed. */
   initial: Values;
+  /** For values that live in the store. The form is handed them to validate and submit. */
+  source?: Omit<FormReader<Values>, 'problems'> & {
+    /** The values with which nothing would be lost, if there are any. */
+    unchanged: Values | null;
+  };
   check(values: Values): Problems;
   /** Something valid but unlikely, which the player confirms first. */
   saveQuestion?(values: Values): SaveQuestion | null;
@@ -42,11 +54,13 @@ export function FormRoot<Values extends object>({
       onSubmit={onSubmit}
       subscription={NO_UPDATES}
       render={() => (
-        <Frame saveQuestion={props.saveQuestion}>
+        <Frame {...props}>
           {children}
           <LeaveGuard
             {...props}
-            unchanged={submitted ?? (props.isResumed ? null : initial)}
+            unchanged={
+              submitted ?? (props.source ? props.source.unchanged : initial)
+            }
           />
         </Frame>
       )}
@@ -54,11 +68,24 @@ export function FormRoot<Values extends object>({
   );
 }
 
-function Frame<Values>({
-  saveQuestion,
-  children,
-}: Pick<FormRootProps<Values>, 'saveQuestion'> & {children: ReactNode}) {
+function useReader<Values>({source, check}: FormRootProps<Values>) {
   const form = useForm<Values>();
+  return useState<FormReader<Values>>(() =>
+    source
+      ? {...source, problems: () => check(source.read())}
+      : {
+          read: () => form.getState().values,
+          problems: () => form.getState().errors ?? {},
+          subscribe: onChange =>
+            form.subscribe(onChange, {values: true, errors: true}),
+        },
+  )[0];
+}
+
+function Frame<Values>(props: FormRootProps<Values> & {children: ReactNode}) {
+  const {source, saveQuestion, children} = props;
+  const form = useForm<Values>();
+  const reader = useReader(props);
   const [faults, setFaults] = useState<Pick<FormFrame, 'refusals' | 'flagged'>>(
     {refusals: 0, flagged: []},
   );
@@ -69,6 +96,9 @@ function Frame<Values>({
       setFaults({refusals: faults.refusals + 1, flagged});
     function onSave() {
       Keyboard.dismiss();
+      if (source) {
+        form.initialize(source.read());
+      }
       const {hasValidationErrors, values} = form.getState();
       const asked = !hasValidationErrors && saveQuestion?.(values);
       if (hasValidationErrors) {
@@ -80,20 +110,27 @@ function Frame<Values>({
       }
     }
     return {...faults, onFlag, onSave};
-  }, [faults, form, saveQuestion]);
+  }, [faults, form, source, saveQuestion]);
 
-  const onConfirm = () => {
-    setQuestion(null);
-    form.submit();
-  };
+  const closing = ({label, onPress}: NonNullable<SaveQuestion['mend']>) => ({
+    label,
+    onPress() {
+      setQuestion(null);
+      onPress();
+    },
+  });
+
   return (
     <FormFrameContext value={frame}>
-      {children}
+      <FormReaderContext value={reader}>{children}</FormReaderContext>
       {question && (
         <Dialog
           title={question.title}
           message={question.message}
-          actions={[{label: question.confirmLabel, onPress: onConfirm}]}
+          actions={[
+            ...(question.mend ? [question.mend] : []),
+            {label: question.confirmLabel, onPress: form.submit},
+          ].map(closing)}
           onCancel={() => setQuestion(null)}
         />
       )}

@@ -1,17 +1,13 @@
 import type {ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
 import {useFormState} from 'react-final-form';
-import {MainButton} from 'components/MainButton';
+import {MainButton, type MainButtonProps} from 'components/MainButton';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {useAppNavigation} from 'navigation';
 import {useFormFrame} from './formContext';
 
 /** Waits for the write. */
-export function SaveButton(props: {
-  label: string;
-  style?: StyleProp<ViewStyle>;
-}) {
+export function SaveButton(props: MainButtonProps) {
   const {onSave} = useFormFrame();
   const {submitting} = useFormState({subscription: {submitting: true}});
   return <MainButton {...props} isBusy={submitting} onPress={onSave} />;

@@ -11,14 +11,11 @@ import {useAppNavigation} from 'navigation';
 import {useFormPick} from './formContext';
 
 export interface LeaveEvents<Values> {
-  /** The form began with unsaved values, as a resumed draft does. */
-  isResumed?: boolean;
   /** Offers a way out that keeps the changes as a draft. */
   keepLabel?: string;
   /** Says what leaving would discard. */
   discardQuestion?(values: Values): {title: string; message: string};
-  onChanged?(values: Values, hasChanges: boolean): void;
-  onDiscard?(values: Values): void;
+  onDiscard?(): void;
   /** Runs once the values on screen are stored. By default it goes back. */
   onSaved?(): void;
 }
@@ -35,13 +32,13 @@ export function LeaveGuard<Values>({
   ...events
 }: Props<Values>) {
   const navigation = useAppNavigation();
-  const values = useFormPick((own: Values) => own);
   const {submitSucceeded} = useFormState({
     subscription: {submitSucceeded: true},
   });
   const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
 
-  const hasChanges = !dequal(values, unchanged);
+  const hasChanges = useFormPick((own: Values) => !dequal(own, unchanged));
+  const values = useFormPick((own: Values) => blockedExit && own);
   usePreventRemove(hasChanges, ({data}) => setBlockedExit(data.action));
 
   // iOS reports a refused swipe before it has ended, and a dialog opened then can freeze.
@@ -53,11 +50,6 @@ export function LeaveGuard<Values>({
       navigation.setOptions({gestureEnabled: !hasChanges});
     }
   }, [hasChanges, navigation]);
-
-  const reportChange = useEffectEvent(() =>
-    events.onChanged?.(values, hasChanges),
-  );
-  useEffect(() => reportChange(), [values]);
 
   const finish = useEffectEvent(() => {
     // What was typed during a slow write is still unsaved, so the form stays.
@@ -71,7 +63,7 @@ export function LeaveGuard<Values>({
     }
   }, [submitSucceeded]);
 
-  if (!blockedExit) {
+  if (!blockedExit || !values) {
     return null;
   }
   const onLeave = () => {
@@ -79,7 +71,7 @@ export function LeaveGuard<Values>({
     navigation.dispatch(blockedExit);
   };
   const onDiscard = () => {
-    events.onDiscard?.(values);
+    events.onDiscard?.();
     onLeave();
   };
   return (

@@ -1,13 +1,7 @@
-import {dequal} from 'dequal';
-import {
-  createContext,
-  use,
-  useCallback,
-  useRef,
-  useSyncExternalStore,
-} from 'react';
+import {createContext, use, useCallback} from 'react';
 import {useForm} from 'react-final-form';
 import type {Problems} from 'core/input/problems';
+import {usePicked} from '../usePicked';
 
 export type OnChange<Values> = (
   change: Partial<Values> | ((values: Values) => Partial<Values>),
@@ -31,31 +25,33 @@ export const FormFrameContext = createContext<FormFrame>({
 
 export const useFormFrame = () => use(FormFrameContext);
 
-/** Redraws its component only when what it picks has changed. */
+/** Where a form's values are read, with their problems. */
+export interface FormReader<Values> {
+  read(): Values;
+  problems(): Problems;
+  subscribe(onChange: () => void): () => void;
+}
+
+export const FormReaderContext = createContext<FormReader<unknown> | null>(
+  null,
+);
+
+/** Only the problems of flagged fields are passed on. */
 export function useFormPick<Values, Picked>(
   pick: (values: Values, problems: Problems) => Picked,
 ) {
-  const form = useForm<Values>();
+  const {read, problems, subscribe} = use(
+    FormReaderContext,
+  ) as FormReader<Values>;
   const {flagged} = useFormFrame();
-  const last = useRef<Picked>(undefined);
-  const subscribe = useCallback(
-    (onChange: () => void) =>
-      form.subscribe(onChange, {values: true, errors: true}),
-    [form],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const {values, errors = {}} = form.getState();
-    const picked = pick(
-      values,
+  return usePicked(subscribe, () =>
+    pick(
+      read(),
       flagged === 'all'
-        ? errors
-        : Object.fromEntries(flagged.map(field => [field, errors[field]])),
-    );
-    if (!dequal(last.current, picked)) {
-      last.current = picked;
-    }
-    return last.current as Picked;
-  });
+        ? problems()
+        : Object.fromEntries(flagged.map(field => [field, problems()[field]])),
+    ),
+  );
 }
 
 export function useFormChange<Values extends object>(): OnChange<Values> {

@@ -1,0 +1,152 @@
+import {rulesOf, type Game} from './disciplines';
+import {scoreInnings} from './innings';
+import type {Match, Score, Scoreline} from './match';
+import {BLANK_ROWS, type Row} from './rows';
+import {bySide, otherSide, SCORE_OF, type BySide, type Side} from './sides';
+
+/** What a timeline is made from: a match, or a draft so far. */
+export type Played = Game &
+  Scoreline &
+  Pick<Match, 'breaks' | 'isSolo' | 'racks' | 'innings'>;
+
+/** One row in its place in the match. Null is what cannot be told. */
+export interface Step {
+  row: Row;
+  breaker: Side | null;
+  winner: Side | null;
+  /** The match's score once the row was over. */
+  score: Score | null;
+}
+
+export interface Timeline {
+  steps: Step[];
+  /** Every finished rack's or frame's winner is known, and they agree with the score. */
+  isComplete: boolean;
+}
+
+const ONE_TO = {me: {me: 1, opponent: 0}, opponent: {me: 0, opponent: 1}};
+
+export const pointsOf = (row: Row) =>
+  row.kind === 'inning' ? null : row.points;
+
+export const inningsIn = (rows: readonly Row[]) =>
+  rows.filter(row => row.kind === 'inning');
+
+export const sumBySide = (gains: readonly (BySide | null)[]) =>
+  bySide(side => gains.reduce((sum, gain) => sum + (gain?.[side] ?? 0), 0));
+
+/** Their points add up to the score or, where some are unknown, there are racks enough to hold it. */
+function accountForPoints(match: Played) {
+  const points = match.racks.map(pointsOf);
+  const sum = sumBySide(points);
+  return points.includes(null)
+    ? points.length * rulesOf(match).mostRackPoints >=
+        match.myScore + match.oppScore
+    : sum.me === match.myScore && sum.opponent === match.oppScore;
+}
+
+/** Racks or frames. Null in straight pool, and in points unless the rows account for the score. */
+export function racksPlayed(match: Played) {
+  if (rulesOf(match).scoreUnit !== 'points') {
+    return match.myScore + match.oppScore;
+  }
+  return match.inPoints && accountForPoints(match) ? match.racks.length : null;
+}
+
+/** Who breaks at `index`, given who won the rack before. */
+export function breakerAt(
+  match: Played,
+  index: number,
+  lastWinner: Side | null,
+): Side | null {
+  const {breaks} = match;
+  if (!breaks || !rulesOf(match).tracksBreaks) {
+    return null;
+  }
+  if (match.isSolo) {
+    return 'me';
+  }
+  if (breaks.order === 'alternate' || index === 0) {
+    return index % 2 === 0 ? breaks.first : otherSide(breaks.first);
+  }
+  return (
+    lastWinner &&
+    (breaks.order === 'winner' ? lastWinner : otherSide(lastWinner))
+  );
+}
+
+function whitewashBy(match: Played): Side | null {
+  const {forfeit, myScore, oppScore} = match;
+  if (forfeit || rulesOf(match).scoreUnit === 'points') {
+    return null;
+  }
+  return oppScore === 0 ? 'me' : myScore === 0 ? 'opponent' : null;
+}
+
+/** Innings tell the score only if each was scored at the table. */
+function inningGains({racks, innings}: Played) {
+  const rows = inningsIn(racks);
+  const isWhole =
+    innings === rows.length &&
+    rows.some(row => row.end !== null || row.opponentTurns.length > 0);
+  return isWhole ? scoreInnings(rows).gains : rows.map(() => null);
+}
+
+/** Counts up to the first unknown gain, and again from the last if `rest`, their sum, is known. */
+function runningScores(gains: (BySide | null)[], rest: BySide | null) {
+  const firstUnknown = gains.indexOf(null);
+  const lastUnknown = gains.lastIndexOf(null);
+  let [myScore, oppScore] = [0, 0];
+  return gains.map((gain, index): Score | null => {
+    myScore += gain?.me ?? 0;
+    oppScore += gain?.opponent ?? 0;
+    if (rest && index >= lastUnknown) {
+      return {myScore: myScore + rest.me, oppScore: oppScore + rest.opponent};
+    }
+    return firstUnknown < 0 || index < firstUnknown
+      ? {myScore, oppScore}
+      : null;
+  });
+}
+
+/** The breaker, winner and score after each row. A whitewash needs no rows to tell them. */
+export function timelineOf(match: Played): Timeline {
+  const {rowUnit, scoreUnit} = rulesOf(match);
+  const played = racksPlayed(match) || 0;
+  const sweeper = whitewashBy(match);
+  const unlogged = sweeper ? Math.max(0, played - match.racks.length) : 0;
+  const rows = match.racks.concat(Array(unlogged).fill(BLANK_ROWS[rowUnit]));
+  const winners = rows.map(
+    (row, index) => row.winner ?? (index < played ? sweeper : null),
+  );
+  const gains =
+    rowUnit === 'inning'
+      ? inningGains(match)
+      : scoreUnit === 'points'
+        ? rows.map(pointsOf)
+        : winners.slice(0, played).map(winner => winner && ONE_TO[winner]);
+  const told = sumBySide(gains);
+  const rest = bySide(side => match[SCORE_OF[side]] - told[side]);
+  const unknown = gains.filter(gain => gain === null).length;
+  const isRestKnown =
+    Math.min(rest.me, rest.opponent) >= 0 &&
+    (scoreUnit === 'points'
+      ? match.inPoints
+      : rest.me + rest.opponent === unknown);
+  const scores = runningScores(gains, isRestKnown ? rest : null);
+  return {
+    steps: rows.map((row, index) => ({
+      row,
+      breaker: breakerAt(match, index, winners[index - 1] ?? null),
+      winner: winners[index] ?? null,
+      score: scores[index] ?? null,
+    })),
+    isComplete:
+      played > 0 &&
+      !match.forfeit &&
+      // Points can end a match in the middle of its last rack.
+      (match.inPoints
+        ? !winners.slice(0, -1).includes(null)
+        : isRestKnown && unknown === 0),
+  };
+}

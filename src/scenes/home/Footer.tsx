@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from 'navigation';
+import {KeepScoreButton} from 'scenes/shared/KeepScoreButton';
+import {LogMatchButton} from 'scenes/shared/LogMatchButton';
+import {layout} from 'theme/layout';
+
+export function Footer() {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.buttons}>
+      <KeepScoreButton
+        onPress={() =>
+          navigation.navigate('MatchForm', {prefilled: {view: 'setUp'}})
+        }
+      />
+      <View style={layout.fill}>
+        <LogMatchButton />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({buttons: {flexDirection: 'row', gap: 6}});

@@ -1,0 +1,51 @@
+import {View} from 'react-native';
+import {Announcement} from 'components/Announcement';
+import type {Score} from 'core/matches/match';
+import {bySide, SIDES, type Side} from 'core/matches/sides';
+import {t} from 'i18n';
+import {joinParts, scoreText} from 'i18n/describeMatch';
+import {useOpponent} from 'scenes/match-draft/useDraft';
+import {layout} from 'theme/layout';
+import {Panel, type PanelContent} from './Panel';
+import {styles} from './styles';
+
+interface Props {
+  score: Score;
+  /** A second figure, such as the points in the frame being played. */
+  detail?: string;
+  panelOf(side: Side): PanelContent;
+}
+
+export function Panels({score, detail, panelOf}: Props) {
+  const players = {me: t('match.you'), opponent: useOpponent().name};
+  const panels = bySide(panelOf);
+  const digits = Math.max(
+    ...SIDES.map(side => String(panels[side].value).length),
+  );
+  return (
+    <View
+      role="group"
+      aria-label={t('board.scoreIs', {score: scoreText(score)})}
+      style={layout.fill}>
+      <View
+        role={detail ? 'group' : undefined}
+        aria-label={detail}
+        style={styles.panels}>
+        {SIDES.map(side => (
+          <Panel
+            key={side}
+            {...panels[side]}
+            player={players[side]}
+            digits={digits}
+          />
+        ))}
+      </View>
+      <Announcement
+        text={joinParts(
+          detail,
+          t('board.announcement', {...score, opponent: players.opponent}),
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type {ReactNode} from 'react';
+import {boardOf} from 'core/scoreboard/board';
+import {t} from 'i18n';
+import {useEntry} from 'scenes/match-draft/useDraft';
+import {CountKey} from './Counters';
+import {useBoard} from './useBoard';
+
+/** The player's longest run in the row being played. */
+export function RunKey({picker}: {picker: ReactNode}) {
+  const {open} = useBoard();
+  const {run, word, canGiveRow} = useEntry(entry => {
+    const board = boardOf(entry);
+    return {
+      run: board.current.highRun,
+      word: board.rules.runWord,
+      canGiveRow: board.canGiveRow,
+    };
+  });
+  return (
+    <CountKey
+      label={`${t(`board.${word}`)}: ${run}`}
+      caption={t(`racks.${word}Column`)}
+      count={String(run || '–')}
+      disabled={!canGiveRow}
+      onPress={() => open(picker)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+import {Icon} from 'components/Icon';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {rulesOf} from 'core/matches/disciplines';
+import type {Run} from 'core/records/runs';
+import {useNow} from 'data/hooks';
+import {t} from 'i18n';
+import {formatDay} from 'i18n/dates';
+import {joinParts} from 'i18n/describeMatch';
+import {rowPlace} from 'i18n/describeRacks';
+import {useAppNavigation} from 'navigation';
+import {layout} from 'theme/layout';
+import {useOpponentLabel} from './useOpponentLabel';
+
+/** One run or break, which opens its match. */
+export function RunRow({run, isInCard}: {run: Run; isInCard?: boolean}) {
+  const navigation = useAppNavigation();
+  const {length, match, rackIndex, breakAndRun} = run;
+  const rules = rulesOf(match);
+  const opponent = t('match.against', {opponent: useOpponentLabel()(match)});
+  const place = joinParts(
+    formatDay(match.playedAt, useNow()),
+    rowPlace(rules, rackIndex),
+  );
+  return (
+    <Row
+      isInCard={isInCard}
+      title={opponent}
+      subtitle={place}
+      label={joinParts(
+        t(`records.${rules.runWord}Of`, {run: length, opponent, place}),
+        breakAndRun && t('racks.breakAndRunMark'),
+      )}
+      leading={<Text face="figure">{length}</Text>}
+      trailing={
+        <View style={layout.row}>
+          {breakAndRun && <Icon name="star" color="gold" size={18} />}
+          <Icon name="chevron-right" color="muted" />
+        </View>
+      }
+      onPress={() => navigation.navigate('MatchDetail', {id: match.id})}
+    />
+  );
+}
