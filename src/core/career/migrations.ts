@@ -1,15 +1,15 @@
 import * as v from 'valibot';
-import {DraftSchema} from 'core/draft';
 import {EntitlementCacheSchema} from 'core/entitlement';
 import {PreferencesSchema} from 'core/preferences';
 import {SCHEMAS} from './lists';
 import {PLACEHOLDER_TIME} from './repair';
 import {fromSecondDraft} from './secondDraft';
+import {DraftPieceSchema} from './storedDraft';
 
 /** Every kind of record that is stored or backed up. */
 export const STORED_SCHEMAS = {
   ...SCHEMAS,
-  drafts: DraftSchema,
+  drafts: DraftPieceSchema,
   preferences: PreferencesSchema,
   entitlement: EntitlementCacheSchema,
 };

@@ -1,7 +1,7 @@
 import {str as crc32} from 'crc-32';
 import range from 'lodash/range';
 import * as v from 'valibot';
-import {CAREER_LISTS} from 'core/career/lists';
+import {CAREER_LISTS, type CareerList} from 'core/career/lists';
 import {
   FORMAT_VERSION,
   STORED_SCHEMAS,
@@ -15,7 +15,7 @@ export const SET_ASIDE_PREFIX = 'damaged/';
 
 export const LIST_NAMES = Object.keys(STORED_SCHEMAS) as StoredList[];
 
-export const isCareerList = (list: StoredList) =>
+export const isCareerList = (list: StoredList): list is CareerList =>
   CAREER_LISTS.some(own => own === list);
 
 export type Lists = Record<StoredList, Paged<object>>;

@@ -46,9 +46,7 @@ const codeOf = (row: Row) =>
   row.safetiesSuccessful * SUCCESSFUL +
   row.fouls * FOULS +
   (row.winner ? SIDE_CODES[row.winner] * WINNER : 0) +
-  (row.kind === 'rack' && row.finish && !row.breakAndRun
-    ? FINISH_CODES[row.finish] * FINISH
-    : 0) +
+  (row.kind === 'rack' && row.finish ? FINISH_CODES[row.finish] * FINISH : 0) +
   (row.kind === 'rack' && row.breakShot ? SHOT_CODES[row.breakShot] * SHOT : 0);
 
 const fieldsIn = (code: number): Partial<WrittenRow> => ({

@@ -5,11 +5,13 @@ import {
   type CareerList,
   type RecordOf,
 } from 'core/career/lists';
+import type {DraftPiece} from 'core/career/storedDraft';
 import type {EntitlementCache} from 'core/entitlement';
 import type {Draft} from 'core/draft';
 import {memoByReference} from 'core/memo';
 import {allItems, paginate, type Identified, type Paged} from 'core/paging';
 import {DEFAULT_PREFERENCES, type Preferences} from 'core/preferences';
+import {draftPages, joinDrafts} from './draftPages';
 import {mapLists, type Lists} from './format';
 import type {Loaded} from './load';
 
@@ -32,7 +34,7 @@ const ownPage = memoByReference((record: object) => [record]);
 
 export const toLists = (state: Persisted): Lists => ({
   ...state.career,
-  drafts: state.drafts.map(ownPage),
+  drafts: state.drafts.flatMap(draftPages),
   preferences: [ownPage(state.preferences)],
   entitlement: state.entitlement ? [ownPage(state.entitlement)] : [],
 });
@@ -40,7 +42,7 @@ export const toLists = (state: Persisted): Lists => ({
 export function fromLoaded({placed, isSalvaged}: Loaded): Persisted {
   // The pages were these types when they were written.
   const lists = mapLists(list => [...placed[list].keys()]) as Career & {
-    drafts: Paged<Draft>;
+    drafts: Paged<DraftPiece>;
     preferences: Paged<Preferences>;
     entitlement: Paged<EntitlementCache>;
   };
@@ -55,7 +57,7 @@ export function fromLoaded({placed, isSalvaged}: Loaded): Persisted {
       const pages: Paged<RecordOf[List]> = career[list];
       return isSalvaged ? paginate(newest(pages).sort(ORDERS[list])) : pages;
     }),
-    drafts: newest(lists.drafts),
+    drafts: newest([joinDrafts(allItems(lists.drafts))]),
     preferences: allItems(lists.preferences).pop() ?? DEFAULT_PREFERENCES,
     entitlement: allItems(lists.entitlement).pop() ?? null,
   };
