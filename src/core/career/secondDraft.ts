@@ -1,27 +1,22 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import * as v from 'valibot';
 import type {Draft} from 'core/draft';
-import {reduce} from 'core/draft/reducer';
 import {raceUnitOf} from 'core/entry/format';
-import {habitsTally} from 'core/entry/habits';
 import {NOTHING_PLAYED} from 'core/entry/matchEntry';
 import {OpponentChoiceSchema} from 'core/entry/opponentChoice';
 import {
   BLANK_ROW,
   countIn,
   isBlankRow,
-  outcomeOf,
   PLAY_FIELDS,
   type RowEntry,
 } from 'core/entry/rowEntry';
-import {scoreOf} from 'core/entry/score';
 import {NOTHING_CHOSEN, type Terms} from 'core/entry/terms';
 import {orNull} from 'core/fields';
 import {DISCIPLINES, rulesOf} from 'core/matches/disciplines';
 import {BREAK_ORDERS, RESULTS} from 'core/matches/match';
 import {SideSchema} from 'core/matches/sides';
-import {DEFAULT_PREFERENCES} from 'core/preferences';
-import {dequal} from 'dequal';
+import {withRackUndo} from './rackUndo';
 
 /** A draft as version 2 stored it. */
 const SecondDraftSchema = v.object({
@@ -111,36 +106,15 @@ const rowsOf = (old: SecondDraft) =>
     }),
   );
 
-/** Gives each rack again, so that Undo can still take racks back. */
-function replayed(draft: Draft): Draft {
-  const memory = {habits: habitsTally.start(), choices: DEFAULT_PREFERENCES};
-  const {rows} = draft.entry;
-  const start = {
-    ...draft.entry,
-    typedScore: null,
-    rows: dropRightWhile(
-      rows.map(row => ({...row, claims: []})),
-      isBlankRow,
-    ),
-  };
-  const played = rows
-    .map(outcomeOf)
-    .reduce<Draft>(
-      (soFar, {winner: side, finish}) =>
-        side
-          ? reduce(
-              soFar,
-              {kind: 'giveRow', side, ...(finish && {finish})},
-              memory,
-            ).draft
-          : soFar,
-      {...draft, entry: start},
-    );
-  const stateOf = ({entry}: Draft) => [
-    scoreOf(entry),
-    entry.rows.map(outcomeOf),
-  ];
-  return dequal(stateOf(played), stateOf(draft)) ? played : draft;
+/** Points imply no rows, so a blank one that was played holds its place with a 0. */
+function playedRows(old: SecondDraft) {
+  const rows = rowsOf(old);
+  const last = rows[rows.length - 1];
+  const isLiveInPoints =
+    old.view === 'scoreboard' && rulesOf(old).scoreUnit === 'points';
+  return isLiveInPoints && old.keepsRacks && last && isBlankRow(last)
+    ? [...rows.slice(0, -1), {...last, fouls: '0'}]
+    : dropRightWhile(rows, isBlankRow);
 }
 
 /** Null if it is no such draft. It builds today's draft, so later steps must let that pass. */
@@ -168,7 +142,7 @@ export function fromSecondDraft(stored: unknown): Draft | null {
       },
       firstBreaker: old.opponent?.kind === 'solo' ? null : old.firstBreaker,
       innings: old.innings,
-      rows: dropRightWhile(rowsOf(old), isBlankRow),
+      rows: playedRows(old),
       leastRows: old.keepsRacks ? (inPoints ? racks.length : 1) : 0,
       unloggedRacks: isHeld
         ? Math.max(0, (old.rowsHeldAt ?? 0) - racks.length)
@@ -182,5 +156,5 @@ export function fromSecondDraft(stored: unknown): Draft | null {
     view: old.view === 'scoreboard' ? old.view : 'form',
     areRowsOpen: old.view === 'racks',
   };
-  return draft.view === 'scoreboard' ? replayed(draft) : draft;
+  return draft.view === 'scoreboard' ? withRackUndo(draft) : draft;
 }
