@@ -57,13 +57,14 @@ function uniteLists({career}: BackedUp, backup: Backup, choices: NotesChoices) {
     backup.opponents,
     join,
   );
+  function withSurvivor<Item extends {opponentId: string | null}>(item: Item) {
+    const opponentId =
+      item.opponentId === null ? null : rivals.survivorOf(item.opponentId);
+    return opponentId === item.opponentId ? item : {...item, opponentId};
+  }
   const matches = unite(career.matches, backup.matches, (own, incoming) =>
     mergeMatch(own, incoming, join),
-  ).map(match => {
-    const opponentId =
-      match.opponentId === null ? null : rivals.survivorOf(match.opponentId);
-    return opponentId === match.opponentId ? match : {...match, opponentId};
-  });
+  ).map(withSurvivor);
   const ownDrills = allItems(career.drills);
   const drills = mergeDrills(ownDrills, backup.drills, join);
   const drillSessions = unite(
@@ -84,7 +85,9 @@ function uniteLists({career}: BackedUp, backup: Backup, choices: NotesChoices) {
       drillSessions,
     ),
     drillSessions,
-    leagueEvents: unite(career.leagueEvents, events, mergeEvent),
+    leagueEvents: unite(career.leagueEvents, events, mergeEvent).map(
+      withSurvivor,
+    ),
   };
   return {lists, clashes};
 }

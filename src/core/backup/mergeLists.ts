@@ -142,12 +142,15 @@ export function fitDrillsToSessions(
   });
 }
 
-/** Logging a result is no edit of its event, so either side may know of it. */
+/** Logging a result or deleting a rival is no edit of an event, so either side may know them. */
 export function mergeEvent(
   own: LeagueEvent,
   incoming: LeagueEvent,
 ): LeagueEvent {
-  const kept = later(own, incoming);
+  const kept =
+    own.updatedAt === incoming.updatedAt
+      ? {...own, opponentId: own.opponentId ?? incoming.opponentId}
+      : later(own, incoming);
   return own.startsAt === incoming.startsAt
     ? {...kept, loggedMatchId: own.loggedMatchId ?? incoming.loggedMatchId}
     : kept;

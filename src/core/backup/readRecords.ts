@@ -182,6 +182,8 @@ export function* readRecords(file: BackupFile): Progressing<Reading> {
       drillSessions: [...sessions.values()],
       leagueEvents: [...events.values()].map(event => ({
         ...event,
+        // Its title still says who it is against.
+        opponentId: opponents.get(event.opponentId ?? '')?.id ?? null,
         notificationId: null,
       })),
       preferences: readPreferences(file.preferences ?? {}),

@@ -3,7 +3,7 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import isPlainObject from 'lodash/isPlainObject';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
-import {draftOf, type Draft} from 'core/draft';
+import {draftOf, type Draft, type UndoStep} from 'core/draft';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {
   chosenRival,
@@ -56,6 +56,20 @@ function rebase(opened: MatchEntry, edited: MatchEntry, now: MatchEntry) {
   };
 }
 
+/** Changes each opponent whom Undo would bring back. */
+const mapOpponents = (
+  steps: UndoStep[],
+  follow: (choice: OpponentChoice | null) => OpponentChoice | null,
+) =>
+  steps.map(step => ({
+    ...step,
+    patches: step.patches.map(patch =>
+      patch.path[0] === 'opponent'
+        ? {...patch, value: follow(patch.value)}
+        : patch,
+    ),
+  }));
+
 /** Undo's steps lead back to the match as it was, so they go when it changes. */
 function followMatch(draft: Draft, before: Career, after: Career) {
   const [was, is] = [before, after].map(({matches}) =>
@@ -76,7 +90,9 @@ function followMatch(draft: Draft, before: Career, after: Career) {
   return {
     ...draft,
     entry: rebase(opened.entry, draft.entry, now.entry),
-    undo: isOnlyRival ? draft.undo : [],
+    undo: mapOpponents(isOnlyRival ? draft.undo : [], choice =>
+      dequal(choice, opened.entry.opponent) ? now.entry.opponent : choice,
+    ),
   };
 }
 
@@ -96,14 +112,7 @@ function followRivals(draft: Draft, before: Career, after: Career): Draft {
     return followed;
   }
   // Or Undo would bring back a name that is gone, and Save would make it a new rival.
-  const undo = draft.undo.map(step => ({
-    ...step,
-    patches: step.patches.map(patch =>
-      patch.path[0] === 'opponent'
-        ? {...patch, value: follow(patch.value)}
-        : patch,
-    ),
-  }));
+  const undo = mapOpponents(draft.undo, follow);
   const {entry} = draft;
   const opponent = follow(entry.opponent);
   return {

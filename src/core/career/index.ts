@@ -68,21 +68,30 @@ export interface RivalDeletion {
   keepMatches: boolean;
 }
 
-export function deleteRival(
+/** This is no edit, so a backup can still name the rival of a match or an event. */
+function replaceRival(
   career: Career,
-  {id, keepMatches}: RivalDeletion,
+  id: string,
+  opponentId: string | null,
 ): Career {
-  const remaining = {...career, opponents: removeById(career.opponents, id)};
-  // Kept matches keep their updatedAt, so a backup can still name their rival.
-  return keepMatches
-    ? {
-        ...remaining,
-        matches: revise(career.matches, match =>
-          match.opponentId === id ? {...match, opponentId: null} : match,
-        ),
-      }
-    : deleteMatches(remaining, match => match.opponentId === id);
+  const move = <Item extends Pick<Match, 'opponentId'>>(item: Item) =>
+    item.opponentId === id ? {...item, opponentId} : item;
+  return {
+    ...career,
+    opponents: removeById(career.opponents, id),
+    matches: revise(career.matches, move),
+    leagueEvents: revise(career.leagueEvents, move),
+  };
 }
+
+export const deleteRival = (career: Career, {id, keepMatches}: RivalDeletion) =>
+  replaceRival(
+    keepMatches
+      ? career
+      : deleteMatches(career, match => match.opponentId === id),
+    id,
+    null,
+  );
 
 /** The rival who is left when `from`, as typed in their form, joins `into`. */
 export const joinedRival = (from: RivalEntry, into: Opponent): RivalEntry => ({
@@ -102,17 +111,10 @@ export function mergeRival(
   career: Career,
   {from, into, now}: RivalMerging,
 ): Career {
-  const moved = {
-    ...career,
-    opponents: removeById(career.opponents, from.id),
-    matches: revise(career.matches, match =>
-      match.opponentId === from.id ? {...match, opponentId: into.id} : match,
-    ),
-  };
   // Later than both, so that neither's older name comes back from a backup.
   const fromUpdatedAt = findById(career.opponents, from.id)?.updatedAt ?? 0;
   return saveRecord(
-    moved,
+    replaceRival(career, from.id, into.id),
     'opponents',
     joinedRival(from, into),
     Math.max(now, fromUpdatedAt),
