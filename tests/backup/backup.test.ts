@@ -18,7 +18,7 @@ import {at, backup, match, rival} from '../support/records';
 beforeEach(() => jest.useFakeTimers());
 
 const history = (seed, matches = 150) =>
-  makeHistory({seed, matches, drills: 5, sessions: 9, events: 4});
+  makeHistory({seed, version: 3, matches, drills: 5, sessions: 9, events: 4});
 
 test.each([1, 2, 3, 4, 5])(
   'backup, delete and restore gives back history %i',
@@ -84,7 +84,7 @@ test.each([
   ['This file is empty', ' \n'],
   ['damaged or cut short', file().slice(0, 20)],
   ['not a backup', '{"a":1}'],
-  ['newer version', file({version: 3})],
+  ['newer version', file({version: 4})],
   ['must be a whole number without quotes', file({version: '1'})],
   ['“drills” list is missing', file({drills: null})],
   [

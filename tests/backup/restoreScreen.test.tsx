@@ -141,7 +141,7 @@ test('an edit outlives an older backup, even with the clock set back', async () 
   phone.files.choose(await backUp(phone));
   phone.now -= DAY;
   await tab('Matches');
-  await tap('Ghost…', 'Edit', 'Lost 1–5', 'Save…', 'Done');
+  await tap('Ghost…', 'Edit', 'Lost 1–5', 'Save…', 'Save anyway', 'Done');
   await tab('Home');
   await tap('Settings', 'Restore backup');
   expect(shows('Everything in this backup is already here.')).toBe(true);

@@ -1,5 +1,5 @@
+import {draftOf} from 'core/draft';
 import {newDrill} from 'core/drills/drill';
-import {toEntry} from 'core/entry/matchEntry';
 import {newRival} from 'core/rivals/opponent';
 import {newEvent} from 'core/schedule/event';
 import {DAY} from 'core/time';
@@ -17,11 +17,12 @@ import {saveChoices} from 'data/preferences/thunks';
 import {saveEvent} from 'data/schedule/thunks';
 import {restoreBackup} from 'data/transfer/thunks';
 import {HISTORY_END, makeHistory} from '../support/history';
-import {entryFor, read, withFullNotes} from './harness';
+import {blankDraft, draftFor, played, read, withFullNotes} from './harness';
 
 const LISTS = {drills: 3, sessions: 70, events: 4};
 
-export const smallHistory = seed => makeHistory({seed, matches: 70, ...LISTS});
+export const smallHistory = (seed, version = 3) =>
+  makeHistory({seed, version, matches: 70, ...LISTS});
 
 /** JSON spends six characters on each of these, so a commit takes several batches. */
 export const bulkyHistory = seed =>
@@ -46,7 +47,7 @@ const deletingRival = keepMatches => (content, random) => {
 export const ACTIONS = {
   'add a match and its rival': (content, random) =>
     saveMatch(
-      entryFor(
+      draftFor(
         content.drafts[0]?.id ?? random.uuid(),
         someTime(random),
         random.uuid(),
@@ -55,11 +56,13 @@ export const ACTIONS = {
     ),
   'edit a match': (content, random) => {
     const match = random.pick(content.matches);
-    return saveMatch({
-      ...(match ? toEntry(match, 'Sam') : entryFor(random.uuid(), 0, 'Sam')),
-      playedAt: someTime(random),
-      notes: random.uuid(),
-    });
+    return saveMatch(
+      played(
+        match ? draftOf(match, 'Sam') : draftFor(random.uuid(), 0, 'Sam'),
+        {kind: 'playedAt', instant: someTime(random)},
+        {kind: 'notes', text: random.uuid()},
+      ),
+    );
   },
   'delete a match': (content, random) =>
     commit(matchDeleted(random.pick(content.matches)?.id ?? 'none')),
@@ -88,7 +91,18 @@ export const ACTIONS = {
       weeks: '3',
     }),
   'change a draft': (_content, random) =>
-    commit(draftChanged(entryFor(random.uuid(), someTime(random), 'Kit'))),
+    commit(draftChanged(draftFor(random.uuid(), someTime(random), 'Kit'))),
+  'score a frame': ({drafts}, random) => {
+    const live =
+      drafts.find(({view}) => view === 'scoreboard') ??
+      blankDraft(random.uuid(), someTime(random), {
+        discipline: 'snooker',
+        opponent: {kind: 'unknown'},
+        view: 'scoreboard',
+      });
+    const balls = Array(40).fill({kind: 'ball', amount: 1});
+    return commit(draftChanged(played(live, ...balls, {kind: 'endFrame'})));
+  },
   'change a preference': ({preferences}) =>
     saveChoices({countsSolo: !preferences.countsSolo}),
   ...Object.fromEntries(

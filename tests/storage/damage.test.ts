@@ -8,7 +8,7 @@ import {
   contentOf,
   damageOneDigit,
   drive,
-  entryFor,
+  draftFor,
   faultOf,
   finish,
   openReadable,
@@ -47,7 +47,7 @@ test('nothing is exported or written from a page that has not passed its check',
   replaceIn(phone, keysUnder(phone, 'matches/')[0], 'Corner', 'Corker');
   const bytes = new Map(phone.disk.values);
   const {store, verify} = await finish(openStore(phone.services()));
-  const work = [saveBackup(() => {}), saveMatch(entryFor('new', 0, 'Kit'))];
+  const work = [saveBackup(() => {}), saveMatch(draftFor('new', 0, 'Kit'))];
   const done = Promise.any(work.map(thunk => store.dispatch(thunk)));
   expect((await finish(verify())).status).toBe('damaged');
   expect((await drive(done)).isDone).toBe(false);
@@ -83,8 +83,8 @@ test('salvage sorts what it finds, and keeps the newest copy of each record', as
   phone.disk.beforeCall = name =>
     name === 'removeMany' && Promise.reject(new Error('I/O'));
   const {id, playedAt} = contentOf(store).matches[3];
-  await finish(store.dispatch(saveMatch(entryFor(id, playedAt, 'Kit'))));
-  await finish(store.dispatch(saveMatch(entryFor('oldest', 0, 'Kit'))));
+  await finish(store.dispatch(saveMatch(draftFor(id, playedAt, 'Kit'))));
+  await finish(store.dispatch(saveMatch(draftFor('oldest', 0, 'Kit'))));
   phone.disk.heal();
   phone.disk.values.delete('manifest');
   expect(contentOf(await openReadable(await faultOf(phone)))).toEqual(
@@ -111,7 +111,7 @@ test('a write that hung, and lands after later ones, is put right', async () => 
       phone.disk.heal();
     });
   for (const id of ['first', 'second']) {
-    await finish(store.dispatch(saveMatch(entryFor(id, phone.now, 'Kit'))));
+    await finish(store.dispatch(saveMatch(draftFor(id, phone.now, 'Kit'))));
   }
   await finish(release());
   expect(await reopened(phone)).toEqual(contentOf(store));

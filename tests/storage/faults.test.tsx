@@ -64,7 +64,7 @@ test.each([
 );
 
 test('newer data asks for an update and is left alone', async () => {
-  await launchAfter(disk => disk.values.set('manifest', '{"version":3}'));
+  await launchAfter(disk => disk.values.set('manifest', '{"version":4}'));
   expect([shows('Update the app'), has(GO_ON)]).toEqual([true, false]);
 });
 

@@ -3,7 +3,7 @@ import {ACTIONS, bulkyHistory, smallHistory} from './actions';
 import {
   contentOf,
   drive,
-  entryFor,
+  draftFor,
   finish,
   phoneWith,
   reopened,
@@ -52,7 +52,7 @@ test('a restore that does not fit is undone, frees its space and blocks no save'
   ).toBe(false);
   expect([contentOf(store), await reopened(phone)]).toEqual([before, before]);
   expect(strayKeys(phone)).toEqual([]);
-  await finish(store.dispatch(saveMatch(entryFor('new', phone.now, 'Kit'))));
+  await finish(store.dispatch(saveMatch(draftFor('new', phone.now, 'Kit'))));
   expect((await reopened(phone)).matches).toHaveLength(71);
 });
 

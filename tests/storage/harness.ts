@@ -1,9 +1,13 @@
 import {setImmediate as afterPromises} from 'node:timers/promises';
 import {readBackup} from 'core/backup/read';
-import {newEntry} from 'core/entry/matchEntry';
+import {newDraft} from 'core/draft';
+import {reduce} from 'core/draft/reducer';
 import {habitsTally} from 'core/entry/habits';
 import {allItems} from 'core/paging';
+import {DEFAULT_PREFERENCES} from 'core/preferences';
 import {openStore} from 'data/openStore';
+import {splitPage} from 'data/storage/pageText';
+import {saveBackup} from 'data/transfer/thunks';
 import {Phone} from '../support/phone';
 
 /** Runs fake timers until none is left, or `disk` is killed. `isDone` is false if a kill stopped the work. */
@@ -105,16 +109,46 @@ export function strayKeys(phone) {
   });
 }
 
+/** The versions that wrote the stored pages, lowest first. */
+export const pageVersions = ({disk}) =>
+  [
+    ...new Set(
+      [...disk.values]
+        .filter(([key]) => /^\w+\/\d+\/0$/.test(key))
+        .map(([, text]) => splitPage(text).version),
+    ),
+  ].sort();
+
+/** Saves a backup, and returns what the file says. */
+export async function backupOf(phone) {
+  const store = await finish(phone.openStore());
+  await finish(store.dispatch(saveBackup(() => {})));
+  return JSON.parse(phone.files.shared.at(-1).text);
+}
+
+const NO_MEMORY = {habits: habitsTally.start(), choices: DEFAULT_PREFERENCES};
+
+export const blankDraft = (id, playedAt, prefilled) =>
+  newDraft(id, playedAt, NO_MEMORY, prefilled);
+
+/** A refused action throws. */
+export const played = (start, ...actions) =>
+  actions.reduce((before, action) => {
+    const {draft, refusal} = reduce(before, action, NO_MEMORY);
+    if (refusal) {
+      throw new Error(`${action.kind} was refused: ${refusal.code}`);
+    }
+    return draft;
+  }, start);
+
 /** A filled-in form: 9-ball, won 5–3. */
-export const entryFor = (id, playedAt, rivalName, fields = {}) =>
-  newEntry(id, playedAt, habitsTally.start(), {
-    discipline: 'nine_ball',
-    opponent: {kind: 'rival', id: null, name: rivalName},
-    raceTo: '5',
-    myScore: '5',
-    oppScore: '3',
-    ...fields,
-  });
+export const draftFor = (id, playedAt, rivalName, prefilled) =>
+  played(
+    blankDraft(id, playedAt, {discipline: 'nine_ball', ...prefilled}),
+    {kind: 'rivalName', text: rivalName},
+    {kind: 'race', raceTo: 5},
+    {kind: 'finalScore', score: {myScore: 5, oppScore: 3}},
+  );
 
 /** Fills every note to its limit with one character. */
 export const withFullNotes = (history, character) => ({

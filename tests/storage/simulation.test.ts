@@ -5,7 +5,7 @@ import {backupMerged} from 'data/career/slice';
 import {rootReducer} from 'data/rootReducer';
 import {openStore} from 'data/openStore';
 import {never} from '../support/disk';
-import {seeded} from '../support/history';
+import {makeHistory, seeded} from '../support/history';
 import {ACTIONS, BACKUPS, bulkyHistory, smallHistory} from './actions';
 import {
   contentOf,
@@ -14,11 +14,13 @@ import {
   faultOf,
   finish,
   openReadable,
+  pageVersions,
   phoneHolding,
   phoneWith,
   reopened,
   strayKeys,
 } from './harness';
+import {storedBy} from './olderDisk';
 
 const RUNS = Number(process.env.FAULT_RUNS ?? 150);
 const FIRST_SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -30,6 +32,14 @@ beforeAll(async () => {
   jest.useFakeTimers();
   disks.small = (await phoneWith(smallHistory(1))).disk.values;
   disks.bulky = (await phoneWith(bulkyHistory(2))).disk.values;
+  const older = makeHistory({
+    matches: 200,
+    drills: 3,
+    sessions: 400,
+    events: 4,
+  });
+  disks['version 1'] = await storedBy(1, older);
+  disks['version 2'] = await storedBy(2, older);
 });
 
 const kill = disk => disk.kill();
@@ -126,6 +136,27 @@ describe('a fault at every storage call', () => {
     const {calls} = await attempt(history, action);
     expect(calls.filter(call => call === 'setMany').length).toBeGreaterThan(1);
   });
+});
+
+describe.each(['version 1', 'version 2'])('the migration from %s', history => {
+  test.each(Object.entries(FAULTS))(
+    'survives %s each storage call, and the next launch ends it',
+    async (_fault, [hook, strike]) => {
+      const whole = await reopened(phoneHolding(disks[history]));
+      for (let call = 1, isStruck = true; isStruck; call++) {
+        const phone = phoneHolding(disks[history]);
+        const {disk} = phone;
+        const {verify} = await finish(openStore(phone.services()));
+        disk.calls = [];
+        disk[hook] = () => disk.calls.length === call && strike(disk);
+        await drive(verify(), disk);
+        isStruck = disk.calls.length >= call;
+        disk.heal();
+        expect(contentOf(await finish(phone.openStore()))).toEqual(whole);
+        expect([strayKeys(phone), pageVersions(phone)]).toEqual([[], [3]]);
+      }
+    },
+  );
 });
 
 const pause = random =>
@@ -245,7 +276,17 @@ async function recoverFromDamage(phone, random, before) {
 async function simulate(seed) {
   const random = seeded(seed);
   const phone = phoneHolding(
-    disks[random.pick(['empty', 'small', 'small', 'small', 'bulky'])],
+    disks[
+      random.pick([
+        'empty',
+        'small',
+        'small',
+        'small',
+        'bulky',
+        'version 1',
+        'version 2',
+      ])
+    ],
   );
   let stored = await reopened(phone);
   for (let launch = 1; launch <= 3; launch++) {
@@ -262,7 +303,7 @@ async function simulate(seed) {
   phone.disk.heal();
   const store = await finish(phone.openStore());
   await finish(store.dispatch(ACTIONS['change a preference'](stored)));
-  expect(strayKeys(phone)).toEqual([]);
+  expect([strayKeys(phone), pageVersions(phone)]).toEqual([[], [3]]);
 }
 
 describe('random actions, failures, hangs, damage and kills', () => {

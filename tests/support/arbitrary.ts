@@ -26,6 +26,14 @@ export function arbitraryOf(schema, name = '') {
       );
     case 'array':
       return fc.array(arbitraryOf(schema.item), {maxLength: 4});
+    case 'record':
+      return fc.dictionary(
+        fc.constantFrom('a', 'b'),
+        arbitraryOf(schema.value),
+        {noNullPrototype: true},
+      );
+    case 'custom':
+      return fc.record({path: fc.array(fc.nat())}, {noNullPrototype: true});
     case 'optional':
     case 'nullish':
       return inner();
