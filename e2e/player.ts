@@ -11,7 +11,10 @@ const named = name =>
 
 /** Uses the app as a player does: by the names of its controls. */
 export function playerOn(page) {
-  const button = name => page.getByRole('button', named(name));
+  const button = name =>
+    page
+      .getByRole('button', named(name))
+      .or(page.getByRole('switch', named(name)));
   const field = name => page.getByRole('textbox', named(name));
   let last = {x: 0, y: 0, at: 0};
   /** A player does not tap one spot twice in a blink, unless by mistake. */

@@ -1,7 +1,8 @@
 import axe from 'axe-core';
+import {tourPoints, tourPool, tourSnooker} from './boardTours';
 import {expect, test} from './player';
 import {tourRecovery} from './recoveryTour';
-import {tourEmpty, tourFull, tourLive} from './tour';
+import {tourEmpty, tourFull} from './tour';
 
 const SIZES = {
   phone: {width: 390, height: 844, textScale: 1},
@@ -65,7 +66,9 @@ for (const [size, {textScale, ...viewport}] of Object.entries(SIZES)) {
   for (const [data, tour] of Object.entries({
     empty: tourEmpty,
     full: tourFull,
-    live: tourLive,
+    pool: tourPool,
+    snooker: tourSnooker,
+    points: tourPoints,
     recovery: tourRecovery,
   })) {
     test(`every screen, ${data}, fits and is accessible: ${size}`, async ({

@@ -1,9 +1,10 @@
 import {makeHistory, seeded, withPlay} from '../tests/support/history';
 import {expect} from './player';
 
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein the Third';
+export const LONG_NAME =
+  'Maximiliana Featherstonehaugh-Wolfeschlegelstein the Third';
 
-function season() {
+export function season() {
   const history = makeHistory({
     seed: 5,
     matches: 120,
@@ -159,74 +160,4 @@ export async function tourFull(player, look) {
   await tap('Done');
   await tab('Schedule');
   await look('schedule');
-}
-
-export async function tourLive(player, look) {
-  const {page, tap, tapApart} = player;
-  const [me, them] = ['Rack to me…', 'Rack to opponent…'];
-  await player.subscribe();
-  await player.restore(season());
-  await tap('Log match', '9-ball');
-  await player.newRival('Sam T.');
-  await tap('Race to 5', 'Keep score');
-  await look('board-start');
-  await tapApart(
-    'Alternate break',
-    'I break',
-    'Break-and-run',
-    them,
-    'Foul…',
-    them,
-    me,
-    'Break-and-run',
-    'Run…',
-  );
-  await look('run-picker');
-  await tapApart('Run of 5', me, 'Safety made…');
-  await look('board');
-  await tap('Correct the racks…');
-  await look('racks-sheet');
-  await tapApart('Close', me);
-  await look('board-over');
-  await tap('Save…');
-  await player.sees('Done');
-  await look('detail-live');
-  await tap('Log another', 'Search rivals');
-  await player.click(
-    page.getByRole('dialog').getByRole('button', {name: LONG_NAME}),
-  );
-  await tap('APA skill levels', 'My level 5', 'Opponent level 6', 'Keep score');
-  await look('board-points-start');
-  await tap('Points to me…', '1', '2');
-  await look('number-pad');
-  await tap('Add 12', me);
-  await look('board-points');
-  await tap('Cancel', 'Discard');
-  await look('discarded');
-  await tap('Log match', 'Straight pool', 'Solo', 'Race to 100', 'Keep score');
-  await tap(
-    'Points to me…',
-    '2',
-    '8',
-    'Add 28',
-    'Points to me…',
-    'Add 0',
-    'Points to me…',
-    '7',
-    '2',
-    'Add 72',
-  );
-  await look('board-innings');
-  await tap('Save…');
-  await player.sees('Done');
-  await look('detail-innings');
-  await tap(
-    'Log another',
-    'Snooker',
-    'Sam T.',
-    'No race',
-    'Keep score',
-    'Frame to me…',
-  );
-  await look('board-snooker');
 }

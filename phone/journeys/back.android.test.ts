@@ -1,6 +1,7 @@
 import {chooseBackup, makeSeason, phoneWith, subscribedPhone} from './steps';
 
 const BOARD = ['Log match', '9-ball', 'Solo', 'Race to 7', 'Keep score'];
+const SNOOKER = ['Keep score', 'Snooker', 'Solo', 'Start'];
 const RIVAL = ['Rivals', 'Sam T.…'];
 const DRILL = ['Practice', 'Line-up 1…'];
 const EVENT = ['Schedule', /The Kings Arms/];
@@ -35,10 +36,21 @@ test.each([
   ['the periods', [], 'Period…'],
   ['the run picker', BOARD, 'Run: 0'],
   [
-    'the number pad',
-    ['Log match', 'Straight pool', 'Solo', 'No race', 'Keep score'],
+    'a rack’s points',
+    [
+      'Log match',
+      '9-ball',
+      'Solo',
+      'APA skill levels',
+      'My level 3',
+      'Opponent level 4',
+      'Keep score',
+    ],
     'Points to me…',
   ],
+  ['a foul’s points', SNOOKER, 'Foul…'],
+  ['a typed break', SNOOKER, 'Type a break'],
+  ['the count of reds', SNOOKER, '15 reds'],
   ['discarding a form', ['Log match', 'League'], 'Cancel'],
   ['a question before saving', [...DRILL, 'Edit', 'Points'], 'Save'],
   ['dropping a routine’s score', ROUTINE, 'Skip'],

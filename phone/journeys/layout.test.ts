@@ -12,11 +12,6 @@ const MODELS = [SMALL, USUAL].flatMap(model =>
 );
 
 const RACK = 'Rack to me…';
-const points = (side, count) => [
-  `Points to ${side}…`,
-  ...count,
-  `Add ${count}`,
-];
 const SKILL_LEVELS = ['APA skill levels', 'My level 5', 'Opponent level 6'];
 
 // A discipline and format, and the taps that play it.
@@ -35,20 +30,59 @@ const BOARDS = [
     ],
   ],
   [['8-ball', 'No race'], Array(10).fill(RACK)],
-  [['10-ball', 'No race'], ['Break-and-run']],
+  [
+    ['10-ball', 'No race'],
+    ['Note breaks', 'They break', 'Dry', 'Table run', 'Golden'],
+  ],
   [['One pocket', 'No race'], [RACK]],
   [['Bank pool', 'No race'], [RACK]],
   [
     ['Snooker', 'No race'],
-    ['Run, your break…', ...'147', 'Set to 147', 'Frame to me…'],
+    [
+      'Count points',
+      'Run, your break…',
+      ...'147',
+      'Set to 147',
+      'Frame to me…',
+    ],
+  ],
+  [
+    ['Snooker', 'No race'],
+    [
+      'Red',
+      '14 reds',
+      '6 reds left',
+      'Type a break',
+      ...'140',
+      'Add 140',
+      'End frame',
+      'Foul…',
+      'My foul 4',
+      'Correct the frames…',
+    ],
   ],
   [
     ['Straight pool', 'Race to 100'],
-    [...points('me', '12'), ...points('opponent', '100')],
+    [
+      'They break',
+      'Illegal break',
+      'Foul',
+      'Foul',
+      'Correct the innings',
+      'Close',
+      ...Array(8).fill('New rack…'),
+    ],
   ],
   [
     ['9-ball', ...SKILL_LEVELS],
-    ['I break', ...points('me', '12'), RACK, ...points('me', '26')],
+    [
+      'Note breaks',
+      'I break',
+      'Points to me…',
+      'Add 8',
+      RACK,
+      ...Array(3).fill('Break-and-run'),
+    ],
   ],
 ];
 
@@ -71,6 +105,8 @@ describe.each(MODELS)('$width×$height, text ×$textScale', model => {
         'Records',
         '9-ball',
         'Snooker',
+        'Breaks of 100+…',
+        'Back',
         'Straight pool',
         'Back',
         'Settings',
@@ -85,6 +121,7 @@ describe.each(MODELS)('$width×$height, text ×$textScale', model => {
       ['9-ball', 'Search rivals', LONG_NAME, 'Race to 7', 'Won 7–5'],
       ['Racks…', 'Rack 1 run', 'Run of 4', 'Edit rack 5'],
       ['Handicap', ...SKILL_LEVELS, 'Forfeit', 'Straight pool', 'Race to 100'],
+      ['Snooker', 'Head start'],
     ];
     expect(await faultsAlong(phone, ...taps.flat())).toEqual([]);
   });

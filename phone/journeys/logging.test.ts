@@ -55,7 +55,14 @@ test('a rack’s run and break-and-run reach the records, and outlast a relaunch
 test('an edit replaces the match', async () => {
   const phone = await subscribedPhone();
   await logWin(phone, 'Sam T.');
-  await phone.tap('Matches', 'Sam T.…', 'Edit', 'Lost 4–5', 'Save · Lost 4–5');
+  await phone.tap(
+    'Matches',
+    'Sam T.…',
+    'Edit',
+    'Lost 4–5',
+    'Save · Lost 4–5',
+    'Save anyway',
+  );
 
   await phone.relaunch();
   phone.sees('Win rate: 0%, 0 won, 1 lost');

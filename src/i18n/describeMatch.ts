@@ -19,6 +19,15 @@ export const disciplineName = (discipline: Discipline) =>
 export const scoreText = ({myScore, oppScore}: Score) =>
   `${signed(myScore)}–${signed(oppScore)}`;
 
+/** A dash before a minus sign is hard to read. */
+export const runningScoreText = (score: Score) =>
+  score.oppScore < 0
+    ? t('records.fromTo', {
+        from: signed(score.myScore),
+        to: signed(score.oppScore),
+      })
+    : scoreText(score);
+
 export const resultText = (result: Result, score: Score) =>
   t(`match.${result}Score`, {score: scoreText(score)});
 

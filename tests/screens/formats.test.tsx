@@ -18,9 +18,6 @@ import {
 } from '../support/app';
 import {at, backup, match, rival} from '../support/records';
 
-const enter = (panel, points, action = 'Add') =>
-  tap(panel, ...String(points), `${action} ${points}`);
-
 const FORMATS = {
   'APA 8-ball, level 5 against 3': {
     setUp: ['8-ball', 'APA skill levels', 'My level 5', 'Opponent level 3'],
@@ -44,13 +41,12 @@ const FORMATS = {
     },
     async live() {
       for (let rack = 1; rack < 8; rack++) {
-        await enter('Points to me…', 5);
-        await enter('Points to opponent…', 5);
+        await tap('Points to me…', 'Add 5', 'Points to opponent…', 'Add 5');
         await tapApart('Rack to me…');
       }
-      await enter('Points to opponent…', 8);
-      await enter('Points to opponent…', 2, 'Take away');
-      await enter('Points to me…', 3);
+      await tap('Points to opponent…', 'Add 8');
+      await tap('Points to opponent…', 'Other', '2', 'Take away 2');
+      await tap('Points to me…', 'Add 3');
     },
     saved: {
       handicap: {myTarget: 38, oppTarget: 46},
@@ -69,10 +65,11 @@ const FORMATS = {
       expect(has('Frame 1 break-and-run')).toBe(false);
       await type({'Frame 1 run': 24});
     },
-    live: () => tap('Run…', '2', '4', 'Set to 24', 'Frame to me…'),
+    live: () =>
+      tap('Count points', 'Run…', '2', '4', 'Set to 24', 'Frame to me…'),
     saved: {raceTo: 1, racks: [{highRun: 24}]},
     row: /1–0 · Snooker.*Break 24/,
-    home: ['Total racks: 0', 'Best high run: 24 points · Snooker'],
+    home: ['Total frames: 1', 'Highest break: 24 points · Snooker'],
     records: [
       'Highest break: 24…',
       'Breaks of 20+: 1 in 1 frame',
@@ -86,11 +83,9 @@ const FORMATS = {
       await tap('Innings,…', 'Inning 1 foul');
     },
     async live() {
-      await tap('Foul…');
-      await enter('Points to opponent…', 62);
-      for (const run of [0, ...Array(25).fill(4)]) {
-        await enter('Points to me…', run);
-      }
+      const racks = count => Array(count).fill('New rack…');
+      await tap('I break', 'Foul', ...racks(4), 'Balls left 9');
+      await tap(...Array(49).fill('Miss'), ...racks(8));
     },
     saved: {raceTo: 100, myScore: 100, oppScore: 62, innings: 26},
     row: /100–62 · Straight pool/,
@@ -144,7 +139,7 @@ test('a handicap and the player’s own level are there next time', async () => 
     'Save…',
   );
   await launch(phone);
-  await tap('Log match');
+  await tap('Log match', 'Sam T.');
   expect([isSelected('Handicap'), has('Won 4–1')]).toEqual([true, true]);
   await tap('APA skill levels', 'Opponent level 7');
   expect(

@@ -11,10 +11,10 @@ import {
   field,
   isSelected,
 } from '../support/app';
-import {rack} from '../support/records';
+import {rowLike} from '../support/records';
 
-const blanks = count => Array(count).fill(rack());
-const cleared = highRun => rack({breakAndRun: true, highRun, winner: 'me'});
+const blanks = count => Array(count).fill(rowLike());
+const cleared = highRun => rowLike({breakAndRun: true, highRun, winner: 'me'});
 
 async function handicap() {
   await tap('8-ball', 'Handicap');
@@ -81,7 +81,7 @@ const CASES = {
         'Rack 2 break-and-run',
         'Rack 3 break-and-run',
       ),
-    saved: {racks: [rack(), cleared(9), cleared(9), ...blanks(9)]},
+    saved: {racks: [rowLike(), cleared(9), cleared(9), ...blanks(9)]},
     heading: 'New best: 2 break-and-runs in a row',
     figures: [
       'Break-and-runs: 2 in 12 racks',
@@ -90,12 +90,7 @@ const CASES = {
     edit: () =>
       tap('Racks…', 'Rack 3 break-and-run', 'Rack 3 run…', 'Run of 6'),
     edited: {
-      racks: [
-        rack(),
-        cleared(9),
-        rack({highRun: 6, winner: 'me'}),
-        ...blanks(9),
-      ],
+      racks: [rowLike(), cleared(9), rowLike({highRun: 6}), ...blanks(9)],
     },
   },
   'snooker best of 7 with breaks of 34 and 52': {
@@ -105,7 +100,12 @@ const CASES = {
     },
     saved: {
       raceTo: 4,
-      racks: [rack({highRun: 34}), ...blanks(2), rack({highRun: 52}), rack()],
+      racks: [
+        rowLike({highRun: 34}),
+        ...blanks(2),
+        rowLike({highRun: 52}),
+        rowLike(),
+      ],
     },
     heading: 'Snooker · Best of 7',
     figures: ['Highest break: 52 points, frame 4', 'You: 4 frames won'],
@@ -113,7 +113,7 @@ const CASES = {
       await tap('Frames…');
       await type({'Frame 4 run': ''});
     },
-    edited: {racks: [rack({highRun: 34}), ...blanks(4)]},
+    edited: {racks: [rowLike({highRun: 34}), ...blanks(4)]},
   },
   'straight pool lost 61–100 with a run of 28': {
     async log() {
@@ -127,7 +127,7 @@ const CASES = {
       myScore: 61,
       oppScore: 100,
       result: 'loss',
-      racks: [rack({highRun: 28})],
+      racks: [rowLike({highRun: 28})],
     },
     heading: 'Straight pool · Race to 100',
     figures: ['High run: 28 balls, inning 1', 'You: 61 points'],
@@ -157,7 +157,7 @@ const CASES = {
     heading: '10-ball · No race',
     figures: ['Ghost: 0 racks won'],
     edit: () => tap('Add one for me', 'Racks…', 'Rack 2 foul'),
-    edited: {myScore: 2, racks: [cleared(10), rack({fouls: 1})]},
+    edited: {myScore: 2, racks: [cleared(10), rowLike({fouls: 1})]},
   },
   'a 0–0 forfeit': {
     log: () => tap('9-ball', 'Race to 7', 'Forfeit', 'I won'),
@@ -212,7 +212,8 @@ test.each(Object.entries(CASES))(
     await tap('Edit');
     expect(field('My score').props.value).toBe(String(saved.myScore));
     await given.edit();
-    await tap('Save…');
+    const isTurned = (given.edited.result ?? saved.result) !== saved.result;
+    await tap('Save…', ...(isTurned ? ['Save anyway'] : []));
     expect(has('Log another')).toBe(true);
     expect(await stored('matches')).toEqual([
       {...saved, ...given.edited, updatedAt: phone.now},

@@ -283,7 +283,7 @@ describe('drafts', () => {
     await tap('Sam T. · 5–3 · 9-ball…', 'Edit', 'Lost 0–5');
     await launch(phone);
     expect(has('Current streak: W3…')).toBe(true);
-    await tap('Resume', 'Save…', 'Done');
+    await tap('Resume', 'Save…', 'Save anyway', 'Done');
     expect(has('Recent form: L W W')).toBe(true);
   });
 });

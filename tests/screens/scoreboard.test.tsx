@@ -7,34 +7,17 @@ import {
   isDisabled,
   isSelected,
   launch,
-  launchWith,
   missing,
   names,
   shows,
-  stored,
   tap,
   tapApart,
   type,
 } from '../support/app';
-import {at, backup, match, rack} from '../support/records';
+import {rack} from '../support/records';
+import {keepScore, ME, saved, score, THEM} from '../support/scoring';
 
 jest.mock('i18n', () => ({t: jest.fn(jest.requireActual('i18n').t)}));
-
-const [ME, THEM] = ['Rack to me…', 'Rack to opponent…'];
-const score = () => names('Score:…')[0];
-
-async function keepScore(...steps) {
-  const phone = await launchWith(
-    backup({matches: [match('win', at(2026, 12, 1))]}),
-  );
-  await tap('Log match', 'Sam T.', ...steps, 'Keep score');
-  return phone;
-}
-
-async function saved() {
-  await tap('Save…');
-  return (await stored('matches')).pop();
-}
 
 test('it opens only with a discipline and an opponent, and names what is missing', async () => {
   await launch();
@@ -45,7 +28,7 @@ test('it opens only with a discipline and an opponent, and names what is missing
   ]);
   await tap('9-ball', 'Solo', 'Keep score');
   expect([score(), has('I break'), has('Breaking: You')]).toEqual([
-    'Score: 0–0',
+    '0–0',
     false,
     true,
   ]);
@@ -54,10 +37,9 @@ test('it opens only with a discipline and an opponent, and names what is missing
 test('a race marks the breaker and the hill, stops at the target, and stores each rack', async () => {
   await keepScore('Race to 3');
   await tap('They break');
-  expect([has('Breaking: Sam T.'), isDisabled('Break-and-run')]).toEqual([
-    true,
-    true,
-  ]);
+  expect(
+    missing(['Breaking: Sam T.', 'Table run', 'Their break-and-run']),
+  ).toEqual([]);
   await tapApart(
     'Safety made…',
     'Safety missed…',
@@ -72,7 +54,7 @@ test('a race marks the breaker and the hill, stops at the target, and stores eac
     false,
   ]);
   await tapApart(THEM, 'Break-and-run', THEM, ME);
-  expect([score(), names('Save…')]).toEqual(['Score: 3–1', ['Save · Won 3–1']]);
+  expect([score(), names('Save…')]).toEqual(['3–1', ['Save · Won 3–1']]);
   const cleared = rack({breakAndRun: true, highRun: 9, winner: 'me'});
   expect(await saved()).toMatchObject({
     breaks: {order: 'alternate', first: 'opponent'},
@@ -127,16 +109,13 @@ test('Undo says what it takes back, down to 0–0, also after a relaunch', async
     ...['rack 4 to you', 'break-and-run', 'rack 2 to you', 'rack 1 to Sam T.'],
     ...['foul', 'first break', 'break order'],
   ]);
-  expect([score(), isSelected('Alternate break')]).toEqual([
-    'Score: 0–0',
-    true,
-  ]);
+  expect([score(), isSelected('Alternate break')]).toEqual(['0–0', true]);
 });
 
 test('a double tap gives one rack, and counters count every tap', async () => {
   await keepScore();
   await tap(ME, ME, 'Foul…', 'Foul…');
-  expect([score(), has('Foul: 2')]).toEqual(['Score: 1–0', true]);
+  expect([score(), has('Foul: 2')]).toEqual(['1–0', true]);
 });
 
 test('Details is the same draft, with a row for the rack being played', async () => {
@@ -148,10 +127,11 @@ test('Details is the same draft, with a row for the rack being played', async ()
     shows(/^There are/),
   ]).toEqual(['1', true, false]);
   await type({Notes: 'Table 4'});
-  await tap('Rack 1 safety made', 'Keep score', 'Undo rack 2 to Sam T.');
-  expect(score()).toBe('Score: 1–0');
+  await tap('Rack 1 safety made', 'Keep score', 'Undo change to rack 1');
   await tap('Details');
   expect(field('Notes').props.value).toBe('Table 4');
+  await tap('Undo', 'Keep score', 'Undo foul', 'Undo rack 2 to Sam T.');
+  expect(score()).toBe('1–0');
 });
 
 test('the strip corrects a winner and the breaker, and the score follows', async () => {
@@ -166,9 +146,10 @@ test('the strip corrects a winner and the breaker, and the score follows', async
     'I break',
     'Close',
   );
-  expect([score(), has('Breaking: You')]).toEqual(['Score: 1–2', true]);
+  expect([score(), has('Breaking: You')]).toEqual(['1–2', true]);
   await tapApart(THEM, 'Correct the racks…');
-  expect(isDisabled('They won rack 2')).toBe(true);
+  await tap('They won rack 2');
+  expect(shows('Rack 4 comes after the match was won')).toBe(true);
   await tap('Close');
   expect(await saved()).toMatchObject({
     result: 'loss',
@@ -225,7 +206,7 @@ test('each score is announced, and a tap redraws only what it changes', async ()
   expect(drawn()).toContain('board.foul');
   expect(
     drawn().filter(key =>
-      /Rack$|safety|board\.(details|correct|breakAndRun)/.test(key),
+      /Rack$|safety|board\.(details|correct)|finishes/.test(key),
     ),
   ).toEqual([]);
 });

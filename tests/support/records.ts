@@ -22,6 +22,9 @@ export const rack = (fields = {}) => ({
   ...fields,
 });
 
+/** A stored row that holds these fields, whatever else its kind has. */
+export const rowLike = (fields = {}) => expect.objectContaining(rack(fields));
+
 let matchesMade = 0;
 
 /** A 9-ball race to 5 against Sam T., won 5–3 or lost 3–5. */

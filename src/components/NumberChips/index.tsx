@@ -20,6 +20,7 @@ export const NumberChips = ({numbers, chosen, labelOf, onChoose}: Props) => (
         key={number}
         label={labelOf(number)}
         text={String(number)}
+        face="key"
         isSelected={chosen === undefined ? undefined : number === chosen}
         style={numbers.length > MOST_IN_ONE_LINE && styles.fifth}
         onPress={() => onChoose(number)}

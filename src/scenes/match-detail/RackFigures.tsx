@@ -82,7 +82,7 @@ export function RackFigures({
         <ControlFigures
           totals={totals}
           byInning={inningTotals(match)}
-          rules={rules}
+          discipline={match.discipline}
         />
       </View>
       <BreakCard onBreakOf={onBreakOf} breakShots={breakShots} />

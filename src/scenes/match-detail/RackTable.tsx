@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import type {DisciplineRules} from 'core/matches/disciplines';
 import type {Step} from 'core/matches/timeline';
 import {t} from 'i18n';
-import {scoreText} from 'i18n/describeMatch';
+import {runningScoreText} from 'i18n/describeMatch';
 import {rowCount, rowName, stepText} from 'i18n/describeRacks';
 import {layout} from 'theme/layout';
 import {styles} from './styles';
@@ -28,7 +28,7 @@ const RackLine = memo(
   }) => {
     const summary = stepText(step, rules);
     const text = summary || t('racks.nothing');
-    const score = step.score ? scoreText(step.score) : undefined;
+    const score = step.score ? runningScoreText(step.score) : undefined;
     return (
       <View
         accessible

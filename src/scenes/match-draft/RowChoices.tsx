@@ -126,7 +126,10 @@ export function TurnEndChoice({place, turn, ...props}: TurnProps) {
   const {act} = useOpenDraft();
   const {index} = props;
   const ends = TURN_ENDS.filter(
-    end => end !== 'illegalBreak' || index === 0 || turn.end === end,
+    end =>
+      end !== 'illegalBreak' ||
+      (index === 0 && turn.run === 0) ||
+      turn.end === end,
   );
   return (
     <View style={layout.wrap}>

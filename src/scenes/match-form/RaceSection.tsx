@@ -17,7 +17,7 @@ import {ResultChips} from './ResultChips';
 import {SkillLevels} from './SkillLevels';
 import {styles} from './styles';
 
-export function RaceSection() {
+export function RaceSection({offersForfeit}: {offersForfeit: boolean}) {
   const {act} = useOpenDraft();
   const view = useEntry((entry, problems) => ({
     discipline: entry.discipline,
@@ -74,12 +74,14 @@ export function RaceSection() {
             onPress={() => act({kind: 'headStart', isOn: !hasHeadStart})}
           />
         )}
-        <Chip
-          isQuiet
-          label={t('match.forfeit')}
-          isSelected={format === 'forfeit'}
-          onPress={() => act({kind: 'forfeit', isOn: format !== 'forfeit'})}
-        />
+        {offersForfeit && (
+          <Chip
+            isQuiet
+            label={t('match.forfeit')}
+            isSelected={format === 'forfeit'}
+            onPress={() => act({kind: 'forfeit', isOn: format !== 'forfeit'})}
+          />
+        )}
       </View>
       <LastHandicap />
       {showsLevels && skillTable && <SkillLevels table={skillTable} />}

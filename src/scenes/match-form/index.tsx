@@ -53,7 +53,7 @@ function Views({isNew, saved}: ViewsProps) {
       {FIRST_CHOICES}
       {hasOpened && (
         <>
-          <RaceSection />
+          <RaceSection offersForfeit={!isSetUp} />
           {!isSetUp && <ScoreSection />}
           {!isSetUp && <RackSection />}
           <DetailsSection />

@@ -13,6 +13,7 @@ import type {RecordsView} from './useRecords';
 export function MatchRecords({
   records,
   overview,
+  discipline,
   rules,
   whereOf,
   opener,
@@ -58,7 +59,7 @@ export function MatchRecords({
         <ControlFigures
           totals={records}
           byInning={records.byInning}
-          rules={rules}
+          discipline={discipline}
         />
       )}
     </View>

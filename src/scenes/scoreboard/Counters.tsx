@@ -1,14 +1,10 @@
 import {memo} from 'react';
-import {View} from 'react-native';
-import {Icon, type IconName} from 'components/Icon';
-import {Text} from 'components/Text';
-import {Touchable, type TouchableProps} from 'components/Touchable';
 import {countersOf, type Counter} from 'core/entry/rowEntry';
 import {boardOf} from 'core/scoreboard/board';
 import {t} from 'i18n';
 import {COUNTER_ICONS} from 'scenes/match-draft/RowChoices';
 import {useEntry} from 'scenes/match-draft/useDraft';
-import {styles} from './styles';
+import {NumberKey} from './Keys';
 import {useBoard} from './useBoard';
 
 interface Props {
@@ -25,32 +21,16 @@ export const CounterKey = memo(({counter, onPress}: Props) => {
     return {count: countersOf(current)[counter], canCount: canGiveRow};
   });
   return (
-    <CountKey
+    <NumberKey
       repeats={!onPress}
       label={`${t(`board.${counter}`)}: ${count}`}
       caption={t(
         counter === 'foul' ? 'racks.foulColumn' : 'racks.safetyColumn',
       )}
       icon={COUNTER_ICONS[counter]}
-      count={String(count)}
+      number={count}
       disabled={!canCount}
       onPress={onPress ?? (() => act({kind: 'count', counter, step: 1}))}
     />
   );
 });
-
-interface CountKeyProps extends TouchableProps {
-  caption: string;
-  icon?: IconName;
-  count: string;
-}
-
-export const CountKey = ({caption, icon, count, ...rest}: CountKeyProps) => (
-  <Touchable style={[styles.key, styles.countAbove]} {...rest}>
-    <View style={styles.caption}>
-      <Text face="keyLabel">{caption}</Text>
-      {icon && <Icon name={icon} size={12} />}
-    </View>
-    <Text face="key">{count}</Text>
-  </Touchable>
-);

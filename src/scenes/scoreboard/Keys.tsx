@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
+import type {Color} from 'theme';
 import {layout} from 'theme/layout';
 import type {Typeface} from 'theme/typography';
 import {styles} from './styles';
@@ -70,3 +72,36 @@ export function Key({
     </Touchable>
   );
 }
+
+interface NumberKeyProps extends TouchableProps {
+  number: number | string;
+  caption: string;
+  icon?: IconName;
+  ink?: Color;
+  isWide?: boolean;
+}
+
+/** A number above a caption. The number lies over the key, so that the words in the key are part of its name. */
+export const NumberKey = ({
+  number,
+  caption,
+  icon,
+  ink,
+  isWide,
+  style,
+  ...rest
+}: NumberKeyProps) => (
+  <View style={isWide ? styles.wide : layout.fill}>
+    <Touchable style={[styles.key, styles.belowNumber, style]} {...rest}>
+      <Text face="keyLabel" color={ink}>
+        {caption}
+      </Text>
+      {icon && <Icon name={icon} size={12} />}
+    </Touchable>
+    <View aria-hidden style={styles.number}>
+      <Text face="key" color={ink}>
+        {!rest.disabled && number}
+      </Text>
+    </View>
+  </View>
+);

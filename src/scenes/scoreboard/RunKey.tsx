@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {boardOf} from 'core/scoreboard/board';
 import {t} from 'i18n';
 import {useEntry} from 'scenes/match-draft/useDraft';
-import {CountKey} from './Counters';
+import {NumberKey} from './Keys';
 import {useBoard} from './useBoard';
 
 /** The player's longest run in the row being played. */
@@ -17,10 +17,10 @@ export function RunKey({picker}: {picker: ReactNode}) {
     };
   });
   return (
-    <CountKey
+    <NumberKey
       label={`${t(`board.${word}`)}: ${run}`}
       caption={t(`racks.${word}Column`)}
-      count={String(run || '–')}
+      number={run || '–'}
       disabled={!canGiveRow}
       onPress={() => open(picker)}
     />

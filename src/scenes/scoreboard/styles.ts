@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, MIN_TARGET, radii, spacing} from 'theme';
+import {colors, glows, MIN_TARGET, radii, spacing} from 'theme';
 import {layout} from 'theme/layout';
 
 export const GAP = spacing.xxs;
@@ -9,6 +9,7 @@ export const SWITCH_WIDTH = 72;
 const key = {
   ...layout.centered,
   ...layout.fill,
+  paddingHorizontal: 2,
   borderRadius: radii.lg,
   borderWidth: 1,
   borderColor: colors.track,
@@ -36,7 +37,18 @@ export const styles = StyleSheet.create({
     borderColor: colors.gold,
     backgroundColor: colors.goldWash,
   },
-  countAbove: {flexDirection: 'column-reverse'},
+  belowNumber: {flexDirection: 'row', gap: 2, paddingTop: 20},
+  number: {
+    ...StyleSheet.absoluteFill,
+    ...layout.centered,
+    bottom: 14,
+    pointerEvents: 'none',
+  },
+  ball: {
+    borderRadius: radii.pill,
+    borderColor: colors.outline,
+    boxShadow: glows.ball,
+  },
   caption: {flexDirection: 'row', alignItems: 'center', gap: 2},
   narrow: {flex: 0.7},
   wide: {flex: 2},

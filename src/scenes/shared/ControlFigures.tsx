@@ -1,8 +1,11 @@
 import {Figure} from 'components/Figure';
-import type {DisciplineRules} from 'core/matches/disciplines';
+import {RULES, type Discipline} from 'core/matches/disciplines';
 import type {RackTotals} from 'core/matches/rackTotals';
 import type {InningTotals} from 'core/records/records';
+import {notesControl} from 'core/stats/notesControl';
 import {percent, ratio} from 'core/stats/rates';
+import {selectMatches} from 'data/career/selectors';
+import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {percentText} from 'i18n/describeMatch';
 import {amountInRows, rowWord} from 'i18n/describeRacks';
@@ -13,11 +16,17 @@ interface Props {
     'racks' | 'safetiesAttempted' | 'safetiesSuccessful' | 'fouls'
   >;
   byInning: InningTotals;
-  rules: DisciplineRules;
+  discipline: Discipline;
 }
 
 /** Safeties, fouls and innings, for a match or a career. */
-export function ControlFigures({totals, byInning, rules}: Props) {
+export function ControlFigures({totals, byInning, discipline}: Props) {
+  const rules = RULES[discipline];
+  const isNoted = useAppSelector(
+    state =>
+      totals.racks > 0 &&
+      (totals.fouls > 0 || notesControl(selectMatches(state), discipline)),
+  );
   const made = totals.safetiesSuccessful;
   const attempted = totals.safetiesAttempted;
   const isByInning = rules.rowUnit === 'inning';
@@ -30,7 +39,9 @@ export function ControlFigures({totals, byInning, rules}: Props) {
   );
   const foulsPerRow = t('racks.foulsPer', {row: rowWord(rules)});
   // Rows need not be all the innings played, so only a count of innings divides.
-  const fouls = !isByInning ? (
+  const fouls = !isNoted ? (
+    <Figure label={foulsPerRow} value={null} />
+  ) : !isByInning ? (
     perRow(foulsPerRow, totals.fouls, totals.racks)
   ) : byInning.inningsWithRows > 0 ? (
     perRow(foulsPerRow, byInning.fouls, byInning.inningsWithRows)

@@ -49,20 +49,25 @@ const toggle = ({index, panel, onPanel}: Props, kind: Panel['kind']) =>
 
 function RowNumber(props: Props) {
   const {index, row, rules, panel} = props;
+  const mark = rackMark(row, row.winner);
   return (
-    <Touchable
-      label={t('racks.edit', {row: rowPlace(rules, index)})}
-      accessibilityHint={outcomeText(row, row.winner) ?? undefined}
-      aria-expanded={panel === 'fields'}
-      style={styles.number}
-      onPress={() => toggle(props, 'fields')}>
-      <Text face="keyLabel">{index + 1}</Text>
-      {row.winner && row.kind !== 'inning' ? (
-        <RackDisc mark={rackMark(row, row.winner)} number={index + 1} />
-      ) : (
-        <Icon name="pencil-outline" color="muted" size={14} />
-      )}
-    </Touchable>
+    <View style={styles.numberCell}>
+      <Touchable
+        label={t('racks.edit', {row: rowPlace(rules, index)})}
+        accessibilityHint={outcomeText(row, row.winner) ?? undefined}
+        aria-expanded={panel === 'fields'}
+        style={styles.number}
+        onPress={() => toggle(props, 'fields')}>
+        <Text face="keyLabel">{index + 1}</Text>
+      </Touchable>
+      <View aria-hidden style={styles.mark}>
+        {mark === 'unknown' ? (
+          <Icon name="pencil-outline" color="muted" size={14} />
+        ) : (
+          <RackDisc mark={mark} number={index + 1} />
+        )}
+      </View>
+    </View>
   );
 }
 

@@ -1,16 +1,18 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii, spacing} from 'theme';
+import {colors, MIN_TARGET, radii, spacing} from 'theme';
+import {layout} from 'theme/layout';
 
 export const styles = StyleSheet.create({
   card: {gap: spacing.xxs, paddingHorizontal: 5, paddingVertical: spacing.xxs},
   rows: {gap: spacing.xxs, paddingBottom: spacing.xxs},
   row: {flexDirection: 'row', gap: spacing.xxs},
-  number: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
+  numberCell: {flex: 1, minWidth: MIN_TARGET},
+  number: {flex: 1, justifyContent: 'center', paddingLeft: 2},
+  mark: {
+    ...StyleSheet.absoluteFill,
+    ...layout.centered,
+    left: 20,
+    pointerEvents: 'none',
   },
   cell: {
     flex: 1,

@@ -5,7 +5,7 @@ import {Sheet} from 'components/Sheet';
 import {isSolo} from 'core/entry/matchEntry';
 import {boardOf} from 'core/scoreboard/board';
 import {t} from 'i18n';
-import {joinParts, scoreText} from 'i18n/describeMatch';
+import {joinParts, runningScoreText} from 'i18n/describeMatch';
 import {BreakChoice} from 'scenes/match-draft/BreakChoice';
 import {RefusalMessage} from 'scenes/match-draft/RefusalMessage';
 import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
@@ -23,7 +23,10 @@ export function CorrectionSheet({first}: {first?: number}) {
   }));
   return (
     <Sheet
-      title={joinParts(t(`racks.${rules.rowUnit}Section`), scoreText(score))}
+      title={joinParts(
+        t(`racks.${rules.rowUnit}Section`),
+        runningScoreText(score),
+      )}
       header={
         <>
           {asksBreak && <BreakChoice />}

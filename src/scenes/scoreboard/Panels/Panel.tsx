@@ -10,7 +10,8 @@ import {styles} from './styles';
 
 const LARGEST_NUMERAL = 230;
 // Below this height, the words go beside the score.
-const LEAST_UPRIGHT = 170;
+const LEAST_UPRIGHT = 150;
+const LEAST_FOR_TWO_LINES = 100;
 // What the words and edges take from the numeral's room.
 const TAKEN = {width: 16, height: 96, besideHeight: 12, besideWidth: 84};
 
@@ -59,7 +60,8 @@ export function Panel({
       ),
     ),
   );
-  const name = joinParts(`${player} ${signed(value)}`, alert, caption);
+  const name = joinParts(`${player} ${signed(value)}`, caption, alert);
+  const line = isUpright ? styles.line : styles.lineBeside;
   const style = [
     styles.panel,
     !isUpright && styles.beside,
@@ -67,20 +69,9 @@ export function Panel({
   ];
   const content = (
     <>
-      <View style={isUpright ? styles.head : styles.headBeside}>
-        <Text face="boardLabel" numberOfLines={1} style={styles.line}>
-          {player}
-        </Text>
-        {Boolean(caption) && (
-          <Text
-            face="keyLabel"
-            color="muted"
-            numberOfLines={isUpright || room.height < 100 ? 1 : 2}
-            style={styles.line}>
-            {caption}
-          </Text>
-        )}
-      </View>
+      <Text face="boardLabel" numberOfLines={1} style={[line, styles.player]}>
+        {player}
+      </Text>
       <Text
         face="hero"
         numberOfLines={1}
@@ -92,6 +83,15 @@ export function Panel({
         ]}>
         {signed(value)}
       </Text>
+      {Boolean(caption) && (
+        <Text
+          face="keyLabel"
+          color="muted"
+          numberOfLines={isUpright || room.height < LEAST_FOR_TWO_LINES ? 1 : 2}
+          style={[line, styles.caption]}>
+          {caption}
+        </Text>
+      )}
     </>
   );
   return (

@@ -20,20 +20,10 @@ export const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   inPlay: {borderColor: colors.text},
-  head: {
-    position: 'absolute',
-    top: spacing.xs,
-    left: EDGE,
-    right: EDGE,
-    alignItems: 'center',
-  },
-  headBeside: {
-    position: 'absolute',
-    top: spacing.xxs,
-    left: spacing.xs,
-    width: 70,
-  },
-  line: {maxWidth: '100%'},
+  line: {position: 'absolute', left: EDGE, right: EDGE, textAlign: 'center'},
+  lineBeside: {position: 'absolute', left: spacing.xs, width: 70},
+  player: {top: spacing.xxs},
+  caption: {top: spacing.lg},
   numeral: {includeFontPadding: false},
   // Over the panel, not in it: a screen reader cannot reach into a button.
   foot: {

@@ -1,11 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
 import {BALLS} from 'core/scoreboard/snookerTable';
 import {t} from 'i18n';
-import {colors, glows, radii, snookerBalls} from 'theme';
-import {layout} from 'theme/layout';
-import {KeyRow} from '../Keys';
+import {snookerBalls} from 'theme';
+import {KeyRow, NumberKey} from '../Keys';
+import {styles} from '../styles';
 import {useBoard} from '../useBoard';
 
 // The red is tapped most, so it takes the room of two.
@@ -19,48 +16,21 @@ export function BallKeys({disabled}: {disabled: boolean}) {
         const amount = BALLS.indexOf(ball) + 1;
         const {fill, ink} = snookerBalls[ball];
         return (
-          <View key={ball} style={ball === 'red' ? styles.red : layout.fill}>
-            <Touchable
-              repeats
-              label={t(`snooker.${ball}`)}
-              accessibilityHint={t('practice.pointsScore', {count: amount})}
-              disabled={disabled}
-              style={[styles.ball, {backgroundColor: fill}]}
-              onPress={() => act({kind: 'ball', amount})}>
-              <Text face="keyLabel" color={ink}>
-                {t(`snooker.${ball}`)}
-              </Text>
-            </Touchable>
-            {!disabled && (
-              <View aria-hidden style={styles.value}>
-                <Text face="key" color={ink}>
-                  {amount}
-                </Text>
-              </View>
-            )}
-          </View>
+          <NumberKey
+            repeats
+            key={ball}
+            label={t(`snooker.${ball}`)}
+            accessibilityHint={t('practice.pointsScore', {count: amount})}
+            number={amount}
+            caption={t(`snooker.${ball}`)}
+            ink={ink}
+            isWide={ball === 'red'}
+            disabled={disabled}
+            style={[styles.ball, {backgroundColor: fill}]}
+            onPress={() => act({kind: 'ball', amount})}
+          />
         );
       })}
     </KeyRow>
   ));
 }
-
-const styles = StyleSheet.create({
-  red: {flex: 2},
-  ball: {
-    ...layout.centered,
-    flex: 1,
-    paddingTop: 20,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    boxShadow: glows.ball,
-  },
-  // Over the key, not in it, so that the key's words are its name.
-  value: {
-    ...StyleSheet.absoluteFill,
-    ...layout.centered,
-    bottom: 14,
-    pointerEvents: 'none',
-  },
-});
