@@ -73,7 +73,17 @@ test('a downloaded backup brings everything back, and a second tab takes over', 
   const second = playerOn(await page.context().newPage());
   await second.page.goto('/');
   await expect(page.getByText('open in another tab')).toBeVisible();
-  expect(readJson(await download(second)).matches).toEqual(history.matches);
+  const {matches} = readJson(await download(second));
+  expect(matches).toEqual(readJson(saved).matches);
+  expect(matches).toMatchObject(
+    history.matches.map(match => ({
+      ...match,
+      racks: match.racks.map(rack => ({
+        ...rack,
+        winner: rack.breakAndRun ? 'me' : rack.winner,
+      })),
+    })),
+  );
 });
 
 test('damaged and newer data reach the recovery screen', async ({
@@ -98,7 +108,7 @@ test('damaged and newer data reach the recovery screen', async ({
   await expect(page.getByText('26 matches')).toBeVisible();
   // Away from the app, so that no commit replaces the manifest.
   await page.goto('/elsewhere.html');
-  await page.evaluate(overwrite, ['manifest', '{"version":3}']);
+  await page.evaluate(overwrite, ['manifest', '{"version":99}']);
   await page.goto('/');
   await expect(page.getByText('Update the app')).toBeVisible();
 });
