@@ -18,28 +18,28 @@ function inningAt(next: MatchEntry, index: number, ballsLeft: number) {
   return row.inning;
 }
 
-/** Replaces a side's open turn in a row, or else adds one. */
+/** Replaces a side's open turn in a row, or else adds one. Null takes it away. */
 function writeTurn(
   next: MatchEntry,
   index: number,
   side: Side,
-  {run, end}: Turn,
+  turn: Turn | null,
   ballsLeft: number,
 ) {
   const inning = inningAt(next, index, ballsLeft);
   if (side === 'me') {
-    inning.mine = {end};
-    rowAt(next, index).highRun = countText(run);
+    inning.mine = turn && {end: turn.end};
+    rowAt(next, index).highRun = countText(turn?.run ?? 0);
   } else {
-    const ended = inning.theirs.filter(turn => turn.end !== null).length;
-    inning.theirs[ended] = {run, end};
+    const ended = inning.theirs.filter(({end}) => end !== null);
+    inning.theirs = turn ? [...ended, turn] : ended;
   }
 }
 
 export const INNING_HANDLERS: Handlers<InningAction> = {
   /** A higher number than the last takes balls off the run again. */
   ballsLeft(next, {amount}, entry) {
-    const {shooter, index, run, ballsLeft} = straightTable(entry);
+    const {shooter, index, run, ballsLeft, playsAgain} = straightTable(entry);
     const {score, targets} = boardOf(entry);
     if (!shooter) {
       return {code: 'breakerUnknown'};
@@ -49,7 +49,11 @@ export const INNING_HANDLERS: Handlers<InningAction> = {
     const pocketed = Math.max(-run, Math.min(ballsLeft - amount, needed));
     const left = ballsLeft - pocketed;
     if (pocketed !== 0) {
-      const turn = {run: run + pocketed, end: null};
+      // A turn with nothing in it is kept only to say that the table did not pass.
+      const turn =
+        run + pocketed > 0 || playsAgain
+          ? {run: run + pocketed, end: null}
+          : null;
       writeTurn(next, index, shooter, turn, left > 1 ? left : FULL_RACK);
     }
   },

@@ -17,6 +17,7 @@ import {NO_POINTS, readRows} from 'core/entry/score';
 import {MATCH_LIMITS} from 'core/matches/match';
 import type {Finish} from 'core/matches/rows';
 import type {Side} from 'core/matches/sides';
+import {pointsOf} from 'core/matches/timeline';
 import {boardOf} from 'core/scoreboard/board';
 import type {Handlers, RowAction} from './actions';
 import {rowAt} from './rowAccess';
@@ -89,7 +90,11 @@ export const ROW_HANDLERS: Handlers<RowAction> = {
   addPoints(next, {index, side, amount}, entry) {
     index ??= pointsRow(entry);
     const {rack} = rowAt(next, index);
-    const before = parsePoints(rack.points) ?? NO_POINTS;
+    const entered = parsePoints(rack.points) ?? NO_POINTS;
+    const row = shownRows(entry).read[index];
+    const counted = (row && pointsOf(row)) ?? NO_POINTS;
+    // Points that went past the target are not shown, so none can be taken from them.
+    const before = {...entered, [side]: Math.min(entered[side], counted[side])};
     const points = {...before, [side]: before[side] + amount};
     if (points[side] < 0) {
       return {code: 'fewerPointsInRack', index, values: {points: before[side]}};
@@ -118,13 +123,13 @@ export const ROW_HANDLERS: Handlers<RowAction> = {
   },
   removeRow(next, {index}, entry) {
     const count = shownRows(entry).entered.length - 1;
-    const {me, opponent} = entry.scoring?.start ?? NO_POINTS;
+    const {me, opponent} = next.scoring?.start ?? NO_POINTS;
     const isBeforeScoring =
-      !entry.typedScore && index < Math.min(me + opponent, racksInScore(entry));
+      !next.typedScore && index < Math.min(me + opponent, racksInScore(entry));
     // The rows that tell the score must keep their places after those that do not.
     next.rows.splice(index, 1, ...(isBeforeScoring ? [BLANK_ROW] : []));
     next.leastRows = Math.min(entry.leastRows, count);
-    if (entry.typedScore) {
+    if (next.typedScore) {
       next.unloggedRacks = Math.max(0, racksInScore(entry) - count);
     }
   },

@@ -1,5 +1,5 @@
 import {current} from 'immer';
-import {canNameResult, gameOf, rulesFor} from 'core/entry/format';
+import {gameOf, rulesFor} from 'core/entry/format';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {BLANK_ROW, countIn, pointsText} from 'core/entry/rowEntry';
 import {
@@ -52,28 +52,12 @@ function fitRowsToScore(next: MatchEntry, entry: MatchEntry) {
   surplus.forEach(index => next.rows.splice(index, 1));
 }
 
-/** Agreeing with the score is no override, so the result follows the score again. */
-function endAgreedOverride(next: MatchEntry) {
-  const entry = current(next);
-  const score = scoreOf(entry);
-  if (
-    canNameResult(entry) &&
-    !entry.terms.isForfeit &&
-    score &&
-    score.myScore !== score.oppScore &&
-    resultByScore(score) === entry.namedResults.noRace
-  ) {
-    next.namedResults.noRace = null;
-  }
-}
-
 function setScore(next: MatchEntry, texts: ScoreTexts, entry: MatchEntry) {
   next.typedScore = texts;
   fitRowsToScore(next, entry);
   if (dequal(texts, shownScore({...current(next), typedScore: null}))) {
     next.typedScore = null;
   }
-  endAgreedOverride(next);
 }
 
 export const SCORE_HANDLERS: Handlers<ScoreAction> = {
@@ -94,9 +78,18 @@ export const SCORE_HANDLERS: Handlers<ScoreAction> = {
       entry,
     );
   },
-  result(next, {result}) {
-    next.namedResults[next.terms.isForfeit ? 'forfeit' : 'noRace'] = result;
-    endAgreedOverride(next);
+  /** Agreeing with the score is no override, so the result follows the score again. */
+  result(next, {result}, entry) {
+    const score = scoreOf(entry);
+    const agrees =
+      score &&
+      score.myScore !== score.oppScore &&
+      resultByScore(score) === result;
+    if (entry.terms.isForfeit) {
+      next.namedResults.forfeit = result;
+    } else {
+      next.namedResults.noRace = agrees ? null : result;
+    }
   },
   makeOneFrame(next, _action, entry) {
     const {myScore: me, oppScore: opponent} = runningScore(entry);

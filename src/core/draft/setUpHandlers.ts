@@ -1,4 +1,4 @@
-import {formatOf, raceUnitOf} from 'core/entry/format';
+import {formatOf, keptRaceUnit, levelledDiscipline} from 'core/entry/format';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import type {OpponentChoice} from 'core/entry/opponentChoice';
 import {hasPlay} from 'core/entry/score';
@@ -6,19 +6,19 @@ import {usualAllowances, usualTerms, type Memory} from 'core/entry/terms';
 import {numberText} from 'core/input/text';
 import type {Handlers, SetUpAction} from './actions';
 
-const raceIn = ({terms}: MatchEntry) =>
-  terms.races[raceUnitOf(terms.usual.discipline)];
+const raceIn = (next: MatchEntry) => next.terms.races[keptRaceUnit(next)];
 
 export function setRace(next: MatchEntry, raceTo: string) {
   Object.assign(raceIn(next), {raceTo, isHandicap: false});
   next.terms.isForfeit = false;
 }
 
-function setLevels(
-  next: MatchEntry,
-  levels: MatchEntry['terms']['levels'][string],
-) {
-  next.terms.levels[`${next.terms.usual.discipline}`] = levels;
+/** The targets are no longer those of the levels. The player's own level stays chosen. */
+function dropLevels(next: MatchEntry, entry: MatchEntry) {
+  next.terms.levels[`${levelledDiscipline(entry)}`] = {
+    me: formatOf(entry).levels.me,
+    opponent: null,
+  };
 }
 
 function setOpponent(
@@ -29,10 +29,9 @@ function setOpponent(
 ) {
   next.opponent = opponent;
   if (!hasPlay(entry)) {
-    next.terms.allowances = usualAllowances(
-      memory,
-      entry.terms.usual.discipline,
-      opponent,
+    Object.assign(
+      next.terms.allowances,
+      usualAllowances(memory, entry.terms.usual.discipline, opponent),
     );
   }
 }
@@ -81,21 +80,21 @@ export const SET_UP_HANDLERS: Handlers<SetUpAction> = {
   inPoints(next, {isOn}) {
     next.terms.inPoints = isOn;
   },
-  /** The targets are no longer those of the levels, so what the levels chose is now the player's choice. */
+  /** What the levels chose is now the player's choice. */
   typeTarget(next, {field, text}, entry) {
-    const {targets, levels, inPoints, breakOrder} = formatOf(entry);
+    const {targets, isByLevel, inPoints, breakOrder} = formatOf(entry);
     Object.assign(raceIn(next), {
       isHandicap: true,
       targets: {...targets, [field]: text},
     });
-    if (levels.opponent !== null) {
-      setLevels(next, {...levels, opponent: null});
+    if (isByLevel) {
+      dropLevels(next, entry);
       Object.assign(next.terms, {inPoints, breakOrder});
     }
   },
   level(next, {side, level}, entry) {
     const levels = {...formatOf(entry).levels, [side]: level};
-    setLevels(next, levels);
+    next.terms.levels[`${entry.discipline}`] = levels;
     if (levels.me !== null && levels.opponent !== null) {
       raceIn(next).isHandicap = null;
       Object.assign(next.terms, {inPoints: null, isForfeit: false});
@@ -105,8 +104,11 @@ export const SET_UP_HANDLERS: Handlers<SetUpAction> = {
     next.terms.headStart = headStart ?? entry.terms.headStart;
     if (targets) {
       Object.assign(raceIn(next), {isHandicap: true, targets});
-      setLevels(next, levels ?? {...formatOf(entry).levels, opponent: null});
+      dropLevels(next, entry);
       next.terms.inPoints = inPoints;
+    }
+    if (levels) {
+      next.terms.levels[`${entry.discipline}`] = levels;
     }
   },
   headStart(next, {isOn}, entry) {
@@ -125,6 +127,7 @@ export const SET_UP_HANDLERS: Handlers<SetUpAction> = {
     next.terms.breakOrder = order;
   },
   useSaved(next, {saved}) {
-    Object.assign(next, saved);
+    // The reducer goes on to trim the rows, and `saved` is not its to change.
+    Object.assign(next, saved, {rows: [...saved.rows]});
   },
 };

@@ -10,6 +10,7 @@ import {keyOfChoice} from './opponentChoice';
 import {targetTexts} from './terms';
 
 const NO_TARGETS = {myTarget: '', oppTarget: ''};
+const NO_LEVELS = {me: null, opponent: null};
 const NO_HEAD_START = {isOn: false, side: 'opponent', points: ''} as const;
 
 const plainRules = (discipline: Discipline | null) =>
@@ -19,14 +20,29 @@ const plainRules = (discipline: Discipline | null) =>
 export const raceUnitOf = (discipline: Discipline | null) =>
   plainRules(discipline).scoreUnit;
 
+/** A race outlasts a change of discipline in play, but one that was only remembered yields to one that was entered. */
+export function keptRaceUnit({terms, discipline}: MatchEntry) {
+  const kept = raceUnitOf(terms.usual.discipline);
+  return (
+    [kept, raceUnitOf(discipline)].find(unit =>
+      Object.values(terms.races[unit]).some(said => said !== null),
+    ) ?? kept
+  );
+}
+
+/** Whose skill table sets the targets: the discipline's own, once a level is chosen in it. */
+export const levelledDiscipline = ({terms, discipline}: MatchEntry) =>
+  terms.levels[`${discipline}`] ? discipline : terms.usual.discipline;
+
 /** The format that applies, as typed: what the player chose, and else what is remembered. */
 export const formatOf = memoByReference((entry: MatchEntry) => {
   const {terms} = entry;
   const {usual} = terms;
-  const race = terms.races[raceUnitOf(usual.discipline)];
+  const race = terms.races[keptRaceUnit(entry)];
   const allowance = terms.allowances[keyOfChoice(entry.opponent)];
-  const table = usual.discipline && SKILL_TABLES[usual.discipline];
-  const levels = terms.levels[`${usual.discipline}`] ??
+  const levelled = levelledDiscipline(entry);
+  const table = levelled && SKILL_TABLES[levelled];
+  const levels = terms.levels[`${levelled}`] ??
     (race.targets ? null : allowance?.levels) ?? {
       me: usual.ownLevel,
       opponent: null,
@@ -46,16 +62,17 @@ export const formatOf = memoByReference((entry: MatchEntry) => {
   const wantsPoints =
     terms.inPoints ?? (isHandicap && preset ? preset : usual).inPoints;
   const kind = terms.isForfeit ? 'forfeit' : isHandicap ? 'handicap' : 'race';
-  const hasLevels =
-    kind === 'handicap' && entry.discipline === usual.discipline;
+  const areOwnLevels = levelled === entry.discipline;
   return {
     kind,
     raceTo: race.raceTo ?? (wantsPoints ? usual.pointsRaceTo : usual.raceTo),
     targets: byLevel?.targets ?? race.targets ?? preset?.targets ?? NO_TARGETS,
     inPoints: wantsPoints && plainRules(entry.discipline).canScoreInPoints,
-    /** As far as they are chosen. */
-    levels,
-    skillLevels: (hasLevels && byLevel?.levels) || null,
+    isByLevel: byLevel !== null,
+    /** As far as they are chosen in this discipline. */
+    levels: areOwnLevels ? levels : NO_LEVELS,
+    skillLevels:
+      (kind === 'handicap' && areOwnLevels && byLevel?.levels) || null,
     breakOrder:
       terms.breakOrder ?? (isHandicap && byLevel ? 'winner' : usual.breakOrder),
     headStart: terms.headStart ?? allowance?.headStart ?? NO_HEAD_START,

@@ -48,8 +48,8 @@ function addToBreak(tally: Tally, amount: number) {
   addPoints(tally, shooter, amount);
   tally.run += amount;
   if (shooter === 'me') {
-    const goesOn = runs[runs.length - 1] === run;
-    runs[runs.length - Number(goesOn)] = tally.run;
+    const place = runs.lastIndexOf(run);
+    runs[place < 0 ? runs.length : place] = tally.run;
     delete tally.texts.runs;
   } else if (tally.run > tally.opponentRun) {
     tally.opponentRun = tally.run;
@@ -66,7 +66,12 @@ function typeOver(tally: Tally, field: FrameField, text: string) {
     tally.opponentRun = countIn(text);
   } else {
     tally.runs = parseRuns(text);
-    if (tally.shooter === 'me' && tally.run > 0) {
+    // If the break in progress is no longer listed, it was the one corrected.
+    if (
+      tally.shooter === 'me' &&
+      tally.run > 0 &&
+      !tally.runs.includes(tally.run)
+    ) {
       tally.run = tally.runs[tally.runs.length - 1] ?? 0;
     }
   }

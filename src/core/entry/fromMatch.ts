@@ -5,6 +5,7 @@ import {rulesOf, type DisciplineRules} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {resultByScore, targetsOf} from 'core/matches/result';
 import type {Frame, Inning, Row} from 'core/matches/rows';
+import {leaderOf} from 'core/matches/sides';
 import {SKILL_TABLES, targetsByLevel} from 'core/matches/skillLevels';
 import {timelineOf} from 'core/matches/timeline';
 import {raceUnitOf} from './format';
@@ -22,7 +23,6 @@ import {
 import {storedCount} from './rows';
 import {NO_POINTS, readScore, scoreTexts} from './score';
 import {allowanceOf, NOTHING_CHOSEN, type Terms} from './terms';
-import {leaderOf} from 'core/matches/sides';
 
 function termsOf(match: Match): Terms {
   const {discipline, skillLevels} = match;
@@ -52,6 +52,7 @@ function termsOf(match: Match): Terms {
       [raceUnitOf(discipline)]: {raceTo, targets, isHandicap: targets !== null},
     },
     levels: isByLevel ? {[discipline]: skillLevels} : {},
+    inPoints: match.inPoints,
     breakOrder: match.breaks?.order ?? null,
     headStart,
     isForfeit: match.forfeit,

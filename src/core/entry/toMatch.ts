@@ -21,22 +21,33 @@ function contentOf(entry: MatchEntry) {
 }
 
 /** What the player did not change stays as it is stored, even where the form would write it another way. */
+const changesTo = <Shape extends object>(
+  saved: NoInfer<Shape>,
+  opened: NoInfer<Record<keyof Shape, unknown>>,
+  edited: Shape,
+) =>
+  mapValues(edited, (value, name) => {
+    const field = name as keyof Shape;
+    return dequal(value, opened[field]) ? saved[field] : value;
+  }) as Shape;
+
 function editOf(saved: Match, edited: MatchContent): MatchContent {
   const opened = contentOf(toEntry(saved, ''));
   const isSame = (field: keyof MatchContent) =>
     dequal(edited[field], opened[field]);
   return {
-    ...(mapValues(edited, (value, field: keyof MatchContent) =>
-      isSame(field) ? saved[field] : value,
-    ) as unknown as MatchContent),
+    ...changesTo(saved, opened, edited),
     ...(!(isSame('handicap') && isSame('discipline')) && {
       skillLevels: edited.skillLevels,
     }),
     ...(!isSame('racks') && {
       totals: null,
-      racks: edited.racks.map((row, index) =>
-        dequal(row, opened.racks[index]) ? (saved.racks[index] ?? row) : row,
-      ),
+      racks: edited.racks.map((row, index) => {
+        const [stored, shown] = [saved.racks[index], opened.racks[index]];
+        return shown && stored?.kind === row.kind
+          ? changesTo(stored, shown, row)
+          : row;
+      }),
     }),
   };
 }

@@ -99,7 +99,8 @@ export function impossibleIn(match: Played, {steps}: Timeline) {
       hasEnded = true;
       note({code: 'afterTheEnd'});
     }
-    if (longestRun !== null && row.highRun > longestRun) {
+    const theirRun = row.kind === 'frame' ? row.opponentRun : 0;
+    if (longestRun !== null && Math.max(row.highRun, theirRun) > longestRun) {
       note({code: 'runAboveMaximum', values: {max: longestRun}});
     } else if (row.highRun > ballsPocketed) {
       note({code: 'runAbovePoints', values: {points: myScore}});

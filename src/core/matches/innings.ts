@@ -1,5 +1,7 @@
+import sumBy from 'lodash/sumBy';
+import type {Score, Targets} from './match';
 import type {Inning, Turn} from './rows';
-import {bySide, type Side} from './sides';
+import {bySide, SCORE_OF, TARGET_OF, type Side} from './sides';
 
 const FOULS_FOR_PENALTY = 3;
 const COSTS = {foul: 1, illegalBreak: 2, thirdFoul: 15};
@@ -38,4 +40,32 @@ export function scoreInnings(innings: readonly Inning[]) {
     me: play('me', {run: highRun, end}),
   }));
   return {gains, fouls};
+}
+
+/** Where a shot follows the winning ball, or -1. `score` stands after the last inning. */
+export function firstInningAfterEnd(
+  innings: readonly Inning[],
+  score: Score,
+  targets: Targets,
+) {
+  const {gains} = scoreInnings(innings);
+  const fouls = bySide(() => 0);
+  const needed = bySide(
+    side =>
+      targets[TARGET_OF[side]] - score[SCORE_OF[side]] + sumBy(gains, side),
+  );
+  function isTooLate(side: Side, turn: Turn) {
+    const wasOver = Math.min(needed.me, needed.opponent) <= 0;
+    const scored = scoreTurn(turn, fouls[side]);
+    const foulsAfterWinning =
+      turn.run >= needed[side] && scored.points < turn.run;
+    fouls[side] = scored.fouls;
+    needed[side] -= scored.points;
+    return wasOver ? turn.run > 0 || turn.end !== null : foulsAfterWinning;
+  }
+  return innings.findIndex(
+    ({opponentTurns, highRun, end}) =>
+      opponentTurns.some(turn => isTooLate('opponent', turn)) ||
+      isTooLate('me', {run: highRun, end}),
+  );
 }

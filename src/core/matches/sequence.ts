@@ -1,7 +1,7 @@
 import {rulesOf} from './disciplines';
 import type {Match, Score} from './match';
 import {bySide, type BySide} from './sides';
-import {timelineOf, type Step, type Timeline} from './timeline';
+import {racksPlayed, timelineOf, type Step, type Timeline} from './timeline';
 
 export interface Share {
   won: number;
@@ -59,7 +59,7 @@ export function sequenceOf(
   match: Match,
   {steps, isComplete}: Timeline = timelineOf(match),
 ): Sequence {
-  const told = isComplete ? steps : [];
+  const told = isComplete ? steps.slice(0, racksPlayed(match) ?? 0) : [];
   return {
     breakAndRunsInARow: longestStreak(
       steps.filter(step => step.row.breakAndRun || step.breaker !== 'opponent'),

@@ -35,14 +35,16 @@ export const inningsIn = (rows: readonly Row[]) =>
 export const sumBySide = (gains: readonly (BySide | null)[]) =>
   bySide(side => gains.reduce((sum, gain) => sum + (gain?.[side] ?? 0), 0));
 
-/** Their points add up to the score or, where some are unknown, there are racks enough to hold it. */
+/** Their points add up to the score, or the racks without points can hold the rest of it. */
 function accountForPoints(match: Played) {
   const points = match.racks.map(pointsOf);
   const sum = sumBySide(points);
-  return points.includes(null)
-    ? points.length * rulesOf(match).mostRackPoints >=
-        match.myScore + match.oppScore
-    : sum.me === match.myScore && sum.opponent === match.oppScore;
+  const {me, opponent} = bySide(side => match[SCORE_OF[side]] - sum[side]);
+  const unknown = points.filter(known => known === null).length;
+  return (
+    Math.min(me, opponent) >= 0 &&
+    me + opponent <= unknown * rulesOf(match).mostRackPoints
+  );
 }
 
 /** Racks or frames. Null in straight pool, and in points unless the rows account for the score. */

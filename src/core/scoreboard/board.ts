@@ -12,14 +12,20 @@ import {memoByReference} from 'core/memo';
 import {straightTable} from './straightTable';
 
 /** These can wait for Save. */
-const LATER_FIELDS = ['result', 'playedAt', 'venue', 'notes'];
+const LATER_FIELDS = ['playedAt', 'venue', 'notes'];
 
-/** The fields that must be mended before play can start. */
+function hasEnded(entry: MatchEntry) {
+  const targets = validTargets(entry);
+  return targets !== null && !isUnderWay(runningScore(entry), targets);
+}
+
+/** The fields that must be mended before play can start. Play itself settles the score and the result. */
 export const faultySetup = (entry: MatchEntry) =>
   Object.entries(checkEntry(entry))
-    .filter(
-      ([field, problem]) =>
-        !LATER_FIELDS.includes(field) && problem?.code !== 'scoreRequired',
+    .filter(([field, problem]) =>
+      field === 'result' || problem?.code === 'scoreRequired'
+        ? hasEnded(entry)
+        : !LATER_FIELDS.includes(field),
     )
     .map(([field]) => field);
 
@@ -40,7 +46,7 @@ export const boardOf = memoByReference((entry: MatchEntry) => {
   const rules = rulesFor(entry);
   const score = runningScore(entry);
   const targets = validTargets(entry);
-  const isOver = targets !== null && !isUnderWay(score, targets);
+  const isOver = hasEnded(entry);
   const index = rowInPlay(entry);
   const {played, timeline} = playedSoFar(entry);
   const lastWinner = timeline.steps[index - 1]?.winner ?? null;
@@ -67,7 +73,7 @@ export const boardOf = memoByReference((entry: MatchEntry) => {
     ),
     /** Points can end a match before its last rack has been given. */
     canGiveRow: !isOver || (played.inPoints && index < entry.rows.length),
-    canSave: isOver || resultOf(entry) !== null,
+    canSave: resultOf(entry) !== null && faultySetup(entry).length === 0,
   };
 });
 

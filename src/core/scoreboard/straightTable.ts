@@ -41,6 +41,8 @@ export const straightTable = memoByReference((entry: MatchEntry) => {
     index: rows.length - Number(Boolean(lastRow) && !lastRow?.mine?.end),
     hasBegun: before !== undefined,
     isTurnOpen: open !== undefined,
+    /** The shooter had the turn before this one too. */
+    playsAgain: before?.side === shooter,
     run,
     ballsLeft,
     fouls,
