@@ -1,10 +1,8 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import {saveMatch} from 'core/career';
 import {EMPTY_CAREER} from 'core/career/lists';
-import {changeRack} from 'core/entry/changes';
-import {chooseDiscipline} from 'core/entry/formatChanges';
-import {habitsTally} from 'core/entry/habits';
-import {toEntry} from 'core/entry/matchEntry';
+import {draftOf} from 'core/draft';
 import {RULES} from 'core/matches/disciplines';
 import {MatchSchema} from 'core/matches/match';
 import {checkMatch} from 'core/matches/validate';
@@ -12,6 +10,7 @@ import {newRival} from 'core/rivals/opponent';
 import {read} from '../storage/harness';
 import {arbitraryOf} from '../support/arbitrary';
 import {makeHistory} from '../support/history';
+import {against, discipline, KIT, play, turn} from './drafts';
 
 const {backup} = read(makeHistory({seed: 3, matches: 200}));
 const {breaks, racks} = MatchSchema.entries;
@@ -23,47 +22,51 @@ const anyMatch = fc
     arbitraryOf(breaks),
     fc.option(arbitraryOf(racks)),
   )
-  .map(([match, anyBreaks, anyRacks]) => ({
-    ...match,
-    breaks: anyBreaks,
-    racks:
-      anyRacks?.map(rack => ({...rack, safetiesAttempted: 99})) ?? match.racks,
-  }))
+  .map(([match, anyBreaks, anyRacks]) =>
+    v.parse(MatchSchema, {
+      ...match,
+      breaks: anyBreaks,
+      racks:
+        anyRacks?.map(rack => ({...rack, safetiesAttempted: 99})) ??
+        match.racks,
+    }),
+  )
   .filter(match => Object.keys(checkMatch(match)).length === 0);
 
-const field = patch => () => [() => patch, patch];
-
-/** Each gives a change to the form, and the fields that it should change. */
+/** Each gives actions in the form, and the fields that they should change. */
 const EDITS = {
-  notes: field({notes: 'New'}),
-  venue: field({venue: 'New'}),
-  date: field({playedAt: 0}),
-  league: ({isLeague}) => field({isLeague: !isLeague})(),
-  rival: () => [
-    () => ({opponent: {kind: 'rival', id: 'kit', name: 'Kit'}}),
-    {opponentId: 'kit', isSolo: false},
-  ],
-  fouls: match => [
-    match.racks.length
-      ? changeRack(0, rack => ({...rack, fouls: '7'}))
-      : () => ({}),
+  notes: () => [{kind: 'notes', text: 'New'}, {notes: 'New'}],
+  venue: () => [{kind: 'venue', text: 'New'}, {venue: 'New'}],
+  date: () => [{kind: 'playedAt', instant: 0}, {playedAt: 0}],
+  league: ({isLeague}) => [turn('league', !isLeague), {isLeague: !isLeague}],
+  // Solo implied who broke, so that goes with it.
+  rival: match => [
+    against(KIT),
     {
-      racks: match.racks.map((rack, index) =>
-        index ? rack : {...rack, fouls: 7},
-      ),
+      opponentId: 'kit',
+      isSolo: false,
+      breaks: match.isSolo ? null : match.breaks,
     },
   ],
+  // An inning that was scored at the table has no such field.
+  fouls: ({racks: [first, ...rest]}) =>
+    first && !first.end
+      ? [
+          {kind: 'typeInRow', index: 0, field: 'fouls', text: '7'},
+          {racks: [{...first, fouls: 7}, ...rest]},
+        ]
+      : [[], {}],
   discipline: match => {
     const {clearance, scoreUnit} = RULES[match.discipline];
-    const discipline =
+    const name =
       scoreUnit === 'racks' && !match.inPoints ? 'ten_ball' : match.discipline;
     const follow = rack =>
       rack.breakAndRun && rack.highRun === clearance
-        ? {...rack, highRun: RULES[discipline].clearance}
+        ? {...rack, highRun: RULES[name].clearance}
         : rack;
     return [
-      chooseDiscipline(discipline, habitsTally.start()),
-      {discipline, racks: match.racks.map(follow)},
+      discipline(name),
+      {discipline: name, racks: match.racks.map(follow)},
     ];
   },
 };
@@ -75,16 +78,15 @@ test.each(Object.entries(EDITS))(
       fc.property(anyMatch, match => {
         const opponents = [[...backup.opponents, newRival('kit', 'Kit')]];
         const career = {...EMPTY_CAREER, opponents, matches: [[match]]};
-        const [change, changed] = edit(match);
-        const opened = toEntry(match, 'Found by id');
-        const entry = {...opened, ...change(opened)};
-        const [[saved]] = saveMatch(career, {entry, now: 0}).matches;
+        const [actions, changed] = edit(match);
+        const draft = play(draftOf(match, 'Found by id'), actions);
+        const [[saved]] = saveMatch(career, {draft, now: 0}).matches;
         expect(saved).toEqual({
           ...match,
           ...changed,
           updatedAt: saved.updatedAt,
         });
       }),
-      {seed: 2027, numRuns: 200},
+      {seed: 2027, numRuns: 200, endOnFailure: true},
     ),
 );

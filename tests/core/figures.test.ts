@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {toEntry} from 'core/entry/matchEntry';
+import {draftOf} from 'core/draft';
 import {DISCIPLINES} from 'core/matches/disciplines';
 import {allItems} from 'core/paging';
 import {personalBests} from 'core/records/personalBests';
@@ -10,26 +10,27 @@ import {matchDeleted} from 'data/career/slice';
 import {saveMatch} from 'data/career/thunks';
 import {commit} from 'data/commit';
 import {saveChoices} from 'data/preferences/thunks';
-import {
-  HISTORY_END,
-  makeHistory,
-  makeMatch,
-  seeded,
-  withPlay,
-} from '../support/history';
+import {HISTORY_END, makeHistory, makeMatch, seeded} from '../support/history';
 import {Phone} from '../support/phone';
-import {inOrder, recountBests, recountHome, recountRecords} from './recount';
-import {homeOf, recordsOf, withInstants} from './shown';
+import {asEntered, asStored, withDetails} from './details';
+import {
+  inOrder,
+  recountBests,
+  recountHome,
+  recountRecords,
+  recountRival,
+} from './recount';
+import {homeOf, recordsOf, rivalOf} from './shown';
 
 /** Plays random changes on the real store and on a plain list, comparing after each. */
 async function compareAfterChanges(seed, size, changes) {
   const random = seeded(seed + 1);
   const days = 30 + size / 8;
   const history = makeHistory({seed, matches: size, rivals: 5, days});
-  history.matches = history.matches.map(match => withPlay(random, match));
+  history.matches = history.matches.map(match => withDetails(random, match));
   const phone = new Phone();
-  const store = await phone.restore(history);
-  let model = history.matches.map(withInstants);
+  const store = await phone.restore({...history, version: 3});
+  let model = history.matches.map(asStored);
   let countsSolo = true;
 
   for (const change of changes) {
@@ -46,8 +47,8 @@ async function compareAfterChanges(seed, size, changes) {
       await store.dispatch(commit(matchDeleted(target?.id)));
     } else {
       const edited = change === 'edit' ? target : undefined;
-      const made = withInstants(
-        withPlay(random, makeMatch(random, playedAt, history.opponents)),
+      const made = asEntered(
+        withDetails(random, makeMatch(random, playedAt, history.opponents)),
       );
       const match = {
         ...made,
@@ -56,7 +57,7 @@ async function compareAfterChanges(seed, size, changes) {
         updatedAt: phone.now,
       };
       model = [...model.filter(other => other !== edited), match];
-      await store.dispatch(saveMatch(toEntry(match, 'Found by id')));
+      await store.dispatch(saveMatch(draftOf(match, 'Found by id')));
     }
 
     const state = store.getState();
@@ -68,6 +69,8 @@ async function compareAfterChanges(seed, size, changes) {
         recountRecords(counted, discipline),
       );
     }
+    const {id} = random.pick(history.opponents);
+    expect(rivalOf(state, id)).toEqual(recountRival(model, id));
     for (const match of [...model.slice(0, 15), ...model.slice(-3)]) {
       expect(personalBests(selectMatches(state), match)).toEqual(
         recountBests(model, match),

@@ -1,9 +1,12 @@
 import moment from 'moment';
 import {
+  allWinnersOf,
   breakersOf,
   onBreakOf,
   ownBreaksOf,
   POOL,
+  rackFiguresOf,
+  rowsAccountForScore,
   sum,
   winnersOf,
 } from './recountBreaks';
@@ -47,14 +50,15 @@ const biggestWin = matches =>
 const runsOf = matches =>
   ranked(
     matches.flatMap(match =>
-      match.racks.map((rack, index) => [rack.highRun, match.id, index]),
+      match.racks.flatMap((rack, index) =>
+        (rack.runs ?? [rack.highRun]).map(run => [run, match.id, index]),
+      ),
     ),
     ([length]) => length,
   ).filter(([length]) => length > 0);
 
 function deficitOf(match) {
-  const winners = [...winnersOf(match), null];
-  const known = winners.slice(0, winners.indexOf(null));
+  const known = allWinnersOf(match);
   const isEvenWin =
     match.result === 'win' && match.raceTo !== null && !match.inPoints;
   const after = count =>
@@ -86,7 +90,7 @@ const MEASURES = {
     longest(
       breakersOf(match, winnersOf(match))
         .map((breaker, index) =>
-          match.racks[index].breakAndRun
+          match.racks[index]?.breakAndRun
             ? 'b'
             : breaker === 'opponent'
               ? ''
@@ -166,6 +170,7 @@ export function recountHome(matches) {
     match =>
       POOL.includes(match.discipline) && !match.inPoints && !match.forfeit,
   );
+  const snooker = matches.filter(match => match.discipline === 'snooker');
   const letters = lettersOf(matches);
   const rivalled = matches.filter(match => match.opponentId !== null);
   const rivals = groups(rivalled, match => match.opponentId, winsAndLosses);
@@ -178,11 +183,16 @@ export function recountHome(matches) {
       matches,
       match =>
         POOL.includes(match.discipline) &&
-        (match.inPoints ? match.racks.length : match.myScore + match.oppScore),
+        (match.inPoints
+          ? rowsAccountForScore(match) && match.racks.length
+          : match.myScore + match.oppScore),
     ),
     breakAndRuns: sum(matches, MEASURES.breakAndRuns),
     racksWon: sum(inRacks, match => match.myScore),
     racksLost: sum(inRacks, match => match.oppScore),
+    totalFrames: sum(snooker, match => match.myScore + match.oppScore),
+    framesWon: sum(snooker, match => !match.forfeit && match.myScore),
+    framesLost: sum(snooker, match => !match.forfeit && match.oppScore),
     deciders: winsAndLosses(matches.filter(wentToTheHill)),
     soloEntries: sum(matches, match => match.isSolo),
     bestRun: runsOf(matches)[0]?.slice(0, 2),
@@ -197,6 +207,35 @@ export function recountHome(matches) {
       match => moment(match.playedAt).format('GGGG-[W]WW'),
       winsAndLosses,
     ),
+  };
+}
+
+const framesOf = matches =>
+  matches.flatMap(match => (match.discipline === 'snooker' ? match.racks : []));
+
+function framePointsOf(matches) {
+  const frames = framesOf(matches).filter(frame => frame.points);
+  return {
+    frames: frames.length,
+    me: sum(frames, frame => frame.points.me),
+    opponent: sum(frames, frame => frame.points.opponent),
+  };
+}
+
+export function recountRival(all, id) {
+  const matches = all.filter(match => match.opponentId === id);
+  return {
+    home: recountHome(matches),
+    hasRacks: matches.some(
+      match => POOL.includes(match.discipline) && match.racks.length > 0,
+    ),
+    rackFigures: rackFiguresOf(matches),
+    framePoints: framePointsOf(matches),
+    theirBestBreak: Math.max(
+      0,
+      ...framesOf(matches).map(frame => frame.opponentRun),
+    ),
+    matches: matches.map(match => match.id).reverse(),
   };
 }
 
@@ -232,8 +271,8 @@ export function recountRecords(all, discipline) {
     },
     mostRacksInARow: best(match =>
       longest(
-        winnersOf(match)
-          .map(side => side?.[0] ?? '-')
+        allWinnersOf(match)
+          .map(side => side[0])
           .join(''),
         'm',
       ),
@@ -254,8 +293,18 @@ export function recountRecords(all, discipline) {
     topRuns: runsOf(matches).slice(0, 5),
     mostInAMatch: best(MEASURES.breakAndRuns),
     mostInARow: best(MEASURES.breakAndRunsInARow),
-    racksWithARun: sum(racks, rack => rack.highRun > 0),
-    fifties: sum(racks, rack => rack.highRun >= 50),
+    runsInBands: runsOf(matches).length,
+    runsFrom: [10, 20, 30, 50, 100].map(least => {
+      const list = runsOf(matches).filter(([length]) => length >= least);
+      return {count: list.length, list};
+    }),
+    monthlyRuns: groups(
+      matches.filter(MEASURES.highRun),
+      match => moment(match.playedAt).format('YYYY-MM'),
+      month => Math.max(...month.map(MEASURES.highRun)),
+    ),
+    rackFigures: rackFiguresOf(matches),
+    framePoints: framePointsOf(matches),
     safetiesAttempted: sum(racks, rack => rack.safetiesAttempted),
     safetiesSuccessful: sum(racks, rack => rack.safetiesSuccessful),
     fouls: sum(racks, rack => rack.fouls),

@@ -1,29 +1,50 @@
-import {habitsTally} from 'core/entry/habits';
-import {newEntry, toEntry} from 'core/entry/matchEntry';
-import {checkEntry, toMatch} from 'core/entry/readEntry';
+import {toEntry} from 'core/entry/fromMatch';
+import {checkEntry} from 'core/entry/readEntry';
+import {toMatch} from 'core/entry/toMatch';
 import {parseNumber} from 'core/input/text';
 import {finalScores} from 'core/matches/result';
+import {BLANK_ROWS} from 'core/matches/rows';
 import {SKILL_TABLES, targetsByLevel} from 'core/matches/skillLevels';
 import {checkMatch} from 'core/matches/validate';
 import {describeProblem} from 'i18n/describeProblem';
+import {against, form, NOW, SOLO, targets, turn} from './drafts';
 
 const RACE = "Scores don't match the race";
 const TIE = "Ties aren't allowed";
 
 const upTo = last => Array.from({length: last + 1}, (_, n) => n);
 
-const entry = fields =>
-  newEntry('m', 0, habitsTally.start(), {
-    discipline: 'nine_ball',
-    opponent: {kind: 'solo'},
-    myScore: '5',
-    oppScore: '3',
-    ...fields,
-  });
+const entry = ({
+  discipline = 'nine_ball',
+  opponent = SOLO,
+  myScore = '5',
+  oppScore = '3',
+  raceTo = '',
+  format,
+  myTarget = '',
+  oppTarget = '',
+  inPoints = false,
+  namedResult,
+  playedAt = NOW,
+  ...texts
+}) =>
+  form(discipline, [
+    against(opponent),
+    turn('inPoints', inPoints),
+    {kind: 'typeRace', text: raceTo},
+    {handicap: targets(myTarget, oppTarget), forfeit: turn('forfeit')}[
+      format
+    ] ?? [],
+    {kind: 'typeScore', field: 'myScore', text: myScore},
+    {kind: 'typeScore', field: 'oppScore', text: oppScore},
+    namedResult ? {kind: 'result', result: namedResult} : [],
+    {kind: 'playedAt', instant: playedAt},
+    Object.entries(texts).map(([kind, text]) => ({kind, text})),
+  ]).entry;
 
 const firstMessage = typed =>
   describeProblem(Object.values(checkEntry(typed))[0]);
-const outcomeOf = typed => firstMessage(typed) ?? toMatch(typed, null).result;
+const outcomeOf = typed => firstMessage(typed) ?? toMatch(typed).result;
 
 /** Plays racks one by one until someone gets there, and notes each ending. */
 function endings(myTarget, oppTarget, mine = 0, theirs = 0, found = {}) {
@@ -54,9 +75,11 @@ function forEveryScore(fields, expected) {
           expected(mine, theirs, namedResult),
         ]);
         if (outcome === 'win' || outcome === 'loss') {
-          const match = toMatch(typed, null);
+          const match = toMatch(typed);
           expect(checkMatch(match)).toEqual({});
-          expect(toMatch(toEntry(match, ''), null)).toEqual(match);
+          expect(toMatch(toEntry({...match, opponentId: null}, ''))).toEqual(
+            match,
+          );
         }
       }
     }
@@ -202,10 +225,6 @@ test.each([
     {oppScore: '−2', discipline: 'straight_pool'},
     "A score can't be negative. Enter 0 and keep the real figure in the notes",
   ],
-  [
-    {discipline: 'snooker', inPoints: true},
-    'Only 8-ball, 9-ball and 10-ball can be switched to points',
-  ],
   [{discipline: 'straight_pool', innings: '0'}, 'Enter 1 or more'],
   [{raceTo: '0'}, 'Enter 1 or more'],
   [{raceTo: '1000'}, "This can't be more than 999"],
@@ -223,10 +242,18 @@ test.each([
   expect(firstMessage(entry(fields))).toBe(message);
 });
 
+test('snooker in points is never entered, and is refused in a stored match', () => {
+  const match = toMatch(entry({discipline: 'snooker', inPoints: true}));
+  expect(match.inPoints).toBe(false);
+  expect(describeProblem(checkMatch({...match, inPoints: true}).inPoints)).toBe(
+    'Only 8-ball, 9-ball and 10-ball can be switched to points',
+  );
+});
+
 test('a match holds 999 racks and no more', () => {
-  const match = toMatch(entry({}), null);
+  const match = toMatch(entry({}));
   const rack = {
-    breakAndRun: false,
+    ...BLANK_ROWS.rack,
     highRun: 9999,
     safetiesAttempted: 99,
     safetiesSuccessful: 99,

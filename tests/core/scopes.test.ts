@@ -1,6 +1,6 @@
 /** @jest-environment ./tests/support/zonedEnvironment.js */
 import fc from 'fast-check';
-import {toEntry} from 'core/entry/matchEntry';
+import {draftOf} from 'core/draft';
 import {rollingRates, weeklyResults} from 'core/stats/trends';
 import {DAY, HOUR} from 'core/time';
 import {saveMatch} from 'data/career/thunks';
@@ -11,8 +11,9 @@ import {
   selectWinRateChange,
 } from 'data/figures/selectors';
 import {saveChoices} from 'data/preferences/thunks';
-import {makeHistory, makeMatch, seeded, withPlay} from '../support/history';
+import {makeHistory, makeMatch, seeded} from '../support/history';
 import {Phone} from '../support/phone';
+import {asEntered, asStored, withDetails} from './details';
 import {
   inOrder,
   recountBreakAndRunChange,
@@ -20,7 +21,7 @@ import {
   recountRecords,
   recountWinRateChange,
 } from './recount';
-import {homeOf, recordsOf, withInstants} from './shown';
+import {homeOf, recordsOf} from './shown';
 
 // Calendar days as plain numbers, which no clock change can stretch.
 const dayNumber = text => Date.parse(text) / DAY;
@@ -123,22 +124,22 @@ test.each([
       Date.parse(`${random.pick(EDGES)}T00:00`) +
       random.pick([-1, 0, -HOUR, HOUR, DAY - 1, DAY]);
     const made = () =>
-      withPlay(random, makeMatch(random, nearAnEdge(), history.opponents));
+      withDetails(random, makeMatch(random, nearAnEdge(), history.opponents));
     history.matches = [
-      ...history.matches.map(match => withPlay(random, match)),
+      ...history.matches.map(match => withDetails(random, match)),
       ...Array.from({length: 100}, made),
     ];
     const phone = Object.assign(new Phone(), {timeZone: zone});
-    const store = await phone.restore(history);
-    const model = history.matches.map(withInstants);
+    const store = await phone.restore({...history, version: 3});
+    const model = history.matches.map(asStored);
 
     await fc.assert(
       fc.asyncProperty(anyScope, fc.boolean(), async (scope, countsSolo) => {
         await store.dispatch(saveChoices({countsSolo}));
         expectRecount(store.getState(), scope, model, countsSolo);
-        const added = {...withInstants(made()), createdAt: ++phone.now};
+        const added = {...asEntered(made()), createdAt: ++phone.now};
         model.push(added);
-        await store.dispatch(saveMatch(toEntry(added, 'Found by id')));
+        await store.dispatch(saveMatch(draftOf(added, 'Found by id')));
         expectRecount(store.getState(), scope, model, countsSolo);
       }),
       {seed: 2027, numRuns: 30, endOnFailure: true},

@@ -2,10 +2,14 @@
 import moment from 'moment';
 import {RULES} from 'core/matches/disciplines';
 import {recentRate, sumOfRates} from 'core/records/breakAndRunRate';
-import {racksWithRun, runBands} from 'core/records/runLengths';
+import {rivalry} from 'core/records/rivalry';
+import {countRunsOf, runBands} from 'core/records/runLengths';
+import {runsFrom} from 'core/records/runs';
 import {weeklyResults} from 'core/stats/trends';
 import {weekKey} from 'core/time';
+import {selectMatches} from 'data/career/selectors';
 import {
+  selectCountedMatches,
   selectOverview,
   selectRecentForm,
   selectRecords,
@@ -18,15 +22,12 @@ export const withInstants = match => ({
   updatedAt: Date.parse(match.updatedAt),
 });
 
-export function homeOf(state, scope) {
-  const overview = selectOverview(state, scope);
+function summaryOf(overview, recentForm) {
   const {streak, bestRun} = overview;
   return {
     ...overview,
     streak: streak?.result[0].repeat(streak.length),
-    recentForm: selectRecentForm(state, scope)
-      .map(result => result[0])
-      .join(''),
+    recentForm: recentForm.map(result => result[0]).join(''),
     bestRun: bestRun ? [bestRun.length, bestRun.match.id] : undefined,
     biggestWin: overview.biggestWin?.id,
     rivals: Object.fromEntries(
@@ -41,6 +42,23 @@ export function homeOf(state, scope) {
     ),
   };
 }
+
+export const homeOf = (state, scope) =>
+  summaryOf(selectOverview(state, scope), selectRecentForm(state, scope));
+
+export function rivalOf(state, id) {
+  const {overview, recentForm, matches, ...rest} = rivalry(
+    selectMatches(state),
+    id,
+  );
+  return {
+    ...rest,
+    home: summaryOf(overview, recentForm),
+    matches: matches.map(match => match.id),
+  };
+}
+
+const placeOf = run => [run.length, run.match.id, run.rackIndex];
 
 const best = found => (found ? [found.count, found.match.id] : undefined);
 
@@ -59,23 +77,30 @@ export function recordsOf(state, scope, discipline) {
   const records = selectRecords(state, scope, discipline);
   return {
     ...records,
-    racksByRun: undefined,
+    runsByLength: undefined,
     perRack: historyOf(records.perRack),
     perBreak: historyOf(records.perBreak),
-    topRuns: records.topRuns.map(run => [
-      run.length,
-      run.match.id,
-      run.rackIndex,
-    ]),
+    topRuns: records.topRuns.map(placeOf),
     mostInAMatch: best(records.mostInAMatch),
     mostInARow: best(records.mostInARow),
     mostRacksInARow: best(records.mostRacksInARow),
     biggestComeback: best(records.biggestComeback),
-    racksWithARun: runBands(records, RULES[discipline]).reduce(
-      (sum, band) => sum + band.racks,
+    runsInBands: runBands(records, RULES[discipline]).reduce(
+      (sum, band) => sum + band.count,
       0,
     ),
-    fifties: racksWithRun(records, 50),
+    runsFrom: RULES.snooker.milestones.map(least => ({
+      count: countRunsOf(records, least),
+      list: runsFrom(selectCountedMatches(state, scope), discipline, least).map(
+        placeOf,
+      ),
+    })),
+    monthlyRuns: Object.fromEntries(
+      records.monthlyRuns.map(({start, length}) => [
+        moment(start).format('YYYY-MM'),
+        length,
+      ]),
+    ),
     biggestWin: records.biggestWin?.id,
   };
 }
