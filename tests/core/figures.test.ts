@@ -77,6 +77,8 @@ async function compareAfterChanges(seed, size, changes) {
       );
     }
   }
+  // A store that is killed in mid-call asks again for ever, which keeps Jest alive.
+  await new Promise(resolve => setTimeout(resolve));
   expect(allItems(selectMatches((await phone.openStore()).getState()))).toEqual(
     model,
   );
