@@ -18,7 +18,7 @@ import {SET_UP_HANDLERS} from './setUpHandlers';
 
 enablePatches();
 
-// About five frames of snooker. Each tap stores the whole draft, so it must stay small.
+// About five frames of snooker. The steps are stored with their draft, and read at each launch.
 export const MOST_UNDO_STEPS = 300;
 
 const PLAY_HANDLERS = {...ROW_HANDLERS, ...FRAME_HANDLERS, ...INNING_HANDLERS};
@@ -40,6 +40,11 @@ export interface Outcome {
   refusal: Refusal | null;
 }
 
+/** A star or a run is noted of some rows only, so it starts no score. */
+const isAboutScore = (action: Action) =>
+  action.kind === 'winner' ||
+  (action.kind === 'typeInRow' && action.field === 'points');
+
 function change({entry, view}: Draft, action: Action, memory: Memory) {
   const isPlay = action.kind in PLAY_HANDLERS;
   const isOnBoard = view === 'scoreboard';
@@ -49,7 +54,7 @@ function change({entry, view}: Draft, action: Action, memory: Memory) {
       : null;
   const [after, , patches] = produceWithPatches(entry, next => {
     // In the form, a typed score stands whatever the rows say.
-    if (isPlay && (isOnBoard || !hasScore(entry))) {
+    if (isOnBoard ? isPlay : isAboutScore(action) && !hasScore(entry)) {
       letRowsTellScore(next, entry);
     }
     const handle = HANDLERS[action.kind] as Handler;

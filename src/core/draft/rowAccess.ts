@@ -42,7 +42,7 @@ export function letRowsTellScore(next: MatchEntry, entry: MatchEntry) {
   if (!isToldByRows(entry) || entry.scoring?.discipline !== entry.discipline) {
     next.scoring = {...gameOf(entry), start: scoreBeforeRows(entry)};
     next.typedScore = null;
-    next.namedResults.noRace = null;
+    next.namedResults.noRace = next.override = null;
     // Innings that were counted by hand would go out of date.
     next.innings = hasScore(entry) ? '' : entry.innings;
   }

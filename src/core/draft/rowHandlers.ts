@@ -19,6 +19,7 @@ import type {Finish} from 'core/matches/rows';
 import type {Side} from 'core/matches/sides';
 import {pointsOf} from 'core/matches/timeline';
 import {boardOf} from 'core/scoreboard/board';
+import {snookerTable} from 'core/scoreboard/snookerTable';
 import type {Handlers, RowAction} from './actions';
 import {rowAt} from './rowAccess';
 
@@ -62,6 +63,11 @@ function pointsRow(entry: MatchEntry) {
   return Math.max(0, Math.min(index, rowCount - 1));
 }
 
+function isInOwnBreak(entry: MatchEntry) {
+  const {shooter, run} = snookerTable(entry);
+  return shooter === 'me' && run > 0;
+}
+
 export const ROW_HANDLERS: Handlers<RowAction> = {
   typeInRow(next, {index, field, text}, entry) {
     if (field === 'points' && rulesFor(entry).rowUnit === 'rack') {
@@ -78,6 +84,10 @@ export const ROW_HANDLERS: Handlers<RowAction> = {
   },
   count(next, {index, counter, step}, entry) {
     const row = rowAt(next, index ?? boardOf(entry).index);
+    // A safety played at the table ends the player's break.
+    if (index === undefined && isInOwnBreak(entry)) {
+      row.frame.push({visit: 'me'});
+    }
     if (step > 0 || countersOf(readPlay(row))[counter] > 0) {
       for (const field of COUNTED_IN[counter]) {
         row[field] = countText((countIn(row[field]) || 0) + step);

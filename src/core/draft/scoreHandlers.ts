@@ -11,7 +11,7 @@ import {
   shownScore,
 } from 'core/entry/score';
 import {rulesOf} from 'core/matches/disciplines';
-import type {Score} from 'core/matches/match';
+import type {Result, Score} from 'core/matches/match';
 import {resultByScore} from 'core/matches/result';
 import {SCORE_OF} from 'core/matches/sides';
 import {dequal} from 'dequal';
@@ -52,11 +52,22 @@ function fitRowsToScore(next: MatchEntry, entry: MatchEntry) {
   surplus.forEach(index => next.rows.splice(index, 1));
 }
 
+const agrees = (score: Score | null, result: Result | null) =>
+  score !== null &&
+  score.myScore !== score.oppScore &&
+  resultByScore(score) === result;
+
 function setScore(next: MatchEntry, texts: ScoreTexts, entry: MatchEntry) {
   next.typedScore = texts;
   fitRowsToScore(next, entry);
   if (dequal(texts, shownScore({...current(next), typedScore: null}))) {
     next.typedScore = null;
+  }
+  if (
+    next.override &&
+    agrees(scoreOf(current(next)), entry.namedResults.noRace)
+  ) {
+    next.override.isOutgrown = true;
   }
 }
 
@@ -81,14 +92,12 @@ export const SCORE_HANDLERS: Handlers<ScoreAction> = {
   /** Agreeing with the score is no override, so the result follows the score again. */
   result(next, {result}, entry) {
     const score = scoreOf(entry);
-    const agrees =
-      score &&
-      score.myScore !== score.oppScore &&
-      resultByScore(score) === result;
     if (entry.terms.isForfeit) {
       next.namedResults.forfeit = result;
     } else {
-      next.namedResults.noRace = agrees ? null : result;
+      next.namedResults.noRace = agrees(score, result) ? null : result;
+      next.override = score &&
+        next.namedResults.noRace && {score, isOutgrown: false};
     }
   },
   makeOneFrame(next, _action, entry) {

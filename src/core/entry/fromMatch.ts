@@ -1,5 +1,6 @@
 import {dequal} from 'dequal';
 import dropRightWhile from 'lodash/dropRightWhile';
+import * as v from 'valibot';
 import {numberText} from 'core/input/text';
 import {rulesOf, type DisciplineRules} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
@@ -18,6 +19,7 @@ import {
   FRAME_FIELDS,
   isBlankRow,
   pointsText,
+  RowEntrySchema,
   type RowEntry,
 } from './rowEntry';
 import {storedCount} from './rows';
@@ -106,7 +108,10 @@ function toRowEntry(
     claims: claimsOf(row, tellsScore),
     rack:
       row.kind === 'rack'
-        ? {breakShot: row.breakShot, points: pointsText(row.points)}
+        ? v.parse(RowEntrySchema.entries.rack, {
+            ...row,
+            points: pointsText(row.points),
+          })
         : BLANK_ROW.rack,
     frame: row.kind === 'frame' ? shotsOf(row) : [],
     inning: row.kind === 'inning' ? turnsOf(row) : null,
@@ -149,6 +154,7 @@ export function toEntry(match: Match, rivalName: string): MatchEntry {
       noRace: isOverridden ? result : null,
       forfeit: forfeit ? result : null,
     },
+    override: isOverridden ? {score, isOutgrown: false} : null,
     firstBreaker: match.isSolo ? null : (match.breaks?.first ?? null),
     innings: numberText(match.innings),
     rows: rowsOf(false),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {orNull} from 'core/fields';
 import {DISCIPLINES} from 'core/matches/disciplines';
 import {RESULTS} from 'core/matches/match';
 import {numberBySide, SideSchema} from 'core/matches/sides';
@@ -22,6 +23,13 @@ export const MatchEntrySchema = v.object({
   ),
   /** Who the player says won: against the score where there is no race, and by forfeit. */
   namedResults: v.object({noRace: result, forfeit: result}),
+  /** The score that the player overruled. Once a later one has agreed with them, they are overruling that score alone. */
+  override: orNull(
+    v.object({
+      score: v.object({myScore: v.number(), oppScore: v.number()}),
+      isOutgrown: v.boolean(),
+    }),
+  ),
   firstBreaker: v.nullable(SideSchema),
   innings: v.string(),
   /** Up to the last that holds anything. */
@@ -44,6 +52,7 @@ export const NOTHING_PLAYED = {
   typedScore: null,
   scoring: null,
   namedResults: {noRace: null, forfeit: null},
+  override: null,
   firstBreaker: null,
   innings: '',
   rows: [],

@@ -1,3 +1,4 @@
+import {dequal} from 'dequal';
 import {checkName} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, parseNumber} from 'core/input/text';
@@ -31,7 +32,10 @@ export function inningsInRows(entry: MatchEntry) {
 
 export function namedResultOf(entry: MatchEntry) {
   const {forfeit, noRace} = entry.namedResults;
-  const named = entry.terms.isForfeit ? forfeit : noRace;
+  const {override} = entry;
+  const hasLapsed =
+    override?.isOutgrown && !dequal(override.score, scoreOf(entry));
+  const named = entry.terms.isForfeit ? forfeit : hasLapsed ? null : noRace;
   return canNameResult(entry) ? named : null;
 }
 

@@ -87,40 +87,36 @@ export const BLANK_ROWS = mapValues(OWN_FIELDS, (own, kind) => ({
   ...v.getDefaults(own),
 })) as {[Kind in RowKind]: RowOf<Kind>};
 
-function completeRack(rack: Rack): Rack {
-  const isOnlyStarred = rack.breakAndRun && !(rack.finish && rack.winner);
-  const finish = rack.finish ?? (isOnlyStarred ? 'breakAndRun' : null);
-  const winner = isOnlyStarred ? 'me' : rack.winner;
-  return {
-    ...rack,
-    finish,
-    winner,
-    breakAndRun:
-      rack.breakAndRun || (finish === 'breakAndRun' && winner === 'me'),
-    breakShot: rack.breakShot ?? (finish === 'goldenBreak' ? 'made' : null),
-  };
+function completeRack(rack: Rack) {
+  if (rack.breakAndRun && !(rack.finish && rack.winner)) {
+    rack.finish ??= 'breakAndRun';
+    rack.winner = 'me';
+  }
+  rack.breakAndRun ||= rack.finish === 'breakAndRun' && rack.winner === 'me';
+  rack.breakShot ??= rack.finish === 'goldenBreak' ? 'made' : null;
+  return rack;
 }
 
 export const longestOf = (runs: readonly number[]) =>
   runs.reduce((longest, run) => Math.max(longest, run), 0);
 
-function completeFrame(frame: Frame): Frame {
-  const isListed = frame.highRun >= 0 && frame.highRun <= longestOf(frame.runs);
-  const runs = isListed ? frame.runs : [...frame.runs, frame.highRun];
-  return {
-    ...frame,
-    runs,
-    highRun: longestOf(runs),
-    winner: frame.winner ?? (frame.points && leaderOf(frame.points)),
-  };
+function completeFrame(frame: Frame) {
+  const {highRun, runs, points} = frame;
+  const isListed = highRun >= 0 && highRun <= longestOf(runs);
+  frame.runs = isListed ? runs : runs.concat(highRun);
+  frame.highRun = longestOf(frame.runs);
+  frame.winner ??= points && leaderOf(points);
+  return frame;
 }
 
 /** A whole row from any of its fields, with what each implies about the others. */
 export function toRow(kind: RowKind, fields: Partial<WrittenRow>): Row {
-  const row = mapValues(
-    BLANK_ROWS[kind],
-    (blank, name) => fields[name as keyof WrittenRow] ?? blank,
-  ) as Row;
+  const row: Row = Object.assign({}, BLANK_ROWS[kind]);
+  // A plain loop, since a launch reads thousands of rows.
+  const own: Record<string, unknown> = row;
+  for (const name in own) {
+    own[name] = fields[name as keyof WrittenRow] ?? own[name];
+  }
   switch (row.kind) {
     case 'rack':
       return completeRack(row);
