@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {makeHistory} from '../tests/support/history';
+import {withImpliedWinners} from '../tests/support/records';
 import {overwrite} from './overwrite';
 import {expect, playerOn, test} from './player';
 
@@ -75,15 +76,7 @@ test('a downloaded backup brings everything back, and a second tab takes over', 
   await expect(page.getByText('open in another tab')).toBeVisible();
   const {matches} = readJson(await download(second));
   expect(matches).toEqual(readJson(saved).matches);
-  expect(matches).toMatchObject(
-    history.matches.map(match => ({
-      ...match,
-      racks: match.racks.map(rack => ({
-        ...rack,
-        winner: rack.breakAndRun ? 'me' : rack.winner,
-      })),
-    })),
-  );
+  expect(matches).toMatchObject(withImpliedWinners(history.matches));
 });
 
 test('damaged and newer data reach the recovery screen', async ({

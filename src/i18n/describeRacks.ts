@@ -101,7 +101,10 @@ export const inningText = ({opponentTurns, highRun: run, end}: Inning) =>
   );
 
 /** All that is known of one row. */
-export function stepText({row, winner, breaker}: Step, rules: DisciplineRules) {
+export function stepText(
+  {row, winner, breaker, score}: Step,
+  rules: DisciplineRules,
+) {
   const summary = summariseRacks(sumRacks([row]), rules);
   switch (row.kind) {
     case 'rack':
@@ -126,7 +129,7 @@ export function stepText({row, winner, breaker}: Step, rules: DisciplineRules) {
         outcomeText(row, winner),
       );
     case 'inning':
-      return row.end || row.opponentTurns.length > 0
+      return score || row.end || row.opponentTurns.length > 0
         ? inningText(row)
         : summary;
   }

@@ -124,14 +124,15 @@ test('APA levels choose winner breaks, and a break-and-run is 10 points: 1 in 4 
 });
 
 test('only a 9-ball break-and-run gives a rack without asking for its points', () => {
-  const asks = ({entry}, finish) => lacksPoints(boardOf(entry), finish);
+  const asks = ({entry}, finish) => lacksPoints(boardOf(entry), 'me', finish);
   expect([
     asks(apa()),
     asks(apa(), 'tableRun'),
     asks(evenRace('eight_ball'), 'breakAndRun'),
     asks(apa(), 'breakAndRun'),
     asks(apa(points('me', 1))),
-  ]).toEqual([true, true, true, false, false]);
+    asks(apa(points('opponent', 3))),
+  ]).toEqual([true, true, true, false, false, true]);
 });
 
 test.each([91, 310])('%i points at once are refused', amount => {

@@ -234,7 +234,10 @@ function isOffered({view, action}, entry, meant) {
       JSON.stringify([some.discipline, some.opponent.kind, validTargets(some)]);
     return tableOf(entry) === tableOf(meant);
   }
-  if (action.kind === 'giveRow' && lacksPoints(boardOf(entry), action.finish)) {
+  if (
+    action.kind === 'giveRow' &&
+    lacksPoints(boardOf(entry), action.side, action.finish)
+  ) {
     return false;
   }
   if (action.kind === 'addPoints' || action.field === 'points') {

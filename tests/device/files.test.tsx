@@ -14,6 +14,7 @@ import {
   type,
 } from '../support/app';
 import {makeHistory} from '../support/history';
+import {withImpliedWinners} from '../support/records';
 import {at, backup, match, rival} from '../support/records';
 
 const SAVED = `${DOCUMENTS}/billiards-backup-2027-01-06.json`;
@@ -32,7 +33,9 @@ test('a backup is saved through the system’s dialog, converted natively, and s
   await openSettings(long());
   expect(has('Last backup: Never')).toBe(true);
   await tap('Save backup');
-  expect(JSON.parse(device.files.get(SAVED)).matches).toEqual(long().matches);
+  expect(JSON.parse(device.files.get(SAVED)).matches).toMatchObject(
+    withImpliedWinners(long().matches),
+  );
   expect([
     shows('Backup saved.'),
     has('Last backup: Wed 6 Jan 2027'),

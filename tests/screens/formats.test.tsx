@@ -69,7 +69,10 @@ const FORMATS = {
       tap('Count points', 'Run…', '2', '4', 'Set to 24', 'Frame to me…'),
     saved: {raceTo: 1, racks: [{highRun: 24}]},
     row: /1–0 · Snooker.*Break 24/,
-    home: ['Total frames: 1', 'Highest break: 24 points · Snooker'],
+    home: [
+      'Total racks: 0, total frames: 1',
+      'Best high run: 24 points · Snooker',
+    ],
     records: [
       'Highest break: 24…',
       'Breaks of 20+: 1 in 1 frame',

@@ -77,7 +77,10 @@ test('snooker shows its highest break and its 30, 50 and 100 breaks', async () =
     }),
   );
   expect(
-    missing(['Highest break: 147 points · Snooker', 'Total frames: 8']),
+    missing([
+      'Best high run: 147 points · Snooker',
+      'Total racks: 0, total frames: 8',
+    ]),
   ).toEqual([]);
   await tap('Records');
   expect(

@@ -190,3 +190,11 @@ test('a draft resumes with its racks open', async () => {
   await tap('Resume');
   expect(names(/^Edit rack/)).toHaveLength(8);
 });
+
+test('a new rival’s name outlasts a wrong chip', async () => {
+  await launchAfter({});
+  await tap('Log match', 'New rival');
+  await type({'Rival name': 'Carl'});
+  await tap('Solo', 'New rival');
+  expect(field('Rival name').props.value).toBe('Carl');
+});

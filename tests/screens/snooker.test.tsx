@@ -115,13 +115,28 @@ test('a frame’s faults are named beside it, and nothing typed is lost', async 
   ).toBe(true);
   await type({'Frame 1 run': '34 22'});
   await tap('Save…', 'Done');
-  expect(
-    missing(['Highest break: 34…', 'Total frames: 1', 'Frames won: 100%']),
-  ).toEqual([]);
+  expect(missing(['Frames won: 100%'])).toEqual([]);
+  expect(['Highest break', 'Total frames', 'Total racks'].map(shows)).toEqual([
+    true,
+    true,
+    false,
+  ]);
   await tab('Rivals');
   await tap('Sam T.…');
   expect(
     missing(['Your highest break: 34…', 'Points a frame: 60.0, against 43.0']),
   ).toEqual([]);
   expect(has(/break-and-run/)).toBe(false);
+});
+
+test('a safety ends the break', async () => {
+  await keepScore('Snooker', 'Best of 1');
+  await tap('Red', 'Black', 'Safety made…', 'Red', 'Black', 'End frame');
+  expect((await saved()).racks).toMatchObject([{runs: [8, 8]}]);
+});
+
+test('Save asks about a frame whose points go against the score', async () => {
+  await openForm('Best of 1', 'Won 1–0', 'Frames…');
+  await type({'Frame 1 points': '60-75'});
+  expect([await saved(), has('Save anyway')]).toEqual([undefined, true]);
 });

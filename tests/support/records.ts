@@ -95,3 +95,12 @@ export const marathon = rackAt =>
       }),
     ],
   });
+
+/** An older file's matches, with the winner that each break-and-run implies. */
+export const withImpliedWinners = matches =>
+  matches.map(own => ({
+    ...own,
+    racks: own.racks.map(row =>
+      row.breakAndRun ? {...row, winner: 'me'} : row,
+    ),
+  }));

@@ -12,6 +12,8 @@ import {HeroWords, LineWords, TileWords} from './Words';
 
 interface Props {
   label: string;
+  /** What is spoken before the value, where that is not the label and a colon. */
+  spokenLabel?: string;
   /** Null reads "—": it was not recorded. */
   value: string | number | null | undefined;
   detail?: string | null;
@@ -38,6 +40,7 @@ const SHARES = {half: 0.33, third: 0.25};
 /** A statistic, spoken as "Win rate: 62%, 41–25". */
 export function Figure({
   label,
+  spokenLabel = `${label}:`,
   value,
   detail,
   isUnit,
@@ -52,7 +55,7 @@ export function Figure({
     typeof value === 'number'
       ? formatNumber(value)
       : (value ?? t('common.notRecorded'));
-  const name = `${label}: ${shown}${detail ? `${isUnit ? '' : ','} ${detail}` : ''}${note ? `. ${note}` : ''}`;
+  const name = `${spokenLabel} ${shown}${detail ? `${isUnit ? '' : ','} ${detail}` : ''}${note ? `. ${note}` : ''}`;
   const style =
     variant === 'half' || variant === 'third'
       ? [

@@ -22,7 +22,6 @@ export const FRAME_HANDLERS: Handlers<FrameAction> = {
   ball: (next, {amount}, entry) => play(next, {ball: amount}, entry),
   reds: (next, {amount}, entry) => play(next, {reds: amount}, entry),
   foulPoints(next, {side, amount}, entry, memory) {
-    play(next, {foul: amount, by: side}, entry);
     if (side === 'me') {
       ROW_HANDLERS.count(
         next,
@@ -31,6 +30,7 @@ export const FRAME_HANDLERS: Handlers<FrameAction> = {
         memory,
       );
     }
+    play(next, {foul: amount, by: side}, entry);
   },
   wholeBreak(next, {side, amount}, entry) {
     if (amount > 0) {

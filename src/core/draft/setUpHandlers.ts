@@ -28,6 +28,9 @@ function setOpponent(
   memory: Memory,
 ) {
   next.opponent = opponent;
+  if (opponent.kind === 'rival' && opponent.id === null) {
+    next.typedName = opponent.name;
+  }
   if (!hasPlay(entry)) {
     Object.assign(
       next.terms.allowances,
@@ -57,8 +60,9 @@ export const SET_UP_HANDLERS: Handlers<SetUpAction> = {
   },
   opponent: (next, {opponent}, entry, memory) =>
     setOpponent(next, opponent, entry, memory),
-  rivalName: (next, {text}, entry, memory) =>
-    setOpponent(next, {kind: 'rival', id: null, name: text}, entry, memory),
+  rivalName(next, {text}, entry, memory) {
+    setOpponent(next, {kind: 'rival', id: null, name: text}, entry, memory);
+  },
   venue: setText,
   notes: setText,
   innings: setText,

@@ -8,7 +8,7 @@ import {resultByScore, targetsOf} from 'core/matches/result';
 import type {Frame, Inning, Row} from 'core/matches/rows';
 import {leaderOf} from 'core/matches/sides';
 import {SKILL_TABLES, targetsByLevel} from 'core/matches/skillLevels';
-import {timelineOf} from 'core/matches/timeline';
+import {closingRun, timelineOf} from 'core/matches/timeline';
 import {raceUnitOf} from './format';
 import {FULL_RACK} from './inningEntry';
 import {NOTHING_PLAYED, type MatchEntry} from './matchEntry';
@@ -118,12 +118,10 @@ function toRowEntry(
   };
 }
 
-/** No stored row holds the run with which the opponent ended a game of straight pool. */
 function closingTurn(match: Match): RowEntry[] {
-  const last = timelineOf(match).steps.pop();
-  const run = match.oppScore - (last?.score?.oppScore ?? Infinity);
+  const run = closingRun(match, timelineOf(match));
   const theirs = [{run, end: null}];
-  return last?.row.kind === 'inning' && run > 0 && match.oppScore > 0
+  return run > 0
     ? [{...BLANK_ROW, inning: {theirs, mine: null, ballsLeft: FULL_RACK}}]
     : [];
 }

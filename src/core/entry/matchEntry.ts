@@ -14,6 +14,8 @@ const result = v.nullable(v.picklist(RESULTS));
 export const MatchEntrySchema = v.object({
   discipline,
   opponent: v.nullable(OpponentChoiceSchema),
+  /** A new rival's name, kept while someone else is chosen. */
+  typedName: v.optional(v.string(), ''),
   terms: TermsSchema,
   /** Null while there is no score, or the rows tell it. */
   typedScore: v.nullable(v.object({myScore: v.string(), oppScore: v.string()})),
@@ -49,6 +51,7 @@ export const MatchEntrySchema = v.object({
 export type MatchEntry = v.InferOutput<typeof MatchEntrySchema>;
 
 export const NOTHING_PLAYED = {
+  typedName: '',
   typedScore: null,
   scoring: null,
   namedResults: {noRace: null, forfeit: null},

@@ -3,7 +3,7 @@ import {impossibleIn, type Impossibility} from 'core/matches/impossible';
 import type {Match} from 'core/matches/match';
 import {BLANK_ROWS, type Row} from 'core/matches/rows';
 import {timelineOf} from 'core/matches/timeline';
-import type {Warning} from 'core/matches/warnings';
+import {surplusMarksIn, type Oddity, type Warning} from 'core/matches/warnings';
 import {rulesFor} from './format';
 import type {MatchEntry} from './matchEntry';
 import {enteredCount, storedCount} from './rows';
@@ -14,12 +14,14 @@ const MOST_FRAMES = 35;
 
 export type Concern =
   | Impossibility
+  | Oddity
   | Warning<
       | 'turnsIntoWin'
       | 'turnsIntoLoss'
       | 'dropsHandicap'
       | 'dropsLevels'
       | 'dropsHeadStart'
+      | 'keepsFramePoints'
       | 'dropsInnings'
       | 'dropsTotals'
       | 'dropsRows'
@@ -76,6 +78,11 @@ function lossesOf(
     saved.handicap && !next.handicap && {code: 'dropsHandicap'},
     saved.skillLevels && !next.skillLevels && {code: 'dropsLevels'},
     saved.headStart && !next.headStart && {code: 'dropsHeadStart'},
+    !dequal(saved.headStart, next.headStart) &&
+      next.racks.some(
+        (row, index) =>
+          row.kind === 'frame' && row.points && dequal(row, saved.racks[index]),
+      ) && {code: 'keepsFramePoints'},
     saved.totals && !next.totals && {code: 'dropsTotals'},
     saved.innings !== null && next.innings === null && {code: 'dropsInnings'},
     count > 0 && {code: 'dropsRows', values: {count}},
@@ -84,11 +91,16 @@ function lossesOf(
   return losses.filter(loss => !!loss);
 }
 
+const contradictionsIn = (match: MatchContent) => [
+  ...impossibleIn(match, timelineOf(match)),
+  ...surplusMarksIn(match),
+];
+
 /** What the player should confirm before a valid entry is saved, and has not already. */
 export function saveConcerns(entry: MatchEntry, saved?: Match): Concern[] {
   const next = toMatch(entry, saved);
-  const accepted = saved ? impossibleIn(saved, timelineOf(saved)) : [];
-  const concerns: Concern[] = impossibleIn(next, timelineOf(next)).filter(
+  const accepted = saved ? contradictionsIn(saved) : [];
+  const concerns: Concern[] = contradictionsIn(next).filter(
     fault => !accepted.some(known => dequal(known, fault)),
   );
   if (saved) {

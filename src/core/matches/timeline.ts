@@ -152,3 +152,11 @@ export function timelineOf(match: Played): Timeline {
         : isRestKnown && unknown === 0),
   };
 }
+
+/** What the opponent scored after the player's last inning, which no row holds. 0 if it cannot be told. */
+export function closingRun({oppScore}: Played, {steps}: Timeline) {
+  const last = steps[steps.length - 1];
+  return last?.row.kind === 'inning' && last.score && oppScore > 0
+    ? Math.max(0, oppScore - last.score.oppScore)
+    : 0;
+}

@@ -6,7 +6,7 @@ import {racksInScore, shownRows} from 'core/entry/rows';
 import {runningScore} from 'core/entry/score';
 import {isUnderWay} from 'core/matches/result';
 import {BLANK_ROWS, type Finish, type Row} from 'core/matches/rows';
-import {bySide, SCORE_OF, TARGET_OF} from 'core/matches/sides';
+import {bySide, SCORE_OF, TARGET_OF, type Side} from 'core/matches/sides';
 import {breakerAt, pointsOf} from 'core/matches/timeline';
 import {memoByReference} from 'core/memo';
 import {straightTable} from './straightTable';
@@ -79,8 +79,12 @@ export const boardOf = memoByReference((entry: MatchEntry) => {
 
 export type Board = ReturnType<typeof boardOf>;
 
-/** A rack in points cannot be given like this before its points are known. */
-export const lacksPoints = ({rules, current}: Board, finish?: Finish) =>
+/** A rack in points cannot be given like this before its winner's points are known. */
+export const lacksPoints = (
+  {rules, current}: Board,
+  side: Side,
+  finish?: Finish,
+) =>
   rules.scoreUnit === 'points' &&
-  pointsOf(current) === null &&
+  !pointsOf(current)?.[side] &&
   !(finish === 'breakAndRun' && rules.clearancePoints !== null);

@@ -16,6 +16,8 @@ export const board = {
   atTable: 'To play',
   scoreIs: 'Score: %{score}',
   announcement: 'You %{myScore}, %{opponent} %{oppScore}',
+  askFirstBreak: 'tap a disc to say who broke first',
+  askLastWinner: 'tap the last disc to say who won it',
   over: 'The match is over',
   safetyMade: 'Safety made',
   safetyMissed: 'Safety missed',

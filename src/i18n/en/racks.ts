@@ -69,7 +69,6 @@ export const racks = {
   frameByOne: 'Frame by frame',
   inningByOne: 'Inning by inning',
   ownBreakKey: '● your break',
-  breakAndRunKey: '★ break-and-run',
   breakAndRunRate: 'Break-and-run rate',
   breakCount: {one: '1 break', other: '%{#count} breaks'},
   meOnBreak: 'Won on your break',

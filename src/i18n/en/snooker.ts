@@ -48,6 +48,7 @@ export const snooker = {
   theirRun: 'their %{run}',
   framesWon: 'Frames won',
   totalFrames: 'Total frames',
+  noRacksButFrames: 'Total racks: 0, total frames:',
   pointsAFrame: 'Points a frame',
   against: 'against %{points}',
   byMonth: 'Highest break by month',

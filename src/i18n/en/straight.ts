@@ -18,6 +18,7 @@ export const straight = {
   opponentEnd: '%{end} by them',
   meTurn: 'you %{turn}',
   opponentTurn: 'them %{turn}',
+  closingRun: 'They finished with %{run}',
   correct: 'Correct the innings',
   correctShort: 'Correct',
 };

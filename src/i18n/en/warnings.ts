@@ -55,6 +55,8 @@ export const warnings = {
   dropsHandicap: 'Its handicap will be dropped',
   dropsLevels: 'Its APA skill levels will be dropped',
   dropsHeadStart: 'Its head start will be dropped',
+  keepsFramePoints:
+    'The frames’ points stay as they are, with the earlier head start in them',
   dropsInnings: 'Its count of innings will be dropped',
   dropsTotals:
     'These %{row}s will replace its totals of runs, safeties and fouls',

@@ -24,6 +24,7 @@ export function Tiles({overview}: {overview: Overview}) {
       <Figure
         variant="third"
         label={t(isSnooker ? 'records.breakHighest' : 'home.bestRun')}
+        spokenLabel={`${t('home.bestRun')}:`}
         value={bestRun?.length}
         isUnit
         detail={bestRunUnit(bestRun)}
@@ -31,6 +32,7 @@ export function Tiles({overview}: {overview: Overview}) {
       <Figure
         variant="third"
         label={t(isSnooker ? 'snooker.totalFrames' : 'home.totalRacks')}
+        spokenLabel={isSnooker ? t('snooker.noRacksButFrames') : undefined}
         value={streak && (isSnooker ? totalFrames : totalRacks)}
         detail={
           breakAndRuns > 0

@@ -1,13 +1,15 @@
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {useGrowingCount} from 'components/List/useGrowingCount';
-import {RackDisc} from 'components/RackDisc';
+import {discText, RackDisc} from 'components/RackDisc';
 import {Text} from 'components/Text';
 import {sumRacks} from 'core/matches/rackTotals';
+import type {Step} from 'core/matches/timeline';
 import {t} from 'i18n';
 import {joinParts} from 'i18n/describeMatch';
 import {outcomeText, rowPlace, rowWord} from 'i18n/describeRacks';
 import {rackMark} from 'scenes/shared/rackMark';
+import {layout} from 'theme/layout';
 import type {StepsProps} from './RackTable';
 import {styles} from './styles';
 
@@ -28,11 +30,18 @@ function describe({steps, rules}: StepsProps, title: string, hasRuns: boolean) {
   });
 }
 
+/** "★ break-and-run" */
+const finishKey = ({row, winner}: Step) =>
+  row.kind === 'rack' &&
+  row.finish &&
+  winner &&
+  `${discText({mark: rackMark(row, winner), number: 0})} ${t(`finishes.${winner}_${row.finish}`).toLowerCase()}`;
+
 /** Each rack's run, winner and breaker. Nothing, if no rack has one. */
 export function RackByRack({steps, rules}: StepsProps) {
   const racks = steps.map(step => step.row);
   const drawn = useGrowingCount(racks.length);
-  const {highRun, breakAndRuns} = sumRacks(racks);
+  const {highRun} = sumRacks(racks);
   const hasBreaker = steps.some(step => step.breaker);
   if (highRun === 0 && !steps.some(step => step.winner)) {
     return null;
@@ -43,13 +52,13 @@ export function RackByRack({steps, rules}: StepsProps) {
   );
   const key = joinParts(
     hasBreaker && t('racks.ownBreakKey'),
-    breakAndRuns > 0 && t('racks.breakAndRunKey'),
+    ...new Set(steps.map(finishKey)),
   );
   return (
     <Card
       title={title}
       aside={
-        <Text face="gridLabel" color="muted">
+        <Text face="gridLabel" color="muted" style={layout.shrink}>
           {key}
         </Text>
       }>

@@ -49,13 +49,24 @@ const RackLine = memo(
 );
 
 /** Each line says what its figures are, so no heading can scroll away. It ends with the score so far. */
-export function RackTable({steps, rules}: StepsProps) {
+export function RackTable({
+  steps,
+  rules,
+  closingRun,
+}: StepsProps & {closingRun: number}) {
   const drawn = useGrowingCount(steps.length);
   return (
     <Card title={rowCount(steps.length, rules)}>
       {steps.slice(0, drawn).map((step, index) => (
         <RackLine key={index} step={step} rules={rules} index={index} />
       ))}
+      {closingRun > 0 && (
+        <View style={styles.line}>
+          <Text color="muted">
+            {t('straight.closingRun', {run: closingRun})}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

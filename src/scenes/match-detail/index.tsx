@@ -12,7 +12,7 @@ import {ScrollArea} from 'components/ScrollArea';
 import {Text} from 'components/Text';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {timelineOf} from 'core/matches/timeline';
+import {closingRun, timelineOf} from 'core/matches/timeline';
 import {selectMatch} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
@@ -165,7 +165,9 @@ function MatchDetail({
             />
           </View>
         )}
-        {rowKind && rowKind !== 'frame' && <RackTable {...rows} />}
+        {rowKind && rowKind !== 'frame' && (
+          <RackTable {...rows} closingRun={closingRun(match, timeline)} />
+        )}
       </ScrollArea>
       {detail.isDeleting && (
         <DeleteMatchDialog

@@ -35,6 +35,7 @@ export function OpponentSection() {
     () => rivalsByRecency(opponents, memory.habits),
     [opponents, memory.habits],
   );
+  const typedName = useEntry(entry => entry.typedName);
   const eventId = useDraft(draft => draft.eventId);
   const title = useAppSelector(
     state => findById(selectEvents(state), eventId)?.title,
@@ -102,7 +103,7 @@ export function OpponentSection() {
             label={t('form.newRival')}
             text={t('form.newShort')}
             icon="plus"
-            onPress={() => onType(newName ?? offeredName)}
+            onPress={() => onType(newName ?? (typedName || offeredName))}
           />
           <Chip
             isQuiet

@@ -35,7 +35,7 @@ export function PointsDialog({side: first, giving}: Props) {
     }
     if (!giving) {
       close();
-    } else if (side === first && amount < rules.mostRackPoints) {
+    } else if (side === first && !soFar && amount < rules.mostRackPoints) {
       setSide(otherSide(side));
       setTyped(null);
     } else {

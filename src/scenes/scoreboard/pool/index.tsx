@@ -37,7 +37,14 @@ function RackHeading() {
           ? t('board.over')
           : joinParts(
               rowName(rules, index),
-              breaker && t(`racks.${breaker}Broke`),
+              breaker
+                ? t(`racks.${breaker}Broke`)
+                : index > 0 &&
+                    t(
+                      order === 'unknown'
+                        ? 'board.askFirstBreak'
+                        : 'board.askLastWinner',
+                    ),
             )
       }
       aside={order && t(`racks.${order}Order`)}

@@ -20,7 +20,7 @@ export function useGiveRack() {
       ...(notesBreaks &&
         board.rules.hasOpenBreak && {usualShot: 'made' as const}),
     } as const;
-    if (lacksPoints(board, finish)) {
+    if (lacksPoints(board, side, finish)) {
       open(<PointsDialog side={side} giving={giving} />);
     } else {
       act(giving);
