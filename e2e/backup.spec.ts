@@ -117,6 +117,12 @@ if (CAREERS_DIR) {
       await player.subscribe();
       await player.restore(join(CAREERS_DIR, 'pool-career.json'));
       await page.screenshot({path: testInfo.outputPath('career.png')});
+      await player.sees(
+        /^Change: up 5, 80% since .*, 75% before/,
+        '2025: 85%…',
+      );
+      await player.tap('Period…', '2024');
+      await player.sees('Change: steady, 76% in 2024, 81% in 2023');
       await player.tap('Period…', '2025');
       await player.sees(
         'Win rate: 85%…',

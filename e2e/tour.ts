@@ -84,6 +84,11 @@ export async function tourFull(player, look) {
   await look('delete-all');
   await tap('Cancel', 'Back');
   await look('home');
+  await tap('Toughest rivals');
+  await look('home-toughest');
+  await tap('Sam T.: …');
+  await look('match-group');
+  await tap('Back');
   await tap('Period…');
   await look('periods');
   await tap('Season…');

@@ -102,6 +102,8 @@ describe.each(MODELS)('$width×$height, text ×$textScale', model => {
     expect(
       await faultsAlong(
         phone,
+        'By venue',
+        'Toughest rivals',
         'Records',
         '9-ball',
         'Snooker',

@@ -46,3 +46,13 @@ test('ten times the matches open with about as many views', async () => {
   };
   expect(await viewsFor(500)).toBeLessThan(1.25 * (await viewsFor(50)));
 });
+
+test('a line of Home’s breakdown opens its matches', async () => {
+  const phone = await phoneOnTwoMatches();
+  await phone.tap('Log match', 'Ana B.', 'Lost 2–5', 'Save…', 'Done', 'Home');
+  await phone.tap('Toughest rivals', 'Ana B.: 50%…');
+  phone.sees('Ana B. · 2–5…', 'Ana B. · 5–3…');
+  expect(phone.shows('Sam T.…')).toBe(false);
+  await phone.tap('Ana B. · 2–5…');
+  phone.sees('Head-to-head with Ana B.');
+});

@@ -19,6 +19,7 @@ import {EventFormScene} from 'scenes/event-form';
 import {LegalScene} from 'scenes/legal';
 import {MatchDetailScene} from 'scenes/match-detail';
 import {MatchFormScene} from 'scenes/match-form';
+import {MatchGroupScene} from 'scenes/match-group';
 import {RecordsScene} from 'scenes/records';
 import {RivalDetailScene} from 'scenes/rival-detail';
 import {RivalFormScene} from 'scenes/rival-form';
@@ -75,6 +76,7 @@ export function Navigator() {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="MatchForm" component={MatchFormScene} />
             <Stack.Screen name="MatchDetail" component={MatchDetailScene} />
+            <Stack.Screen name="MatchGroup" component={MatchGroupScene} />
             <Stack.Screen name="Records" component={RecordsScene} />
             <Stack.Screen name="Breaks" component={BreaksScene} />
             <Stack.Screen name="RivalDetail" component={RivalDetailScene} />

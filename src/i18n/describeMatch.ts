@@ -8,7 +8,7 @@ import {
 import type {Match, Result, Score} from 'core/matches/match';
 import {sumRacks} from 'core/matches/rackTotals';
 import type {LeagueEvent} from 'core/schedule/event';
-import {winRate, type WinLoss} from 'core/stats/rates';
+import {played, winRate, type WinLoss} from 'core/stats/rates';
 import {t} from '.';
 import {formatDateTime} from './dates';
 import {formatNumber, signed} from './numbers';
@@ -45,6 +45,13 @@ export const winRateText = (results: WinLoss) =>
 
 export const joinParts = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** "5 matches · 4 won, 1 lost" */
+export const tallyText = (results: WinLoss) =>
+  joinParts(
+    t('matches.count', {count: played(results)}),
+    t('home.wonLost', {...results}),
+  );
 
 const FIXED_LABEL_KEYS = [t('match.ghost'), t('match.unknownOpponent')].map(
   nameKey,

@@ -5,6 +5,7 @@ import type {
 import {useNavigation} from '@react-navigation/native';
 import type {Prefilled} from 'core/draft';
 import type {Discipline} from 'core/matches/disciplines';
+import type {Group} from 'core/stats/breakdown';
 
 export type Routes = {
   Tabs: undefined;
@@ -15,6 +16,7 @@ export type Routes = {
     prefilled?: Prefilled;
   };
   MatchDetail: {id: string; isJustLogged?: boolean};
+  MatchGroup: {group: Group};
   Records: undefined;
   Breaks: {discipline: Discipline; least: number};
   RivalDetail: {id: string};

@@ -262,7 +262,7 @@ export function boardControls(entry, random) {
         {...give(side), usualShot: 'made'},
         give(side, random.pick(finishes)),
       ],
-    ).filter(({side, finish}) => !lacksPoints(board, side, finish)),
+    ).filter(given => !lacksPoints(board, given.side, given.finish)),
     hasOpenBreak && {
       kind: 'breakShot',
       shot: random.pick([null, 'dry', 'foul']),

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import moment from 'moment';
 import {
   allWinnersOf,
@@ -132,19 +133,75 @@ function wentToTheHill({
   );
 }
 
-/** `before` is null under Career. `rateOf` is in tenths, so that it subtracts exactly. */
-function changeOf(own, before, rateOf) {
-  const sides = before ? [own, before] : [own.slice(-20), own.slice(-40, -20)];
-  const [now, then] = sides.map(side => (side.length < 5 ? NaN : rateOf(side)));
-  return Number.isNaN(now - then) ? null : (now - then) / 10;
+/** `before` is null under Career. `sampleOf` gives hits and tries, and `scale` is 10 for one decimal. */
+function changeOf(own, before, sampleOf, scale) {
+  const later = before
+    ? own
+    : own.slice(own.length - Math.floor(own.length / 2));
+  const earlier = before ?? own.slice(0, own.length - later.length);
+  const [[a, n], [b, m]] = [later, earlier].map(sampleOf);
+  const [now, then] = [
+    n && Math.round((100 * scale * a) / n),
+    m && Math.round((100 * scale * b) / m),
+  ];
+  // The rule, squared and cleared of fractions.
+  const isReal =
+    now !== then &&
+    (a * m - b * n) ** 2 * (n + m) >= 4 * (a + b) * (n + m - a - b) * n * m;
+  return {
+    verdict:
+      n < 10 || m < 10
+        ? 'tooEarly'
+        : !isReal
+          ? 'steady'
+          : now > then
+            ? 'up'
+            : 'down',
+    rate: n ? now / scale : null,
+    earlierRate: m ? then / scale : null,
+    amount: Math.abs(now - then) / scale,
+    since: (!before && later[0]?.playedAt) || null,
+  };
 }
 
 export const recountWinRateChange = (own, before) =>
-  changeOf(
-    own,
-    before,
-    side => 10 * Math.round((100 * winsAndLosses(side).wins) / side.length),
-  );
+  changeOf(own, before, side => [winsAndLosses(side).wins, side.length], 1);
+
+export function recountBreakdown(matches) {
+  const listed = (some, keyOf) =>
+    Object.entries(groups(some, keyOf, winsAndLosses));
+  const byDate = format =>
+    listed(matches, match => moment(match.playedAt).format(format)).sort(
+      ([a], [b]) => b.localeCompare(a),
+    );
+  const lastMeeting = id =>
+    matches.findLastIndex(match => match.opponentId === id);
+  return {
+    years: byDate('YYYY'),
+    months: byDate('YYYY-MM'),
+    venues: listed(
+      matches.filter(match => match.venue),
+      match => match.venue.toLowerCase(),
+    )
+      .sort(
+        ([a, one], [b, other]) =>
+          other.wins + other.losses - one.wins - one.losses || (a < b ? -1 : 1),
+      )
+      .slice(0, 5),
+    rivals: listed(
+      matches.filter(match => match.opponentId),
+      match => match.opponentId,
+    )
+      .filter(([, {losses}]) => losses)
+      .sort(
+        ([a, one], [b, other]) =>
+          other.losses - one.losses ||
+          one.wins - other.wins ||
+          lastMeeting(b) - lastMeeting(a),
+      )
+      .slice(0, 5),
+  };
+}
 
 export function recountBreakAndRunChange(own, before, discipline) {
   const kind =
@@ -159,10 +216,15 @@ export function recountBreakAndRunChange(own, before, discipline) {
           ? ownBreaksOf(match) !== null
           : match.racks.length > 0),
     );
-  return changeOf(counting(own), counting(before), side => {
-    const {breakAndRuns, chances} = recountRecords(side, discipline)[kind];
-    return Math.round((1000 * breakAndRuns) / chances);
-  });
+  return changeOf(
+    counting(own),
+    counting(before),
+    side => {
+      const {breakAndRuns, chances} = recountRecords(side, discipline)[kind];
+      return [breakAndRuns, chances];
+    },
+    10,
+  );
 }
 
 export function recountHome(matches) {
@@ -290,7 +352,18 @@ export function recountRecords(all, discipline) {
         rack => rack.fouls,
       ),
     },
-    topRuns: runsOf(matches).slice(0, 5),
+    topRuns: runsOf(matches)
+      .filter(([length], place, runs) => length !== runs[place - 1]?.[0])
+      .slice(0, 5),
+    scores: pick(recountHome(matches), [
+      'totalRacks',
+      'racksWon',
+      'racksLost',
+      'totalFrames',
+      'framesWon',
+      'framesLost',
+      'deciders',
+    ]),
     mostInAMatch: best(MEASURES.breakAndRuns),
     mostInARow: best(MEASURES.breakAndRunsInARow),
     runsInBands: runsOf(matches).length,

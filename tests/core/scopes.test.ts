@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {draftOf} from 'core/draft';
 import {rollingRates, weeklyResults} from 'core/stats/trends';
 import {DAY, HOUR} from 'core/time';
+import {matchDeleted} from 'data/career/slice';
 import {saveMatch} from 'data/career/thunks';
 import {
   selectBreakAndRunChange,
@@ -17,11 +18,12 @@ import {asEntered, asStored, withDetails} from './details';
 import {
   inOrder,
   recountBreakAndRunChange,
+  recountBreakdown,
   recountHome,
   recountRecords,
   recountWinRateChange,
 } from './recount';
-import {homeOf, recordsOf} from './shown';
+import {breakdownOf, homeOf, recordsOf} from './shown';
 
 // Calendar days as plain numbers, which no clock change can stretch.
 const dayNumber = text => Date.parse(text) / DAY;
@@ -39,6 +41,8 @@ const EDGES = [
   '2027-01-01',
 ];
 
+const SAVED_SEASON = {from: '2025-09-01', to: '2026-04-30'};
+
 function daysOf(period) {
   if (typeof period === 'number') {
     const year = number => [
@@ -47,15 +51,18 @@ function daysOf(period) {
     ];
     return [year(period), year(period - 1)];
   }
-  const [from, to] = (
-    period === 'recent'
-      ? ['2026-10-07', '2027-01-06']
-      : [period.from, period.to]
-  ).map(dayNumber);
-  return [
-    [from, to],
-    [2 * from - to - 1, from - 1],
-  ];
+  if (period === 'recent') {
+    return [
+      ['2026-10-07', '2027-01-06'],
+      ['2026-07-07', '2026-10-06'],
+    ].map(days => days.map(dayNumber));
+  }
+  const days = [period.from, period.to];
+  const earlier =
+    period.from > SAVED_SEASON.to
+      ? [SAVED_SEASON.from, SAVED_SEASON.to]
+      : days.map(day => `${day.slice(0, 4) - 1}${day.slice(4)}`);
+  return [days.map(dayNumber), earlier.map(dayNumber)];
 }
 
 const anyScope = fc.record({
@@ -96,12 +103,14 @@ function expectRecount(state, scope, model, countsSolo) {
   });
   expect([
     homeOf(state, scope),
+    breakdownOf(state, scope),
     recordsOf(state, scope, 'nine_ball'),
     selectWinRateChange(state, scope),
     selectBreakAndRunChange(state, scope, 'nine_ball'),
     rollingRates(selectCountedMatches(state, scope), weeks, 'nine_ball'),
   ]).toEqual([
     recountHome(own),
+    recountBreakdown(own),
     recountRecords(own, 'nine_ball'),
     recountWinRateChange(own, before),
     recountBreakAndRunChange(own, before, 'nine_ball'),
@@ -115,7 +124,7 @@ test.each([
   'Australia/Lord_Howe',
   'America/Santiago',
 ])(
-  'in %s, every scoped figure equals a plain recount, also after a save',
+  'in %s, every scoped figure equals a plain recount, also after a save, an edit and a delete',
   async zone => {
     setTimeZone(zone);
     const random = seeded(zone.length);
@@ -135,11 +144,22 @@ test.each([
 
     await fc.assert(
       fc.asyncProperty(anyScope, fc.boolean(), async (scope, countsSolo) => {
-        await store.dispatch(saveChoices({countsSolo}));
+        await store.dispatch(saveChoices({countsSolo, season: SAVED_SEASON}));
         expectRecount(store.getState(), scope, model, countsSolo);
         const added = {...asEntered(made()), createdAt: ++phone.now};
         model.push(added);
         await store.dispatch(saveMatch(draftOf(added, 'Found by id')));
+        const [edited, deleted] = model.splice(
+          random.below(model.length - 1),
+          2,
+        );
+        model.push({
+          ...asEntered(made()),
+          id: edited.id,
+          createdAt: edited.createdAt,
+        });
+        await store.dispatch(saveMatch(draftOf(model.at(-1), 'Found by id')));
+        store.dispatch(matchDeleted(deleted.id));
         expectRecount(store.getState(), scope, model, countsSolo);
       }),
       {seed: 2027, numRuns: 30, endOnFailure: true},

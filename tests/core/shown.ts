@@ -5,6 +5,13 @@ import {recentRate, sumOfRates} from 'core/records/breakAndRunRate';
 import {rivalry} from 'core/records/rivalry';
 import {countRunsOf, runBands} from 'core/records/runLengths';
 import {runsFrom} from 'core/records/runs';
+import {
+  isInGroup,
+  resultsByPeriod,
+  resultsByVenue,
+  toughestRivals,
+} from 'core/stats/breakdown';
+import {resultsOf} from 'core/stats/rates';
 import {weeklyResults} from 'core/stats/trends';
 import {weekKey} from 'core/time';
 import {selectMatches} from 'data/career/selectors';
@@ -64,6 +71,7 @@ const best = found => (found ? [found.count, found.match.id] : undefined);
 
 const historyOf = history => ({
   ...history,
+  matches: history.matches.length,
   recent: recentRate(history),
   months: Object.fromEntries(
     history.months.map(month => [
@@ -102,5 +110,28 @@ export function recordsOf(state, scope, discipline) {
       ]),
     ),
     biggestWin: records.biggestWin?.id,
+  };
+}
+
+/** Each line must also agree with the matches that it opens. */
+export function breakdownOf(state, scope) {
+  const pages = selectCountedMatches(state, scope);
+  const listed = (lines, keyOf) =>
+    lines.map(({group, results}) => {
+      expect(resultsOf(pages.flat().filter(isInGroup(group)))).toEqual(results);
+      return [keyOf(group), results];
+    });
+  const byDate = (kind, format) =>
+    listed(resultsByPeriod(pages, kind), ({start}) =>
+      moment(start).format(format),
+    );
+  return {
+    years: byDate('year', 'YYYY'),
+    months: byDate('month', 'YYYY-MM'),
+    venues: listed(resultsByVenue(pages), ({venue}) => venue.toLowerCase()),
+    rivals: listed(
+      toughestRivals(selectOverview(state, scope).rivals),
+      group => group.opponentId,
+    ),
   };
 }

@@ -40,23 +40,25 @@ const twoYears = () =>
 
 test('a year is set against the one before, on Home and in Records, until the app closes', async () => {
   const phone = await launchWith(twoYears());
-  expect([has('Change…'), shows('Too early for a trend')]).toEqual([
-    false,
-    true,
+  expect(names('Change…')).toEqual([
+    'Change: too early, 83% since 8 Jan 2026, 50% before',
   ]);
   await tap('Period…', '2026');
   expect(
     missing([
       'Win rate: 86%, 6 won, 1 lost',
-      'Change: up 46, on 2025',
+      'Change: too early, 86% in 2026, 40% in 2025',
       'Racks won: 57%',
       'Deciders: 1–0',
     ]),
   ).toEqual([]);
   await tap('Records');
-  expect(has('Change: up 50, on 2025')).toBe(true);
+  expect(has('Change: up 50, 50% in 2026, 0% in 2025')).toBe(true);
   await tap('League only', 'Back');
-  expect([has('Win rate: 80%…'), has('Change…')]).toEqual([true, false]);
+  expect([
+    has('Win rate: 80%…'),
+    has('Change: too early, 80% in 2026, nothing in 2025'),
+  ]).toEqual([true, true]);
   await tab('Rivals');
   expect(has('Sam T., 8-4…')).toBe(true);
   await launch(phone);
@@ -87,15 +89,27 @@ test('a season’s dates are checked and remembered', async () => {
   await launch(phone);
   await tap('Period…', 'Season: 1 Jan 2026 – 8 Jan 2026');
   expect(has('Win rate: 100%, 2 won, 0 lost')).toBe(true);
+  expect(has(/^Change.*100% a year earlier/)).toBe(true);
+
+  await tap('Period…', 'Season…');
+  await pickDay('First day', new Date(2026, 0, 15));
+  await tap('Show this season');
+  expect(has(/80% this season, 100% in the one from 1 Jan 2026/)).toBe(true);
+  await tap('Period…');
+  expect(names(/^Season:/)).toHaveLength(2);
+  await tap('Delete the season of 1 Jan…');
+  expect(names(/^Season:/)).toEqual(['Season: 15 Jan 2026 – 6 Jan 2027']);
 });
 
 test('the chart pages through real weeks, and a tap reads one out', async () => {
   await launchWith(backup({matches: weekly(`l${'w'.repeat(49)}lll`, 2026)}));
   const plotted = () =>
     names('Weekly win rate chart…')[0].match(/\d+-W\d+ \d+%/g);
-  expect([has('Change: down 15…'), plotted().length, plotted().at(-1)]).toEqual(
-    [true, 26, '2026-W53 0%'],
-  );
+  expect([has('Change: steady…'), plotted().length, plotted().at(-1)]).toEqual([
+    true,
+    26,
+    '2026-W53 0%',
+  ]);
   expect(shows(/last 10 matches: 70%/)).toBe(true);
   await tap('Earlier', 'Earlier');
   expect(plotted().slice(0, 2)).toEqual(['2026-W01 0%', '2026-W02 100%']);
@@ -146,4 +160,46 @@ test('Matches has month headings and totals for what is shown, and keeps its fil
   ]).toEqual([true, true, 5]);
   await tap('League only', 'Period…', 'Career');
   expect(shows('January 2027 · 1–0')).toBe(true);
+});
+
+test('the breakdown follows the scope, and a line opens its matches', async () => {
+  await launchWith(
+    backup({
+      matches: [
+        ...weekly('wll', 2025, {venue: 'corner club'}),
+        ...weekly('w', 2026, {venue: 'Corner Club'}),
+      ],
+    }),
+  );
+  expect(names(/^20\d\d:/)).toEqual(['2026: 100%, 1–0', '2025: 33%, 1–2']);
+  await tap('By venue', 'Corner Club: 50%, 2–2');
+  expect(shows('4 matches · 2 won, 2 lost')).toBe(true);
+  await tap('Back', 'Toughest rivals');
+  expect(has('Sam T.: 50%, 2–2')).toBe(true);
+  await tap('By year', 'Period…', '2025', 'January 2025: 33%…');
+  expect(names('Sam T.…')).toHaveLength(3);
+});
+
+test('a discipline that the scope hides stays chosen, with the reason', async () => {
+  await launchWith(
+    backup({
+      matches: [
+        ...weekly('w', 2025, {isLeague: true}),
+        ...weekly('w', 2026, {discipline: 'snooker'}),
+      ],
+    }),
+  );
+  await tap('Records', 'Period…', '2025');
+  expect(shows('No Snooker matches in this period')).toBe(true);
+  await tap(
+    'Period…',
+    'Career',
+    'League only',
+    'Back',
+    'Discipline filter…',
+    'Snooker',
+  );
+  expect(shows('No Snooker league matches in this period')).toBe(true);
+  await tap('Discipline filter…', '8-ball');
+  expect(shows('No 8-ball matches yet')).toBe(true);
 });

@@ -47,13 +47,11 @@ test('three break-and-runs in four racks is 75%, and each record opens its match
       'Biggest win: 5–0, v Sam T. · 1 Dec 2026',
     ]),
   ).toEqual([]);
-  expect(names('Run of…').map(name => name.match(/rack \d/)[0])).toEqual([
-    'rack 4',
-    'rack 2',
-    'rack 1',
-    'rack 3',
+  expect(names('Run of…')).toEqual([
+    'Run of 9, 3 times, last v Sam T., 12 Nov 2026 · rack 4 · break-and-run',
+    'Run of 4, v Sam T., 12 Nov 2026 · rack 3',
   ]);
-
+  expect(has('Table runs…')).toBe(false);
   for (const record of ['Most in a match…', 'Most in a row…', 'Run of 4…']) {
     await tap(record);
     expect(shows(/Union Hall/)).toBe(true);
@@ -86,6 +84,7 @@ test('snooker shows its highest break and its 30, 50 and 100 breaks', async () =
   expect(
     missing([
       'Highest break: 147…',
+      'Fouls per frame: —',
       'Breaks of 30+: 5 in 6 frames',
       'Breaks of 50+: 4 in 6 frames',
       'Breaks of 100+: 2 in 6 frames',

@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'components/Text';
 import {layout} from 'theme/layout';
 
@@ -53,3 +54,23 @@ export const LineWords = ({label, shown, detail}: Props) => (
     </Text>
   </>
 );
+
+export const RuledWords = ({label, shown, detail}: Props) => (
+  <>
+    <View style={layout.fill}>
+      <Text>{label}</Text>
+      {detail ? (
+        <Text face="caption" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+    <Text face="cell" style={styles.value}>
+      {shown}
+    </Text>
+  </>
+);
+
+const styles = StyleSheet.create({
+  value: {maxWidth: '50%', textAlign: 'right'},
+});

@@ -8,7 +8,7 @@ import {formatNumber} from 'i18n/numbers';
 import {colors, COLUMN_WIDTH, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
-import {HeroWords, LineWords, TileWords} from './Words';
+import {HeroWords, LineWords, RuledWords, TileWords} from './Words';
 
 interface Props {
   label: string;
@@ -23,7 +23,7 @@ interface Props {
   note?: string;
   /** Sits under a hero's detail, and is spoken by itself. */
   aside?: ReactNode;
-  variant?: 'half' | 'third' | 'hero' | 'line';
+  variant?: 'half' | 'third' | 'hero' | 'line' | 'ruled';
   onPress?(): void;
 }
 
@@ -32,6 +32,7 @@ const WORDS = {
   third: TileWords,
   hero: HeroWords,
   line: LineWords,
+  ruled: RuledWords,
 };
 const TILE_WIDTHS = {half: 132, third: 90};
 // Of the column's width, so that a wide one takes no extra tile into a row.
@@ -112,5 +113,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sunken,
   },
   line: layout.spread,
+  ruled: {
+    ...layout.row,
+    paddingTop: spacing.xs,
+    paddingRight: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   chevron: {position: 'absolute', right: spacing.xxs, top: '44%'},
 });

@@ -8,10 +8,12 @@ interface Props {
   title: string;
   /** A lesser control opposite the title. */
   aside?: ReactNode;
+  /** A few words on the title's line. */
+  note?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({title, aside, children}: Props) {
+export function Section({title, aside, note, children}: Props) {
   const heading = (
     <Text face="eyebrow" color="muted">
       {title}
@@ -19,10 +21,10 @@ export function Section({title, aside, children}: Props) {
   );
   return (
     <View style={styles.section}>
-      {aside ? (
-        <View style={styles.withAside}>
+      {aside || note ? (
+        <View style={aside ? styles.withAside : layout.row}>
           {heading}
-          {aside}
+          {aside ?? note}
         </View>
       ) : (
         heading

@@ -1,4 +1,4 @@
-import {nameKey, searchKey, searchWords} from 'core/input/text';
+import sortBy from 'lodash/sortBy';
 import {
   DISCIPLINES,
   rulesOf,
@@ -6,7 +6,6 @@ import {
   type Game,
 } from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {memoByReference} from 'core/memo';
 import {allItems, type Paged} from 'core/paging';
 import type {Tally} from 'core/paging/runningTally';
 import type {Opponent} from 'core/rivals/opponent';
@@ -24,6 +23,13 @@ interface DisciplineHabits {
   inPoints: FormatHabits;
 }
 
+interface Meetings {
+  lastLoggedAt: number;
+  /** How often they have met, with older matches counting less, as of the match at `place`. */
+  weight: number;
+  place: number;
+}
+
 /** The last match with a handicap or a head start. It stands until the two play on even terms. */
 interface LastHandicap {
   match: Match;
@@ -34,14 +40,18 @@ interface LastHandicap {
 export interface Habits {
   last: Match | null;
   byDiscipline: Partial<Record<Discipline, DisciplineHabits>>;
-  byRival: Map<string, Match>;
+  /** How many matches have been counted. */
+  count: number;
+  byRival: Map<string, Meetings>;
   byVenue: Map<string, Match>;
   /** By discipline and rival. */
   byHandicap: Map<string, LastHandicap>;
 }
 
-const VENUE_SUGGESTIONS = 3;
 const RACE_CHIPS = 4;
+const RIVAL_CHIPS = 5;
+// A meeting counts half after this many more matches. It fits a real club career best.
+const HALF_LIFE = 70;
 
 const isNewer = (match: Match, known: Match | null | undefined) =>
   !known || match.createdAt >= known.createdAt;
@@ -78,6 +88,20 @@ function countDiscipline({byDiscipline}: Habits, match: Match) {
   }
 }
 
+const weightNow = ({count}: Habits, meetings: Meetings | undefined) =>
+  meetings
+    ? meetings.weight * 0.5 ** ((count - meetings.place) / HALF_LIFE)
+    : 0;
+
+function countMeeting(habits: Habits, {createdAt}: Match, opponentId: string) {
+  const before = habits.byRival.get(opponentId);
+  habits.byRival.set(opponentId, {
+    lastLoggedAt: Math.max(createdAt, before?.lastLoggedAt ?? createdAt),
+    weight: weightNow(habits, before) + 1,
+    place: habits.count,
+  });
+}
+
 function countHandicap({byHandicap}: Habits, match: Match, opponentId: string) {
   const isEven = !match.handicap && !match.headStart;
   if (match.forfeit || (isEven && byHandicap.size === 0)) {
@@ -95,6 +119,7 @@ const copyFormat = ({last, races}: FormatHabits) => ({last, races: {...races}});
 export const habitsTally: Tally<Match, Habits> = {
   start: () => ({
     last: null,
+    count: 0,
     byDiscipline: {},
     byRival: new Map(),
     byVenue: new Map(),
@@ -105,17 +130,19 @@ export const habitsTally: Tally<Match, Habits> = {
     if (isNewer(match, habits.last)) {
       habits.last = match;
     }
+    habits.count++;
     countDiscipline(habits, match);
     if (venue !== '') {
       remember(habits.byVenue, venue, match);
     }
     if (opponentId !== null) {
-      remember(habits.byRival, opponentId, match);
+      countMeeting(habits, match, opponentId);
       countHandicap(habits, match, opponentId);
     }
   },
   copy: habits => ({
     last: habits.last,
+    count: habits.count,
     byDiscipline: Object.fromEntries(
       Object.entries(habits.byDiscipline).map(([discipline, own]) => [
         discipline,
@@ -189,52 +216,22 @@ export const rivalsByRecency = (opponents: Paged<Opponent>, habits: Habits) =>
   allItems(opponents)
     .map(opponent => ({
       opponent,
-      seenAt: (habits.byRival.get(opponent.id) ?? opponent).createdAt,
+      seenAt:
+        habits.byRival.get(opponent.id)?.lastLoggedAt ?? opponent.createdAt,
     }))
     .sort((first, second) => second.seenAt - first.seenAt)
     .map(({opponent}) => opponent);
 
-const searchKeyOfRival = memoByReference(({name}: Opponent) => searchKey(name));
-
-export const hasWords = (rival: Opponent, words: string[]) =>
-  words.every(word => searchKeyOfRival(rival).includes(word));
-
-export function searchRivals(rivals: readonly Opponent[], query: string) {
-  const words = searchWords(query);
-  return rivals.filter(rival => hasWords(rival, words));
-}
-
-/** Spellings that differ only in case or spacing are one venue, spelt as last time. */
-function byKey(newestFirst: readonly {venue: string}[]) {
-  const venues = new Map<string, {venue: string; key: string}>();
-  for (const {venue} of newestFirst) {
-    if (venue !== '' && !venues.has(nameKey(venue))) {
-      venues.set(nameKey(venue), {venue, key: searchKey(venue)});
-    }
-  }
-  return venues;
-}
-
-export type Venues = ReturnType<typeof byKey>;
-
-/** Where matches were played, the last logged first, and then any others. */
-export const knownVenues = (
-  habits: Habits,
-  others: readonly {venue: string}[] = [],
-) =>
-  byKey([
-    ...[...habits.byVenue.values()].sort(
-      (first, second) => second.createdAt - first.createdAt,
-    ),
-    ...others,
-  ]);
-
-/** Past venues that fit what is typed; the others, once it is one of them. */
-export function suggestVenues(venues: Venues, typed: string) {
-  const wanted =
-    venues.get(nameKey(typed))?.venue === typed ? '' : searchKey(typed);
-  return [...venues.values()]
-    .filter(({venue, key}) => venue !== typed && key.includes(wanted))
-    .slice(0, VENUE_SUGGESTIONS)
-    .map(({venue}) => venue);
+/** The newest rival and the last one played, then those played most lately. `rivals` are by recency. */
+export function likelyRivals(rivals: readonly Opponent[], habits: Habits) {
+  const meetingsWith = ({id}: Opponent) => habits.byRival.get(id);
+  const regulars = sortBy(
+    rivals,
+    rival => -weightNow(habits, meetingsWith(rival)),
+  );
+  const last = rivals.find(meetingsWith) ?? [];
+  return [...new Set(rivals.slice(0, 1).concat(last, regulars))].slice(
+    0,
+    RIVAL_CHIPS,
+  );
 }

@@ -9,14 +9,20 @@ export const nameKey = (name: string) => cleanLine(name).toLowerCase();
 
 const NOT_ASCII = /[^ -~\s]/;
 
-/** Without accents, with æ as ae, and with a keyboard's curly apostrophe made straight. */
+const APOSTROPHES = /['’‘ʼ`´]/g;
+const HYPHENS = /[-‐‑–]/g;
+
+/** Without accents, apostrophes or hyphens, and with æ as ae. */
 export const searchKey = (text: string) =>
-  NOT_ASCII.test(text)
-    ? deburr(nameKey(text).normalize('NFD')).replace(/’/g, "'")
-    : text.toLowerCase().replace(/\s+/g, ' ').trim();
+  (NOT_ASCII.test(text)
+    ? deburr(nameKey(text).normalize('NFD'))
+    : text.toLowerCase().replace(/\s+/g, ' ').trim()
+  )
+    .replace(APOSTROPHES, '')
+    .replace(HYPHENS, '');
 
 export const searchWords = (query: string) =>
-  searchKey(query).split(' ').filter(Boolean);
+  searchKey(query.replace(HYPHENS, ' ')).split(' ').filter(Boolean);
 
 /**
  * Null for an empty field and NaN for anything but a number. A comma is a

@@ -35,6 +35,21 @@ export const lastItems = <Item>(pages: Paged<Item>, count: number) => {
 export const countItems = (pages: Paged<unknown>) =>
   pages.reduce((count, page) => count + page.length, 0);
 
+/** The first `count` items, and the rest. Only a page that is cut loses its identity. */
+export function splitAt<Item>(pages: Paged<Item>, count: number) {
+  const [first, rest]: [Page<Item>[], Page<Item>[]] = [[], []];
+  for (const page of pages) {
+    if (count > 0 && count < page.length) {
+      first.push(page.slice(0, count));
+      rest.push(page.slice(count));
+    } else {
+      (count > 0 ? first : rest).push(page);
+    }
+    count -= page.length;
+  }
+  return [first, rest] as const;
+}
+
 /** Searches from the end, where the records in use are. */
 export function findLast<Item>(
   pages: Paged<Item>,

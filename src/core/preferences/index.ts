@@ -1,15 +1,20 @@
+import {dequal} from 'dequal';
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 import * as v from 'valibot';
 import {orNull, timeAfter} from 'core/fields';
 import {RoutineRunSchema} from 'core/drills/routine';
 import {EIGHT_BALL_LEVELS, NINE_BALL_LEVELS} from 'core/matches/skillLevels';
-import {SeasonSchema} from 'core/stats/scope';
+import {SeasonSchema, type Season} from 'core/stats/scope';
 
 /** The choices that change figures or defaults, and so go into a backup. */
 const ChoicesSchema = v.object({
   countsSolo: v.optional(v.boolean(), true),
   notesBreaks: v.optional(v.boolean(), false),
   countsPoints: v.optional(v.boolean(), true),
+  /** The season that was saved last, and the others. */
   season: orNull(SeasonSchema),
+  otherSeasons: v.nullish(v.array(SeasonSchema), () => []),
   eightBallLevel: orNull(v.picklist(EIGHT_BALL_LEVELS)),
   nineBallLevel: orNull(v.picklist(NINE_BALL_LEVELS)),
 });
@@ -70,12 +75,33 @@ export const choose = (own: Preferences, made: Partial<Choices>, now: number) =>
     own,
   );
 
-/** Each choice is the one made later. */
-export const mergePreferences = (own: Preferences, incoming: Preferences) =>
-  CHOICE_NAMES.filter(
+/** Latest first. */
+export const savedSeasons = ({
+  season,
+  otherSeasons,
+}: Pick<Choices, 'season' | 'otherSeasons'>) =>
+  orderBy(otherSeasons.concat(season ?? []), ['from', 'to'], ['desc', 'desc']);
+
+/** The choices that save just these seasons. */
+export function seasonChoices(seasons: readonly Season[]) {
+  const [season = null, ...otherSeasons] = uniqBy(
+    seasons,
+    ({from, to}) => from + to,
+  );
+  return {season, otherSeasons};
+}
+
+/** Each choice is the one made later, but no season is lost. */
+export function mergePreferences(own: Preferences, incoming: Preferences) {
+  const later = CHOICE_NAMES.filter(
     name => chosenAt(incoming, name) > chosenAt(own, name),
   ).reduce(
     (preferences, name) =>
       withChoice(preferences, name, incoming, chosenAt(incoming, name)),
     own,
   );
+  const all = seasonChoices([own, incoming].flatMap(savedSeasons));
+  return dequal(savedSeasons(all), savedSeasons(later))
+    ? later
+    : {...later, ...all};
+}

@@ -1,11 +1,10 @@
 import {ownBreaks} from 'core/matches/breaks';
 import type {Match} from 'core/matches/match';
 import type {Timeline} from 'core/matches/timeline';
-import {difference, halves} from 'core/stats/change';
-import {COMPARED_MATCHES, percent} from 'core/stats/rates';
+import {compareRates, earlierHalfOf} from 'core/stats/change';
+import {percent} from 'core/stats/rates';
 import {monthOf, type Period} from 'core/time';
 
-const KEPT_MATCHES = 2 * COMPARED_MATCHES;
 const RECENT_MATCHES = 10;
 
 /** Break-and-runs, out of own breaks or out of logged racks. */
@@ -16,9 +15,8 @@ export interface Rate {
 
 /** One rate over time. The two kinds of chance are never mixed in one. */
 export interface RateHistory extends Rate {
-  matches: number;
-  /** The last matches that count, oldest first. */
-  recent: Rate[];
+  /** Each match that counts, oldest first. */
+  matches: (Rate & {playedAt: number})[];
   months: (Period & Rate)[];
 }
 
@@ -40,8 +38,7 @@ export function ratePerBreak(
 export const emptyHistory = (): RateHistory => ({
   breakAndRuns: 0,
   chances: 0,
-  matches: 0,
-  recent: [],
+  matches: [],
   months: [],
 });
 
@@ -53,10 +50,11 @@ function addTo(total: Rate, {breakAndRuns, chances}: Rate) {
 
 export function countRate(history: RateHistory, rate: Rate, playedAt: number) {
   addTo(history, rate);
-  history.matches++;
-  if (history.recent.push(rate) > KEPT_MATCHES) {
-    history.recent.shift();
-  }
+  history.matches.push({
+    breakAndRuns: rate.breakAndRuns,
+    chances: rate.chances,
+    playedAt,
+  });
   const month = history.months[history.months.length - 1];
   if (month && playedAt < month.end) {
     addTo(month, rate);
@@ -67,30 +65,34 @@ export function countRate(history: RateHistory, rate: Rate, playedAt: number) {
 
 export const copyHistory = (history: RateHistory): RateHistory => ({
   ...history,
-  recent: [...history.recent],
+  matches: history.matches.slice(),
   months: history.months.map(month => ({...month})),
 });
 
 export const sumOfRates = (rates: readonly Rate[]) =>
   rates.reduce(addTo, {breakAndRuns: 0, chances: 0});
 
-export const recentRate = ({recent}: RateHistory) =>
-  sumOfRates(recent.slice(-RECENT_MATCHES));
+export const recentRate = ({matches}: RateHistory) =>
+  sumOfRates(matches.slice(-RECENT_MATCHES));
 
+const sampleOf = ({breakAndRuns, chances}: Rate) => ({
+  hits: breakAndRuns,
+  tries: chances,
+});
+
+/** `before` is null under Career. */
 export function breakAndRunChange(
   own: RateHistory,
   before: RateHistory | null,
 ) {
   if (before) {
-    const side = (history: RateHistory) => ({
-      matches: history.matches,
-      rate: percentOf(history),
-    });
-    return difference(side(own), side(before));
+    return compareRates(sampleOf(own), sampleOf(before), 1);
   }
-  const [latest, earlier] = halves(own.recent).map(rates => ({
-    matches: rates.length,
-    rate: percentOf(sumOfRates(rates)),
-  }));
-  return difference(latest!, earlier!);
+  const half = earlierHalfOf(own.matches.length);
+  return compareRates(
+    sampleOf(sumOfRates(own.matches.slice(half))),
+    sampleOf(sumOfRates(own.matches.slice(0, half))),
+    1,
+    own.matches[half]?.playedAt,
+  );
 }

@@ -29,3 +29,7 @@ export function countRackFigures(figures: RackFigures, {steps}: Timeline) {
   });
   return figures;
 }
+
+/** Until some other finish is noted beside the player's own break-and-runs, none noted does not mean none played. */
+export const notesFinishes = ({me, opponent}: RackFigures['finishes']) =>
+  me.tableRun + me.goldenBreak > 0 || Object.values(opponent).some(Boolean);

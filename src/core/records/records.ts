@@ -8,6 +8,7 @@ import {timelineOf, type Timeline} from 'core/matches/timeline';
 import type {Tally} from 'core/paging/runningTally';
 import {biggerWin} from 'core/stats/overview';
 import {NO_RESULTS, withResult, type WinLoss} from 'core/stats/rates';
+import {countScore, NO_SCORES, type ScoreTotals} from 'core/stats/scoreTotals';
 import {monthOf, type Period} from 'core/time';
 import {
   copyHistory,
@@ -37,6 +38,7 @@ export interface InningTotals {
 
 export interface Records {
   results: WinLoss;
+  scores: ScoreTotals;
   perRack: RateHistory;
   perBreak: RateHistory;
   onBreakOf: BySide<Share>;
@@ -44,6 +46,7 @@ export interface Records {
   framePoints: FramePoints;
   /** The longest run of each month that has one. */
   monthlyRuns: (Period & {length: number})[];
+  /** The latest run of each of the longest lengths. */
   topRuns: Run[];
   mostInAMatch: Best | null;
   mostInARow: Best | null;
@@ -98,7 +101,12 @@ function countRuns({topRuns, runsByLength}: Records, match: Match) {
       if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
         const {breakAndRun} = row;
         const place = topRuns.filter(run => run.length > length).length;
-        topRuns.splice(place, 0, {length, rackIndex, breakAndRun, match});
+        topRuns.splice(place, Number(topRuns[place]?.length === length), {
+          length,
+          rackIndex,
+          breakAndRun,
+          match,
+        });
         topRuns.splice(TOP_RUNS);
       }
     }),
@@ -161,6 +169,7 @@ export const recordsTally = (
 ): Tally<Match, Records> => ({
   start: () => ({
     results: NO_RESULTS,
+    scores: {...NO_SCORES},
     perRack: emptyHistory(),
     perBreak: emptyHistory(),
     onBreakOf: {me: NO_SHARE, opponent: NO_SHARE},
@@ -185,6 +194,7 @@ export const recordsTally = (
       return;
     }
     records.results = withResult(records.results, match.result);
+    countScore(records.scores, match);
     records.biggestWin = biggerWin(records.biggestWin, match);
     records.byInning = inningTotals(match, records.byInning);
     const timeline = timelineOf(match);
@@ -198,6 +208,7 @@ export const recordsTally = (
   },
   copy: records => ({
     ...records,
+    scores: {...records.scores},
     perRack: copyHistory(records.perRack),
     perBreak: copyHistory(records.perBreak),
     rackFigures: cloneDeep(records.rackFigures),

@@ -1,50 +1,73 @@
 import type {Match} from 'core/matches/match';
-import {memoByReference} from 'core/memo';
-import {lastItems, type Page, type Paged} from 'core/paging';
-import {
-  addResults,
-  COMPARED_MATCHES,
-  NO_RESULTS,
-  played,
-  resultsOf,
-  winRate,
-  type WinLoss,
-} from './rates';
+import {countItems, splitAt, type Paged} from 'core/paging';
+import {percent, played, resultsIn} from './rates';
 
-const FEWEST_TO_COMPARE = 5;
+const FEWEST_TRIES = 10;
+const STANDARD_ERRORS = 2;
 
-const resultsOnPage = memoByReference((page: Page<Match>) => resultsOf(page));
-
-const resultsIn = (pages: Paged<Match>) =>
-  pages.map(resultsOnPage).reduce(addResults, NO_RESULTS);
-
-export const halves = <Item>(last: readonly Item[]) =>
-  [
-    last.slice(-COMPARED_MATCHES),
-    last.slice(-2 * COMPARED_MATCHES, -COMPARED_MATCHES),
-  ] as const;
-
-interface Side {
-  matches: number;
-  rate: number | null;
+/** Wins out of matches, or break-and-runs out of breaks. */
+export interface Sample {
+  hits: number;
+  tries: number;
 }
 
-/** The difference of the rates as shown; null while either side is too small. */
-export const difference = (own: Side, before: Side) =>
-  Math.min(own.matches, before.matches) < FEWEST_TO_COMPARE ||
-  own.rate === null ||
-  before.rate === null
-    ? null
-    : Math.round((own.rate - before.rate) * 10) / 10;
+export interface RateChange {
+  verdict: 'up' | 'down' | 'steady' | 'tooEarly';
+  /** In percent, as shown; null with nothing to count. */
+  rate: number | null;
+  earlierRate: number | null;
+  /** The distance between them. */
+  amount: number;
+  /** Where the later half of a career begins. */
+  since: number | null;
+}
+
+/** Two samples of one steady player differ by this much about one time in twenty. */
+function isBeyondChance(own: Sample, earlier: Sample) {
+  const pooled = (own.hits + earlier.hits) / (own.tries + earlier.tries);
+  const error = Math.sqrt(
+    pooled * (1 - pooled) * (1 / own.tries + 1 / earlier.tries),
+  );
+  const gap = Math.abs(own.hits / own.tries - earlier.hits / earlier.tries);
+  return gap >= STANDARD_ERRORS * error;
+}
+
+export function compareRates(
+  own: Sample,
+  earlier: Sample,
+  decimals: number,
+  since: number | null = null,
+): RateChange {
+  const rate = percent(own.hits, own.tries, decimals);
+  const earlierRate = percent(earlier.hits, earlier.tries, decimals);
+  const gain = Math.round(((rate ?? 0) - (earlierRate ?? 0)) * 10) / 10;
+  const change = {rate, earlierRate, amount: Math.abs(gain), since};
+  if (Math.min(own.tries, earlier.tries) < FEWEST_TRIES) {
+    return {...change, verdict: 'tooEarly'};
+  }
+  return gain !== 0 && isBeyondChance(own, earlier)
+    ? {...change, verdict: gain > 0 ? 'up' : 'down'}
+    : {...change, verdict: 'steady'};
+}
+
+/** A career's earlier half has the match that is left over. */
+export const earlierHalfOf = (count: number) => Math.ceil(count / 2);
+
+function winsIn(pages: Paged<Match>): Sample {
+  const results = resultsIn(pages);
+  return {hits: results.wins, tries: played(results)};
+}
 
 /** `before` is null under Career. */
 export function winRateChange(own: Paged<Match>, before: Paged<Match> | null) {
-  const side = (results: WinLoss) => ({
-    matches: played(results),
-    rate: winRate(results),
-  });
-  const [latest, earlier] = halves(lastItems(own, 2 * COMPARED_MATCHES));
-  return before
-    ? difference(side(resultsIn(own)), side(resultsIn(before)))
-    : difference(side(resultsOf(latest)), side(resultsOf(earlier)));
+  if (before) {
+    return compareRates(winsIn(own), winsIn(before), 0);
+  }
+  const [earlier, later] = splitAt(own, earlierHalfOf(countItems(own)));
+  return compareRates(
+    winsIn(later),
+    winsIn(earlier),
+    0,
+    later[0]?.[0]?.playedAt,
+  );
 }

@@ -1,6 +1,5 @@
-import {RULES, type Discipline} from 'core/matches/disciplines';
+import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
-import {racksPlayed} from 'core/matches/timeline';
 import type {Tally} from 'core/paging/runningTally';
 import {weekOf, type Period} from 'core/time';
 import {
@@ -10,6 +9,7 @@ import {
   withResult,
   type WinLoss,
 } from './rates';
+import {countScore, NO_SCORES, type ScoreTotals} from './scoreTotals';
 
 export type ResultsByDiscipline = Partial<Record<Discipline, WinLoss>>;
 
@@ -24,20 +24,10 @@ export interface HeadToHead extends WinLoss {
 }
 
 /** Every figure on Home, counted in play order. */
-export interface Overview {
+export interface Overview extends ScoreTotals {
   byDiscipline: ResultsByDiscipline;
   streak: {result: Result; length: number; since: number} | null;
   longestWinStreak: number;
-  totalRacks: number;
-  /** In matches scored in racks, without forfeits. */
-  racksWon: number;
-  racksLost: number;
-  /** The same three in snooker. */
-  totalFrames: number;
-  framesWon: number;
-  framesLost: number;
-  /** Races in which both players stood one rack or frame from their target. */
-  deciders: WinLoss;
   soloEntries: number;
   breakAndRuns: number;
   bestRun: {length: number; match: Match} | null;
@@ -75,35 +65,6 @@ function countStreak(overview: Overview, {result, playedAt}: Match) {
   const length = ++overview.streak.length;
   if (result === 'win' && length > overview.longestWinStreak) {
     overview.longestWinStreak = length;
-  }
-}
-
-function isDecider({raceTo, handicap, myScore, oppScore}: Match) {
-  const bothTargets = handicap
-    ? handicap.myTarget + handicap.oppTarget
-    : 2 * (raceTo ?? 0);
-  return bothTargets > 2 && myScore + oppScore === bothTargets - 1;
-}
-
-function countScore(overview: Overview, match: Match) {
-  const {scoreUnit} = RULES[match.discipline];
-  if (match.inPoints) {
-    overview.totalRacks += racksPlayed(match) ?? 0;
-    return;
-  }
-  const won = match.forfeit ? 0 : match.myScore;
-  const lost = match.forfeit ? 0 : match.oppScore;
-  if (scoreUnit === 'racks') {
-    overview.totalRacks += match.myScore + match.oppScore;
-    overview.racksWon += won;
-    overview.racksLost += lost;
-  } else if (scoreUnit === 'frames') {
-    overview.totalFrames += match.myScore + match.oppScore;
-    overview.framesWon += won;
-    overview.framesLost += lost;
-  }
-  if (scoreUnit !== 'points' && isDecider(match)) {
-    overview.deciders = withResult(overview.deciders, match.result);
   }
 }
 
@@ -152,13 +113,7 @@ export const overviewTally: Tally<Match, Overview> = {
     byDiscipline: {},
     streak: null,
     longestWinStreak: 0,
-    totalRacks: 0,
-    racksWon: 0,
-    racksLost: 0,
-    totalFrames: 0,
-    framesWon: 0,
-    framesLost: 0,
-    deciders: NO_RESULTS,
+    ...NO_SCORES,
     soloEntries: 0,
     breakAndRuns: 0,
     bestRun: null,

@@ -1,12 +1,11 @@
 import type {Result} from 'core/matches/match';
+import {memoByReference} from 'core/memo';
+import type {Paged} from 'core/paging';
 
 export interface WinLoss {
   wins: number;
   losses: number;
 }
-
-/** Under Career, a rate over this many of the last matches is set against as many before. */
-export const COMPARED_MATCHES = 20;
 
 export const NO_RESULTS: WinLoss = {wins: 0, losses: 0};
 
@@ -27,6 +26,11 @@ export function resultsOf(matches: readonly {result: Result}[]): WinLoss {
   }
   return {wins, losses: matches.length - wins};
 }
+
+const resultsOnPage = memoByReference(resultsOf);
+
+export const resultsIn = (pages: Paged<{result: Result}>) =>
+  pages.map(resultsOnPage).reduce(addResults, NO_RESULTS);
 
 /** Null when there is nothing to divide by: an unrecorded rate is not 0. */
 export function ratio(part: number, whole: number, decimals: number) {

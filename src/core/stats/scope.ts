@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import moment from 'moment';
 import * as v from 'valibot';
 import {checkDate} from 'core/input/checks';
@@ -5,7 +6,7 @@ import type {Problem} from 'core/input/problems';
 import type {Match} from 'core/matches/match';
 import {memoByReference} from 'core/memo';
 import type {Page, Paged} from 'core/paging';
-import type {Period} from 'core/time';
+import {yearOf, type Period} from 'core/time';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 const RECENT_MONTHS = 3;
@@ -43,34 +44,48 @@ const between = (first: moment.Moment, last: moment.Moment): Period => ({
   end: last.clone().endOf('day').valueOf() + 1,
 });
 
-const yearOf = (year: number) =>
-  between(moment([year, 0, 1]), moment([year, 11, 31]));
+const calendarYear = (year: number) => yearOf(new Date(year, 6).getTime());
 
-/** A period's local days, and the year or the equally many days before it. */
+/** The saved season that ended last before this one began. */
+export const seasonBefore = (season: Season, seasons: readonly Season[]) =>
+  maxBy(
+    seasons.filter(other => other.to < season.from),
+    other => other.to,
+  ) ?? null;
+
+/** A period's local days, and those that it is compared with. */
 export function stretchesOf(
   period: PeriodChoice,
   today: string,
+  seasons: readonly Season[],
 ): {own: Period; before: Period | null} {
   if (period === 'career') {
     return {own: ALL_TIME, before: null};
   }
   if (typeof period === 'number') {
-    return {own: yearOf(period), before: yearOf(period - 1)};
+    return {own: calendarYear(period), before: calendarYear(period - 1)};
   }
   // At noon, since some zones skip midnight when their clocks change.
   const noon = (text: string) => moment(text, DAY_FORMAT).hour(12);
-  const last = noon(period === 'recent' ? today : period.to);
-  const first =
-    period === 'recent'
-      ? noon(today).subtract(RECENT_MONTHS, 'months').add(1, 'day')
-      : noon(period.from);
-  const days = Math.round(last.diff(first, 'days', true)) + 1;
+  if (period === 'recent') {
+    const monthsAgo = (months: number) =>
+      noon(today).subtract(months, 'months');
+    const ending = (months: number) =>
+      between(
+        monthsAgo(months + RECENT_MONTHS).add(1, 'day'),
+        monthsAgo(months),
+      );
+    return {own: ending(0), before: ending(RECENT_MONTHS)};
+  }
+  const daysOf = ({from, to}: Season, yearsAgo = 0) =>
+    between(
+      noon(from).subtract(yearsAgo, 'year'),
+      noon(to).subtract(yearsAgo, 'year'),
+    );
+  const previous = seasonBefore(period, seasons);
   return {
-    own: between(first, last),
-    before: between(
-      first.clone().subtract(days, 'days'),
-      first.clone().subtract(1, 'day'),
-    ),
+    own: daysOf(period),
+    before: previous ? daysOf(previous) : daysOf(period, 1),
   };
 }
 

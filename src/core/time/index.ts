@@ -32,6 +32,14 @@ export function monthOf(instant: number): Period {
   return {start: startOf(date.getMonth()), end: startOf(date.getMonth() + 1)};
 }
 
+export function yearOf(instant: number): Period {
+  const year = new Date(instant).getFullYear();
+  return {
+    start: new Date(year, 0, 1).getTime(),
+    end: new Date(year + 1, 0, 1).getTime(),
+  };
+}
+
 /** The same time of day, whatever the clocks did in between. */
 export const addDays = (instant: number, days: number) =>
   moment(instant).add(days, 'days').valueOf();

@@ -1,16 +1,20 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Discipline} from 'core/matches/disciplines';
 import {memoByReference} from 'core/memo';
+import {findLast} from 'core/paging';
 import {runningTally} from 'core/paging/runningTally';
+import {savedSeasons} from 'core/preferences';
 import {breakAndRunChange} from 'core/records/breakAndRunRate';
 import {headlineOf, recordsTally} from 'core/records/records';
 import {rankRivals} from 'core/stats/standings';
 import {winRateChange} from 'core/stats/change';
 import {overviewTally} from 'core/stats/overview';
+import {NO_RESULTS} from 'core/stats/rates';
 import {
   CAREER,
   createSelection,
   dayOf,
+  seasonBefore,
   stretchesOf,
   type Scope,
 } from 'core/stats/scope';
@@ -44,6 +48,21 @@ const selectToday = createSelector(
   dayOf,
 );
 
+export const selectSeasons = createSelector(
+  [
+    (state: RootState) => state.preferences.season,
+    (state: RootState) => state.preferences.otherSeasons,
+  ],
+  (season, otherSeasons) => savedSeasons({season, otherSeasons}),
+);
+
+export function selectComparedSeason(state: RootState) {
+  const {period} = selectScope(state);
+  return typeof period === 'object'
+    ? seasonBefore(period, selectSeasons(state))
+    : null;
+}
+
 type FromState<Value> = (state: RootState, scope: Scope) => Value;
 
 const countersOf = (countsSolo: FromState<boolean>) =>
@@ -52,10 +71,11 @@ const countersOf = (countsSolo: FromState<boolean>) =>
       (_state: RootState, scope: Scope) => scope,
       countsSolo,
       selectToday,
+      selectSeasons,
       selectTimeZone,
     ],
-    ({period, leagueOnly}, withSolo, today, timeZone) => {
-      const {own, before} = stretchesOf(period, today);
+    ({period, leagueOnly}, withSolo, today, seasons, timeZone) => {
+      const {own, before} = stretchesOf(period, today, seasons);
       const over = ({start, end}: Period) =>
         countersFor(start, end, leagueOnly, withSolo, timeZone);
       return {own: over(own), before: before && over(before)};
@@ -79,6 +99,9 @@ const selectMatchesBefore = (state: RootState, scope: Scope) =>
 export const selectOverview = (state: RootState, scope: Scope) =>
   selectCounters(state, scope).own.overview(selectCountedMatches(state, scope));
 
+export const selectHeadToHead = (state: RootState, rivalId: string) =>
+  selectOverview(state, CAREER).rivals.get(rivalId) ?? NO_RESULTS;
+
 export const selectRecords = (
   state: RootState,
   scope: Scope,
@@ -98,6 +121,8 @@ export const selectWinRateChange = createSelector(
   winRateChange,
 );
 
+const rememberedChange = weakMapMemoize(breakAndRunChange);
+
 export function selectBreakAndRunChange(
   state: RootState,
   scope: Scope,
@@ -108,7 +133,7 @@ export function selectBreakAndRunChange(
   const earlier = before?.records(discipline)(
     before.select(selectMatches(state)),
   );
-  return breakAndRunChange(
+  return rememberedChange(
     own[headlineOf(own)],
     earlier?.[headlineOf(own)] ?? null,
   );
@@ -120,3 +145,23 @@ export const selectStandings = createSelector(
   [selectOpponents, (state: RootState) => selectOverview(state, CAREER)],
   (opponents, overview) => rankRivals(opponents, overview.rivals),
 );
+
+/** Why a scope has no match of a discipline: the narrowest choice that hides one. */
+export function selectWhyEmpty(
+  state: RootState,
+  scope: Scope,
+  discipline: Discipline,
+) {
+  const holdsOne = (wider: Scope) =>
+    findLast(
+      selectListedMatches(state, wider),
+      match => match.discipline === discipline,
+    );
+  if (holdsOne(scope)) {
+    return 'solo';
+  }
+  if (!holdsOne(CAREER)) {
+    return 'unplayed';
+  }
+  return scope.leagueOnly ? 'league' : 'period';
+}

@@ -1,11 +1,8 @@
 import {useState} from 'react';
-import {
-  knownVenues,
-  rivalsByRecency,
-  searchRivals,
-  suggestVenues,
-} from 'core/entry/habits';
+import {rivalsByRecency} from 'core/entry/habits';
+import {knownVenues, suggestVenues} from 'core/entry/venues';
 import {lastItems} from 'core/paging';
+import {searchRivals} from 'core/rivals/search';
 import {opponentIn, rivalOf, type EventEntry} from 'core/schedule/event';
 import {
   selectEvents,

@@ -1,10 +1,8 @@
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
 import {nextEvent, rivalOf} from 'core/schedule/event';
-import {NO_RESULTS} from 'core/stats/rates';
-import {CAREER} from 'core/stats/scope';
 import {selectEvents, selectOpponents} from 'data/career/selectors';
-import {selectOverview} from 'data/figures/selectors';
+import {selectHeadToHead} from 'data/figures/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
 import {t} from 'i18n';
 import {eventDetails, joinParts, recordText} from 'i18n/describeMatch';
@@ -17,11 +15,7 @@ export function NextMatch() {
   const opponents = useAppSelector(selectOpponents);
   const rival = event && rivalOf(event, opponents);
   const record = useAppSelector(
-    state =>
-      rival &&
-      recordText(
-        selectOverview(state, CAREER).rivals.get(rival.id) ?? NO_RESULTS,
-      ),
+    state => rival && recordText(selectHeadToHead(state, rival.id)),
   );
   if (!event) {
     return null;

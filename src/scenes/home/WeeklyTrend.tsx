@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {Card} from 'components/Card';
 import {LineChart} from 'components/Chart/LineChart';
-import {Message} from 'components/Message';
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import type {Paged} from 'core/paging';
@@ -14,6 +13,7 @@ import {t} from 'i18n';
 import {formatShortDate} from 'i18n/dates';
 import {winRateText, wonLostText} from 'i18n/describeMatch';
 import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
+import {NothingInScope} from 'scenes/shared/FigureScope';
 
 interface Props {
   weeks: readonly Week[];
@@ -29,7 +29,7 @@ export function WeeklyTrend({weeks, matches}: Props) {
       title={t('home.weekly')}
       aside={<DisciplineFilter chosen={discipline} onChoose={setDiscipline} />}>
       {plotted.length === 0 ? (
-        <Message tone="info" text={t('home.noWeeks')} />
+        <NothingInScope discipline={discipline} />
       ) : (
         <LineChart
           // Another selection starts again at its latest weeks.

@@ -43,7 +43,7 @@ export function SoloSwitch({overview, countsSolo, onToggleSolo}: HomeView) {
 
 /** Home's one focal point: the rate, and which way it is going. */
 export function WinRateCard(home: HomeView) {
-  const {overview, overall, change, scope, recentForm} = home;
+  const {overview, overall, change, recentForm} = home;
   const {racksWon, racksLost, framesWon, framesLost, deciders} = overview;
   const rate = winRateText(overall);
   const wonLost = played(overall) > 0 && t('home.wonLost', {...overall});
@@ -83,21 +83,11 @@ export function WinRateCard(home: HomeView) {
       </View>
       {wonLost && (
         <>
-          <View style={layout.spread}>
-            {change === null ? (
-              <Text face="label" color="muted" style={layout.shrink}>
-                {t(
-                  scope.period === 'career' ? 'scope.tooEarly' : 'scope.tooFew',
-                )}
-              </Text>
-            ) : (
-              <Change amount={change} period={scope.period} />
-            )}
-            <Text aria-hidden face="gridLabel" color="muted">
-              {t('home.newestFirst')}
-            </Text>
-          </View>
+          <Change change={change} />
           <RecentForm results={recentForm} />
+          <Text aria-hidden face="gridLabel" color="muted">
+            {t('home.newestFirst')}
+          </Text>
         </>
       )}
       {home.hasSolo && <SoloSwitch {...home} />}

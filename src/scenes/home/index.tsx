@@ -7,6 +7,7 @@ import {t} from 'i18n';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
 import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {BackupReminder} from './BackupReminder';
+import {Breakdown} from './Breakdown';
 import {Drafts} from './Drafts';
 import {Footer} from './Footer';
 import {NextMatch} from './NextMatch';
@@ -45,8 +46,9 @@ export function HomeScene() {
         <BackupReminder />
         {hasResults ? (
           <>
-            <WeeklyTrend weeks={overview.weeks} matches={home.matches} />
             <RecordsCard overview={overview} />
+            <Breakdown {...home} />
+            <WeeklyTrend weeks={overview.weeks} matches={home.matches} />
             <DisciplineRates results={overview.byDiscipline} />
           </>
         ) : isEmpty ? (

@@ -19,7 +19,7 @@ import {
   rowsWord,
 } from 'i18n/describeRacks';
 import {ControlFigures} from 'scenes/shared/ControlFigures';
-import {PointsAFrame} from 'scenes/shared/FrameFigures';
+import {PointsAFrame} from 'scenes/shared/PointsAFrame';
 import {BreakCard, FinishingCard} from 'scenes/shared/RackCards';
 import {layout} from 'theme/layout';
 

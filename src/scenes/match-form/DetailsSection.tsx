@@ -5,7 +5,7 @@ import {Field} from 'components/Field';
 import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {knownVenues, suggestVenues} from 'core/entry/habits';
+import {knownVenues, suggestVenues} from 'core/entry/venues';
 import {MATCH_LIMITS} from 'core/matches/match';
 import {addDays, isInFuture, isSameDay, onDayOf} from 'core/time';
 import {useNow} from 'data/hooks';

@@ -4,7 +4,7 @@ import {Chip} from 'components/Chip';
 import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {rivalsByRecency} from 'core/entry/habits';
+import {likelyRivals, rivalsByRecency} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/opponentChoice';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {findById} from 'core/paging';
@@ -22,9 +22,8 @@ import {
 } from 'scenes/match-draft/useDraft';
 import {layout} from 'theme/layout';
 import {OpponentSheet} from './OpponentSheet';
+import {Scouting} from './Scouting';
 import {styles} from './styles';
-
-const RECENT_RIVALS = 5;
 
 export function OpponentSection() {
   const {act, memory} = useOpenDraft();
@@ -44,7 +43,10 @@ export function OpponentSection() {
     title && !rivalOf({title}, opponents) ? opponentIn(title) : '';
   const [mode, setMode] = useState<'chips' | 'naming' | 'searching'>('chips');
 
-  const recent = rivals.slice(0, RECENT_RIVALS);
+  const recent = useMemo(
+    () => likelyRivals(rivals, memory.habits),
+    [rivals, memory.habits],
+  );
   const newName =
     opponent?.kind === 'rival' && opponent.id === null ? opponent.name : null;
   const isNaming = mode === 'naming' || (newName !== null && Boolean(problem));
@@ -64,7 +66,9 @@ export function OpponentSection() {
   };
 
   return (
-    <Section title={t('form.opponent')}>
+    <Section
+      title={t('form.opponent')}
+      note={rival && <Scouting rival={rival} />}>
       <Message tone="info" text={title && t('schedule.resultOf', {title})} />
       {offeredName !== '' && opponent === null && (
         <Chip

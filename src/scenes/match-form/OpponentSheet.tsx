@@ -4,7 +4,7 @@ import {Input, NAME_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Row} from 'components/Row';
 import {Sheet} from 'components/Sheet';
-import {searchRivals} from 'core/entry/habits';
+import {searchRivals} from 'core/rivals/search';
 import {rivalChoice, type OpponentChoice} from 'core/entry/opponentChoice';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {cleanLine} from 'core/input/text';

@@ -3,7 +3,7 @@ import {Chip} from 'components/Chip';
 import {Text} from 'components/Text';
 import {RESULTS} from 'core/matches/match';
 import {t} from 'i18n';
-import {joinParts} from 'i18n/describeMatch';
+import {tallyText} from 'i18n/describeMatch';
 import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
 import {ScopeChips} from 'scenes/shared/ScopeChips';
 import {layout} from 'theme/layout';
@@ -33,14 +33,7 @@ export function Filters({filter, onFilter, found, results}: MatchesView) {
           />
         ))}
       </View>
-      {found.length > 0 && (
-        <Text face="label">
-          {joinParts(
-            t('matches.count', {count: found.length}),
-            t('home.wonLost', {...results}),
-          )}
-        </Text>
-      )}
+      {found.length > 0 && <Text face="label">{tallyText(results)}</Text>}
     </View>
   );
 }

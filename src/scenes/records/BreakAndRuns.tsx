@@ -51,12 +51,9 @@ export const Finishing = (view: RecordsView) => (
 );
 
 export function BreakAndRunFigures(view: RecordsView) {
-  const {records, rules, whereOf, opener} = view;
+  const {records, rules} = view;
   const {isPerBreak, history, amountText} = headline(view);
-  const recent = recentRate(history);
-  const change = view.change !== null && (
-    <Change amount={view.change} period={view.scope.period} />
-  );
+  const change = <Change isCentered change={view.change} />;
   const isTotalHero = !isPerBreak && !rules.hasLongRuns;
   const total = (
     <Figure
@@ -79,35 +76,20 @@ export function BreakAndRunFigures(view: RecordsView) {
           detail={amountText(history)}
           aside={change}
           note={t('records.knownMatches', {
-            known: history.matches,
+            known: history.matches.length,
             count: played(records.results),
           })}
         />
       )}
       {isTotalHero && total}
-      <View style={layout.wrap}>
-        {rules.hasLongRuns && total}
-        <Figure
-          label={t('records.recent')}
-          value={rateText(recent)}
-          detail={amountText(recent)}
-        />
-        {(['mostInAMatch', 'mostInARow'] as const).map(kind => (
-          <Figure
-            key={kind}
-            label={t(`records.${kind}`)}
-            value={records[kind]?.count}
-            detail={records[kind] && whereOf(records[kind].match)}
-            onPress={opener(records[kind]?.match)}
-          />
-        ))}
-      </View>
+      {rules.hasLongRuns && <View style={layout.wrap}>{total}</View>}
     </>
   );
 }
 
 export function BreakAndRunTrend(view: RecordsView) {
   const {history, amountText} = headline(view);
+  const recent = recentRate(history);
   return (
     <Card title={t('records.byMonth')}>
       <LineChart
@@ -119,6 +101,12 @@ export function BreakAndRunTrend(view: RecordsView) {
           `${formatMonth(month.start)} ${rateText(month)} (${amountText(month)})`
         }
         suffix="%"
+      />
+      <Figure
+        variant="ruled"
+        label={t('records.recent')}
+        value={rateText(recent)}
+        detail={amountText(recent)}
       />
     </Card>
   );

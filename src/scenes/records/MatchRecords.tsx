@@ -1,67 +1,78 @@
 import {View} from 'react-native';
+import {Card} from 'components/Card';
 import {Figure} from 'components/Figure';
+import type {Match} from 'core/matches/match';
 import {sequenceOf} from 'core/matches/sequence';
 import {t} from 'i18n';
 import {marginText, scoreText, winRateText} from 'i18n/describeMatch';
 import {rowsWord} from 'i18n/describeRacks';
-import {ControlFigures} from 'scenes/shared/ControlFigures';
-import {FramesWon, PointsAFrame} from 'scenes/shared/FrameFigures';
+import {PointsAFrame} from 'scenes/shared/PointsAFrame';
+import {ScoreFigures} from 'scenes/shared/ScoreFigures';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
-/** What results and rack winners show; the first two need no racks. */
-export function MatchRecords({
-  records,
-  overview,
-  discipline,
-  rules,
-  whereOf,
-  opener,
-}: RecordsView) {
-  const {biggestWin, mostRacksInARow, biggestComeback, results} = records;
-  const comeback = biggestComeback?.match;
+export const Results = ({records}: RecordsView) => (
+  <View style={layout.wrap}>
+    <Figure
+      label={t('home.winRate')}
+      value={winRateText(records.results)}
+      detail={t('home.wonLost', {...records.results})}
+    />
+    <ScoreFigures totals={records.scores} />
+    <PointsAFrame {...records.framePoints} />
+  </View>
+);
+
+/** Each opens its match. One that has not been set has no line. */
+export function Bests({records, rules, whereOf, opener}: RecordsView) {
+  const {biggestWin, mostInAMatch, mostInARow, mostRacksInARow} = records;
+  const comeback = records.biggestComeback?.match;
   const from = comeback && sequenceOf(comeback).comebackFrom;
-  return (
-    <View style={layout.wrap}>
-      {rules.rowUnit === 'frame' && <FramesWon overview={overview} />}
-      <PointsAFrame {...records.framePoints} />
-      {mostRacksInARow && (
-        <Figure
-          label={t('records.mostRacksInARow', {rows: rowsWord(rules)})}
-          value={mostRacksInARow.count}
-          detail={whereOf(mostRacksInARow.match)}
-          onPress={opener(mostRacksInARow.match)}
-        />
-      )}
-      {from && (
-        <Figure
-          label={t('records.comeback')}
-          value={t('records.fromTo', {
-            from: scoreText(from),
-            to: scoreText(comeback),
-          })}
-          detail={whereOf(comeback)}
-          onPress={opener(comeback)}
-        />
-      )}
-      <Figure
-        label={t('home.winRate')}
-        value={winRateText(results)}
-        detail={t('home.wonLost', {...results})}
-      />
-      <Figure
-        label={t('home.biggestWin')}
-        value={biggestWin && marginText(biggestWin)}
-        detail={biggestWin && whereOf(biggestWin)}
-        onPress={opener(biggestWin)}
-      />
-      {(records.racks > 0 || records.byInning.innings > 0) && (
-        <ControlFigures
-          totals={records}
-          byInning={records.byInning}
-          discipline={discipline}
-        />
-      )}
-    </View>
+  const line = (
+    label: string,
+    value: string | number,
+    match: Match,
+    spokenLabel?: string,
+  ) => (
+    <Figure
+      key={label}
+      variant="ruled"
+      label={label}
+      spokenLabel={spokenLabel}
+      value={value}
+      detail={whereOf(match)}
+      onPress={opener(match)}
+    />
   );
+  const lines = [
+    mostInAMatch &&
+      line(
+        t('records.breakAndRunsInAMatch'),
+        mostInAMatch.count,
+        mostInAMatch.match,
+        `${t('records.mostInAMatch')}:`,
+      ),
+    mostInARow &&
+      line(
+        t('records.breakAndRunsInARow'),
+        mostInARow.count,
+        mostInARow.match,
+        `${t('records.mostInARow')}:`,
+      ),
+    mostRacksInARow &&
+      line(
+        t('records.mostRacksInARow', {rows: rowsWord(rules)}),
+        mostRacksInARow.count,
+        mostRacksInARow.match,
+      ),
+    from &&
+      line(
+        t('records.comeback'),
+        t('records.fromTo', {from: scoreText(from), to: scoreText(comeback)}),
+        comeback,
+      ),
+    biggestWin &&
+      line(t('home.biggestWin'), marginText(biggestWin), biggestWin),
+  ];
+  return lines.some(Boolean) && <Card title={t('records.bests')}>{lines}</Card>;
 }

@@ -82,7 +82,12 @@ export const TopRuns = ({records, rules}: RecordsView) => (
   <Card title={t(`records.${rules.runWord}Top`)} style={styles.card}>
     <View>
       {records.topRuns.map((run, place) => (
-        <RunRow key={place} isInCard run={run} />
+        <RunRow
+          key={place}
+          isInCard
+          run={run}
+          times={records.runsByLength[run.length]}
+        />
       ))}
     </View>
   </Card>

@@ -1,14 +1,16 @@
+import {Card} from 'components/Card';
 import {EmptyState} from 'components/EmptyState';
 import {Message} from 'components/Message';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {t} from 'i18n';
 import {disciplineName} from 'i18n/describeMatch';
+import {ControlFigures} from 'scenes/shared/ControlFigures';
 import {DisciplineChips} from 'scenes/shared/DisciplineChips';
 import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {BreakCard} from 'scenes/shared/RackCards';
 import {BreakAndRunFigures, BreakAndRunTrend, Finishing} from './BreakAndRuns';
-import {MatchRecords} from './MatchRecords';
+import {Bests, Results} from './MatchRecords';
 import {BreaksByMonth, HighestRun, RunLengths, TopRuns} from './Runs';
 import {useRecords, type RecordsView} from './useRecords';
 
@@ -22,12 +24,23 @@ function DisciplineRecords(view: RecordsView) {
     <>
       {hasRacks && rules.hasLongRuns && <HighestRun {...view} />}
       {showsBreakAndRuns && <BreakAndRunFigures {...view} />}
+      <Results {...view} />
       <BreakCard
         onBreakOf={records.onBreakOf}
         breakShots={records.rackFigures.breakShots}
       />
       {hasRacks && <Finishing {...view} />}
-      <MatchRecords {...view} />
+      <Bests {...view} />
+      {(hasRacks || records.byInning.innings > 0) && (
+        <Card title={t('records.control')}>
+          <ControlFigures
+            variant="ruled"
+            totals={records}
+            byInning={records.byInning}
+            discipline={discipline}
+          />
+        </Card>
+      )}
       {records.topRuns.length > 0 && (
         <>
           <TopRuns {...view} />
@@ -62,7 +75,11 @@ export function RecordsScene() {
           onChoose={view.onChoose}
         />
         <FigureScope />
-        {view.hasMatches ? <DisciplineRecords {...view} /> : <NothingInScope />}
+        {view.hasMatches ? (
+          <DisciplineRecords {...view} />
+        ) : (
+          <NothingInScope discipline={view.discipline} />
+        )}
         {!view.countsSolo && (
           <Message tone="info" text={t('records.soloLeftOut')} />
         )}

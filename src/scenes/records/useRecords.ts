@@ -3,6 +3,7 @@ import {DISCIPLINES, RULES} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {findLast} from 'core/paging';
 import {played} from 'core/stats/rates';
+import {CAREER} from 'core/stats/scope';
 import {
   selectBreakAndRunChange,
   selectCountedMatches,
@@ -25,7 +26,7 @@ export function useRecords() {
   const opponentLabel = useOpponentLabel();
   const scope = useAppSelector(selectScope);
   const matches = useAppSelector(state => selectCountedMatches(state, scope));
-  const overview = useAppSelector(state => selectOverview(state, scope));
+  const overview = useAppSelector(state => selectOverview(state, CAREER));
   // It opens on the game that the player last logged racks in.
   const [first] = useState(
     () =>
@@ -36,10 +37,9 @@ export function useRecords() {
   );
   const [chosen, setChosen] = useState(first);
   const disciplines = DISCIPLINES.filter(
-    own => overview.byDiscipline[own],
+    own => own === chosen || overview.byDiscipline[own],
   ).sort((one, other) => Number(other === first) - Number(one === first));
-  const discipline =
-    disciplines.find(own => own === chosen) ?? disciplines[0] ?? DISCIPLINES[0];
+  const discipline = chosen ?? disciplines[0] ?? DISCIPLINES[0];
   const records = useAppSelector(state =>
     selectRecords(state, scope, discipline),
   );
@@ -51,7 +51,6 @@ export function useRecords() {
     discipline,
     rules: RULES[discipline],
     records,
-    overview,
     scope,
     change: useAppSelector(state =>
       selectBreakAndRunChange(state, scope, discipline),

@@ -23,12 +23,13 @@ import {
 import {bestRunUnit} from 'i18n/describeRacks';
 import type {SceneProps} from 'navigation';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
-import {FramesWon, PointsAFrame} from 'scenes/shared/FrameFigures';
+import {PointsAFrame} from 'scenes/shared/PointsAFrame';
 import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {MatchRow} from 'scenes/shared/MatchRow';
 import {BreakCard, FinishingCard} from 'scenes/shared/RackCards';
 import {RecentForm} from 'scenes/shared/RecentForm';
 import {RecordActions} from 'scenes/shared/RecordActions';
+import {ScoreFigures} from 'scenes/shared/ScoreFigures';
 import {layout} from 'theme/layout';
 import {useRivalDetail} from './useRivalDetail';
 
@@ -76,7 +77,7 @@ export function RivalDetailScene(props: SceneProps<'RivalDetail'>) {
         {view.theirBestBreak > 0 && (
           <Figure label={t('snooker.theirBest')} value={view.theirBestBreak} />
         )}
-        <FramesWon overview={overview} />
+        <ScoreFigures totals={overview} />
         <PointsAFrame {...view.framePoints} />
       </View>
       <Card title={t('rivals.notes')}>

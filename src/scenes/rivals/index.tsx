@@ -9,8 +9,7 @@ import {Screen} from 'components/Screen';
 import {SearchBox} from 'components/SearchBox';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {hasWords} from 'core/entry/habits';
-import {searchWords} from 'core/input/text';
+import {searchRivals} from 'core/rivals/search';
 import type {Standing} from 'core/stats/standings';
 import {selectStandings} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
@@ -43,8 +42,10 @@ export function RivalsScene() {
   const standings = useAppSelector(selectStandings);
   const [query, setQuery] = useState('');
   const found = useMemo(() => {
-    const words = searchWords(query);
-    return standings.filter(({opponent}) => hasWords(opponent, words));
+    const byRival = new Map(standings.map(own => [own.opponent, own]));
+    return searchRivals([...byRival.keys()], query).map(rival =>
+      byRival.get(rival)!,
+    );
   }, [standings, query]);
 
   return (

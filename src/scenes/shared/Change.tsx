@@ -1,34 +1,47 @@
 import {View} from 'react-native';
 import {Text} from 'components/Text';
-import type {PeriodChoice} from 'core/stats/scope';
+import type {RateChange} from 'core/stats/change';
+import {selectComparedSeason, selectScope} from 'data/figures/selectors';
+import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {comparisonText} from 'i18n/describeScope';
 import {layout} from 'theme/layout';
 
-const COLORS = {up: 'green', down: 'redText', level: 'text'} as const;
+const COLORS = {
+  up: 'green',
+  down: 'redText',
+  steady: 'muted',
+  tooEarly: 'muted',
+} as const;
 
-/** In percentage points, against the period before. */
+/** A verdict, then both rates and what they cover. */
 export function Change({
-  amount,
-  period,
+  change,
+  isCentered,
 }: {
-  amount: number;
-  period: PeriodChoice;
+  change: RateChange;
+  isCentered?: boolean;
 }) {
-  const way = amount > 0 ? 'up' : amount < 0 ? 'down' : 'level';
-  const values = {amount: Math.abs(amount)};
-  const comparison = comparisonText(period);
+  const {period} = useAppSelector(selectScope);
+  const season = useAppSelector(selectComparedSeason);
+  const {verdict, amount} = change;
+  const comparison = comparisonText(change, period, season);
   return (
     <View
       accessible
       role="group"
       aria-label={t('scope.change', {
-        change: t(`scope.${way}`, values),
+        change: t(`scope.${verdict}`, {amount}),
         comparison,
-      })}
-      style={layout.shrink}>
-      <Text face="label" color={COLORS[way]}>
-        {t(`scope.${way}Mark`, values)} {comparison}
+      })}>
+      <Text
+        face="caption"
+        color="muted"
+        style={isCentered && layout.centeredText}>
+        <Text face="label" color={COLORS[verdict]}>
+          {t(`scope.${verdict}Mark`, {amount})}
+        </Text>{' '}
+        {comparison}
       </Text>
     </View>
   );

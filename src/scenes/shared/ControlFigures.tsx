@@ -17,10 +17,11 @@ interface Props {
   >;
   byInning: InningTotals;
   discipline: Discipline;
+  variant?: 'ruled';
 }
 
 /** Safeties, fouls and innings, for a match or a career. */
-export function ControlFigures({totals, byInning, discipline}: Props) {
+export function ControlFigures({totals, byInning, discipline, variant}: Props) {
   const rules = RULES[discipline];
   const isNoted = useAppSelector(
     state =>
@@ -32,6 +33,7 @@ export function ControlFigures({totals, byInning, discipline}: Props) {
   const isByInning = rules.rowUnit === 'inning';
   const perRow = (label: string, amount: number, rows: number) => (
     <Figure
+      variant={variant}
       label={label}
       value={ratio(amount, rows, 2)?.toFixed(2)}
       detail={rows > 0 ? amountInRows(amount, rows, rules) : null}
@@ -40,13 +42,14 @@ export function ControlFigures({totals, byInning, discipline}: Props) {
   const foulsPerRow = t('racks.foulsPer', {row: rowWord(rules)});
   // Rows need not be all the innings played, so only a count of innings divides.
   const fouls = !isNoted ? (
-    <Figure label={foulsPerRow} value={null} />
+    <Figure variant={variant} label={foulsPerRow} value={null} />
   ) : !isByInning ? (
     perRow(foulsPerRow, totals.fouls, totals.racks)
   ) : byInning.inningsWithRows > 0 ? (
     perRow(foulsPerRow, byInning.fouls, byInning.inningsWithRows)
   ) : (
     <Figure
+      variant={variant}
       label={t('racks.fouls')}
       value={totals.racks > 0 ? totals.fouls : null}
     />
@@ -57,6 +60,7 @@ export function ControlFigures({totals, byInning, discipline}: Props) {
         byInning.innings > 0 &&
         perRow(t('racks.pointsPerInning'), byInning.points, byInning.innings)}
       <Figure
+        variant={variant}
         label={t('racks.safetySuccess')}
         value={percentText(percent(made, attempted))}
         detail={attempted > 0 ? t('racks.madeOf', {made, attempted}) : null}

@@ -1,9 +1,11 @@
 import {View} from 'react-native';
 import {EmptyState} from 'components/EmptyState';
-import {selectScope} from 'data/figures/selectors';
+import type {Discipline} from 'core/matches/disciplines';
+import {selectScope, selectWhyEmpty} from 'data/figures/selectors';
 import {scopeChosen} from 'data/figures/slice';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
+import {disciplineName} from 'i18n/describeMatch';
 import {layout} from 'theme/layout';
 import {ScopeChips} from './ScopeChips';
 
@@ -21,12 +23,20 @@ export function FigureScope() {
   );
 }
 
-export function NothingInScope() {
-  const {leagueOnly} = useAppSelector(selectScope);
+/** Says why the scope has no matches, or none of one discipline. */
+export function NothingInScope({discipline}: {discipline?: Discipline | null}) {
+  const title = useAppSelector(state => {
+    const scope = selectScope(state);
+    return discipline
+      ? t(`scope.${selectWhyEmpty(state, scope, discipline)}Empty`, {
+          discipline: disciplineName(discipline),
+        })
+      : t(scope.leagueOnly ? 'scope.noLeagueMatches' : 'scope.noMatches');
+  });
   return (
     <EmptyState
       icon="calendar-blank-outline"
-      title={t(leagueOnly ? 'scope.noLeagueMatches' : 'scope.noMatches')}
+      title={title}
       message={t('scope.chooseAnother')}
     />
   );

@@ -2,7 +2,7 @@ import sum from 'lodash/sum';
 import {BREAK_SHOTS, type Finish} from 'core/matches/rows';
 import type {Sequence} from 'core/matches/sequence';
 import {bySide, type Side} from 'core/matches/sides';
-import type {RackFigures} from 'core/records/rackFigures';
+import {notesFinishes, type RackFigures} from 'core/records/rackFigures';
 import {percent} from 'core/stats/rates';
 import {t} from 'i18n';
 import {percentText} from 'i18n/describeMatch';
@@ -70,7 +70,11 @@ export const FinishingCard = ({finishes, kinds, own}: FinishingProps) => (
         title,
         figures: bySide(side => ({
           name: nameFor(side, title),
-          value: formatNumber(finishes[side][finish]),
+          value:
+            (side === 'me' && finish === 'breakAndRun') ||
+            notesFinishes(finishes)
+              ? formatNumber(finishes[side][finish])
+              : null,
           ...(side === 'me' && finish === 'breakAndRun' && own),
         })),
       };

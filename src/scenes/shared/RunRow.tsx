@@ -13,12 +13,21 @@ import {useAppNavigation} from 'navigation';
 import {layout} from 'theme/layout';
 import {useOpponentLabel} from './useOpponentLabel';
 
+interface Props {
+  run: Run;
+  /** How many runs of this length there are, of which it is the last. */
+  times?: number;
+  isInCard?: boolean;
+}
+
 /** One run or break, which opens its match. */
-export function RunRow({run, isInCard}: {run: Run; isInCard?: boolean}) {
+export function RunRow({run, times = 1, isInCard}: Props) {
   const navigation = useAppNavigation();
   const {length, match, rackIndex, breakAndRun} = run;
   const rules = rulesOf(match);
-  const opponent = t('match.against', {opponent: useOpponentLabel()(match)});
+  const against = t('match.against', {opponent: useOpponentLabel()(match)});
+  const opponent =
+    times > 1 ? t('records.timesAndLast', {times, opponent: against}) : against;
   const place = joinParts(
     formatDay(match.playedAt, useNow()),
     rowPlace(rules, rackIndex),

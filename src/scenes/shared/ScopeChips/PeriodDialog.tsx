@@ -3,8 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {DateTimeInput} from 'components/DateTimeInput';
 import {Dialog} from 'components/Dialog';
+import {IconButton} from 'components/IconButton';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
+import {seasonChoices} from 'core/preferences';
 import {
   checkSeason,
   dayOf,
@@ -15,11 +17,12 @@ import {
 } from 'core/stats/scope';
 import {addDays} from 'core/time';
 import {selectMatches} from 'data/career/selectors';
+import {selectSeasons} from 'data/figures/selectors';
 import {useAppDispatch, useAppSelector, useNow} from 'data/hooks';
 import {saveChoices} from 'data/preferences/thunks';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
-import {periodName} from 'i18n/describeScope';
+import {periodName, seasonDates} from 'i18n/describeScope';
 import {layout} from 'theme/layout';
 
 const USUAL_SEASON_DAYS = 180;
@@ -63,7 +66,7 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
   const dispatch = useAppDispatch();
   const now = useNow();
   const matches = useAppSelector(selectMatches);
-  const season = useAppSelector(state => state.preferences.season);
+  const seasons = useAppSelector(selectSeasons);
   const [typed, setTyped] = useState<Season | null>(null);
 
   const pick = (period: PeriodChoice) => {
@@ -72,17 +75,21 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
   };
   const onSetSeason = () => {
     if (typed && !checkSeason(typed)) {
-      dispatch(saveChoices({season: typed}));
+      dispatch(saveChoices(seasonChoices([typed, ...seasons])));
       pick(typed);
     }
   };
-  const periods: PeriodChoice[] = [
-    'career',
-    'recent',
-    ...yearsPlayed(matches),
-    ...(season ? [season] : []),
-  ];
+  const periods: PeriodChoice[] = ['career', 'recent', ...yearsPlayed(matches)];
 
+  const chipOf = (period: PeriodChoice) => (
+    <Chip
+      key={periodName(period)}
+      label={periodName(period)}
+      isSelected={periodName(period) === periodName(chosen)}
+      style={typeof period === 'number' ? styles.year : styles.named}
+      onPress={() => pick(period)}
+    />
+  );
   return (
     <Dialog
       title={t(typed ? 'scope.season' : 'scope.period')}
@@ -94,25 +101,33 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
         <SeasonFields season={typed} onChange={setTyped} />
       ) : (
         <View style={layout.wrap}>
-          {periods.map(period => (
-            <Chip
-              key={periodName(period)}
-              label={periodName(period)}
-              isSelected={periodName(period) === periodName(chosen)}
-              style={typeof period === 'number' ? styles.year : styles.named}
-              onPress={() => pick(period)}
-            />
+          {periods.map(chipOf)}
+          {seasons.map(season => (
+            <View key={periodName(season)} style={styles.season}>
+              {chipOf(season)}
+              <IconButton
+                label={t('scope.deleteSeason', seasonDates(season))}
+                icon="trash-can-outline"
+                color="muted"
+                onPress={() =>
+                  dispatch(
+                    saveChoices(
+                      seasonChoices(seasons.filter(other => other !== season)),
+                    ),
+                  )
+                }
+              />
+            </View>
           ))}
           <Chip
-            label={t(season ? 'scope.changeSeason' : 'scope.setSeason')}
+            label={t('scope.setSeason')}
+            icon="plus"
             style={styles.named}
             onPress={() =>
-              setTyped(
-                season ?? {
-                  from: dayOf(addDays(now, -USUAL_SEASON_DAYS)),
-                  to: dayOf(now),
-                },
-              )
+              setTyped({
+                from: dayOf(addDays(now, -USUAL_SEASON_DAYS)),
+                to: dayOf(now),
+              })
             }
           />
         </View>
@@ -123,5 +138,6 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
 
 const styles = StyleSheet.create({
   year: {minWidth: '22%'},
-  named: {minWidth: '45%'},
+  named: {minWidth: '45%', flexShrink: 1},
+  season: {flexDirection: 'row', width: '100%'},
 });

@@ -1,0 +1,16 @@
+import sortBy from 'lodash/sortBy';
+import {searchKey, searchWords} from 'core/input/text';
+import {memoByReference} from 'core/memo';
+import type {Opponent} from './opponent';
+
+const keyOf = memoByReference(({name}: Opponent) => searchKey(name));
+
+/** Those whose name holds every word, in their order, but with the very name first. */
+export function searchRivals(rivals: readonly Opponent[], query: string) {
+  const words = searchWords(query);
+  const whole = searchKey(query);
+  return sortBy(
+    rivals.filter(rival => words.every(word => keyOf(rival).includes(word))),
+    rival => keyOf(rival) !== whole,
+  );
+}
