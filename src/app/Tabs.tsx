@@ -6,6 +6,7 @@ import {
 import {useCallback, useState, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {TabBar} from 'components/TabBar';
+import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {HomeScene} from 'scenes/home';
 import {MatchesScene} from 'scenes/matches';
@@ -33,6 +34,8 @@ const BUTTONS = TABS.map(({name, icon}) => ({
 function TabNavigator({children}: {children: ReactNode}) {
   const {state, descriptors, navigation, NavigationContent} =
     useNavigationBuilder(TabRouter, {children});
+  // Searches and filters go with the data.
+  const wipes = useAppSelector(({device}) => device.wipes);
   // By visited tab: how often it was tapped while open.
   const [visited, setVisited] = useState<Record<string, number>>({});
   const openName = state.routes[state.index]?.name ?? '';
@@ -53,7 +56,7 @@ function TabNavigator({children}: {children: ReactNode}) {
   );
   return (
     <NavigationContent>
-      <View style={layout.fill}>
+      <View key={wipes} style={layout.fill}>
         {state.routes.map(
           ({key, name}) =>
             name in visited && (

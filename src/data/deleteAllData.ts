@@ -10,12 +10,17 @@ export type Remains = 'copies' | 'reminders';
 /** Keeps only the entitlement. It can be run again until nothing remains. */
 export const deleteAllData =
   (): AppThunk<Promise<Remains[]>> =>
-  async (dispatch, getState, {files, storage, sweep}) => {
-    const [arePagesGone, removals] = await Promise.all([
+  async (dispatch, getState, {files, storage, sweep, nextFailure}) => {
+    const deletion = Promise.all([
       dispatch(commit(everythingDeleted())).then(sweep),
       Promise.allSettled([files.clearCopies(), discardSetAside(storage)]),
       dispatch(reconcileReminders()),
     ]);
+    const outcome = await Promise.race([deletion, nextFailure()]);
+    if (!outcome) {
+      return ['copies'];
+    }
+    const [arePagesGone, removals] = outcome;
     const remains: Record<Remains, boolean> = {
       copies:
         !arePagesGone || removals.some(({status}) => status === 'rejected'),

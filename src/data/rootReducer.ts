@@ -30,7 +30,7 @@ export function rootReducer(
     return state;
   }
   const follow = (draft: Draft) =>
-    followCareer(draft, before.career, state.career);
+    followCareer(draft, before.career, state.career, state.device.now);
   return {
     ...state,
     drafts: state.drafts.flatMap(draft => follow(draft) ?? []),

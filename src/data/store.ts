@@ -9,6 +9,7 @@ import {FORMAT_VERSION} from 'core/career/migrations';
 import type {Services} from 'services';
 import {readClock, writeSettled} from './device/slice';
 import {rootReducer, type RootState} from './rootReducer';
+import {followingReminders} from './schedule/followingReminders';
 import type {Loaded} from './storage/load';
 import {PERSISTED_KEYS, toLists, type Persisted} from './storage/persisted';
 import {WriteQueue} from './storage/writeQueue';
@@ -22,6 +23,8 @@ export interface ThunkTools extends Services {
   tryToWrite(change: UnknownAction): Promise<boolean>;
   /** Says whether every page that is no longer used has left the disk. */
   sweep(): Promise<boolean>;
+  /** Resolves when storage next fails or stalls. The write itself is tried again. */
+  nextFailure(): Promise<void>;
 }
 
 export type {RootState};
@@ -46,12 +49,18 @@ export async function createStore(
 ) {
   let start = () => {};
   const verified = new Promise<void>(resolve => (start = resolve));
+  let onFailure = () => {};
   const queue = new WriteQueue(
     services.storage,
     loaded,
     toLists(state),
     verified,
-    hasFailed => store.dispatch(writeSettled({hasFailed})),
+    hasFailed => {
+      store.dispatch(writeSettled({hasFailed}));
+      if (hasFailed) {
+        onFailure();
+      }
+    },
   );
   // Immer would otherwise walk the whole history to freeze it, during launch.
   Object.freeze(state.career);
@@ -90,6 +99,7 @@ export async function createStore(
     tryToWrite: change =>
       queue.tryToWrite(toLists(reduceWithoutPersistence(change))),
     sweep: () => queue.sweep(),
+    nextFailure: () => new Promise(resolve => (onFailure = resolve)),
     async stored() {
       // This only hands the state over; the queue knows when it is safe.
       await persistor.flush();
@@ -104,7 +114,7 @@ export async function createStore(
         // Both checks would walk the whole history at every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(followingReminders),
     devTools: false,
   });
   let onRehydrated = () => {};

@@ -1,21 +1,18 @@
 import {
   BACKUP_LIMITS,
-  type BackedUp,
   type FileFault,
   type RecordFault,
   type RecordPlace,
 } from 'core/backup/format';
 import type {Merge} from 'core/backup/merge';
 import type {Reading} from 'core/backup/readRecords';
-import {CAREER_LISTS, type CareerList, type RecordOf} from 'core/career/lists';
+import type {Difference} from 'core/backup/settle';
+import {CAREER_LISTS, type CareerList} from 'core/career/lists';
 import {t} from '.';
-import {formatDate} from './dates';
-import {resultText} from './describeMatch';
 import {describeProblem} from './describeProblem';
 import {formatNumber} from './numbers';
 
 const LONGEST_QUOTE = 40;
-const MOST_NAMED = 5;
 
 const KNOWN_FORMS = [
   'present',
@@ -102,38 +99,31 @@ export const recordCounts = (countOf: (list: CareerList) => number) =>
     .map(list => t(`backup.${list}`, {count: countOf(list)}))
     .join(', ');
 
-const NAMES: {[List in CareerList]: (record: RecordOf[List]) => string} = {
-  opponents: rival => rival.name,
-  matches: match =>
-    `${resultText(match.result, match)}, ${formatDate(match.playedAt)}`,
-  drills: drill => drill.name,
-  drillSessions: session => formatDate(session.performedAt),
-  leagueEvents: event => `${event.title}, ${formatDate(event.startsAt)}`,
-};
-
-export const describeReplaced = (replaced: Merge['replaced']) =>
-  CAREER_LISTS.flatMap(<List extends CareerList>(list: List) => {
-    const records: RecordOf[List][] = replaced[list];
-    const lines = records
-      .slice(0, MOST_NAMED)
-      .map(
-        record =>
-          `${t(`backup.${list as CareerList}Kind`)}: ${NAMES[list](record)}`,
-      );
-    return withRest(lines, records.length);
-  }).join('\n');
+const hasTwoResults = ({own, incoming, fields}: Difference) =>
+  fields.includes('loggedMatchId') &&
+  [own, incoming].every(
+    event => 'loggedMatchId' in event && event.loggedMatchId !== null,
+  );
 
 /** Empty when the restore would change nothing. */
 export function describeChanges({
   added,
-  replaced,
+  updated,
+  differences,
   changesPreferences,
-}: Omit<Merge, keyof BackedUp>) {
+}: Merge) {
   const adding = recordCounts(list => added[list]);
-  const updating = recordCounts(list => replaced[list].length);
+  const updating = recordCounts(list => updated[list]);
+  const joins = differences.filter(({isJoin}) => isJoin);
+  const joining = recordCounts(
+    list => joins.filter(join => join.list === list).length,
+  );
+  const doubled = added.matches && differences.filter(hasTwoResults).length;
   return [
     adding && t('backup.willAdd', {records: adding}),
     updating && t('backup.willUpdate', {records: updating}),
+    joining && t('backup.willJoin', {records: joining}),
+    doubled && t('backup.willDouble', {count: doubled}),
     changesPreferences && t('backup.willSetPreferences'),
   ]
     .filter(Boolean)

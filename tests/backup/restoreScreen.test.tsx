@@ -4,6 +4,8 @@ import {
   has,
   launch,
   launchWith,
+  missing,
+  names,
   pickDate,
   shows,
   stored,
@@ -11,7 +13,7 @@ import {
   tap,
   type,
 } from '../support/app';
-import {at, backup, drill, event, match, rival} from '../support/records';
+import {at, backup, drill, event, match, rack, rival} from '../support/records';
 
 const LINE_UP = drill('Line-up', {id: 'd', maxScore: 15});
 const session = (id, score) => ({
@@ -93,7 +95,8 @@ test.each([
 
 test.each([
   ['Soft break', 'Rushes', 'Soft break\n\nRushes'],
-  ['Soft', 'Soft break', 'Soft break'],
+  ['Not good at banks', 'good at banks', 'Not good at banks\n\ngood at banks'],
+  ['Slow', 'Left-handed\n\nSlow', 'Left-handed\n\nSlow'],
   ['Soft break', '', 'Soft break'],
 ])('a rival’s notes %j and %j become %j', async (own, incoming, notes) => {
   const phone = await launchWith(noted(own));
@@ -119,7 +122,14 @@ test('a moved event and a renamed drill reach the other phone, whose preview nam
 
   (await launchWith(shared)).files.choose(file);
   await tap('Settings', 'Restore backup');
-  expect(shows('Drill: Line-up Event: Cup, Sat 9 Jan 2027')).toBe(true);
+  expect(
+    missing([
+      'On this phone: Line-up',
+      'In the backup: The line (kept)',
+      'On this phone: Sat 9 Jan 2027, 19:00',
+      'In the backup: Sat 16 Jan 2027, 19:00 (kept)',
+    ]),
+  ).toEqual([]);
   await tap('Add to my data');
   expect([await stored('drills'), await stored('leagueEvents')]).toMatchObject([
     [{name: 'The line'}],
@@ -144,7 +154,10 @@ test('an edit outlives an older backup, even with the clock set back', async () 
   await tap('Ghost…', 'Edit', 'Lost 1–5', 'Save…', 'Save anyway', 'Done');
   await tab('Home');
   await tap('Settings', 'Restore backup');
-  expect(shows('Everything in this backup is already here.')).toBe(true);
+  expect(missing(['On this phone: Loss (kept)', 'In the backup: Win'])).toEqual(
+    [],
+  );
+  await tap('Add to my data');
   expect(await stored('matches')).toMatchObject([{result: 'loss'}]);
 });
 
@@ -162,7 +175,7 @@ test('a new phone shows the same Home, and a later choice outlives the backup', 
   expect(shows('Everything in this backup is already here.')).toBe(true);
 });
 
-test('drills of one name and unit are joined, with their sessions and descriptions', async () => {
+test('drills of one name, unit and maximum are joined, with their sessions and descriptions', async () => {
   const phone = await launchWith(
     backup({
       drills: [{...LINE_UP, description: 'Mine'}],
@@ -173,15 +186,15 @@ test('drills of one name and unit are joined, with their sessions and descriptio
     phone,
     backup({
       drills: [
-        drill('line-up', {description: 'Theirs'}),
-        drill('LINE-UP', {unit: 'percent'}),
+        drill('line-up', {description: 'Theirs', maxScore: 15}),
+        drill('LINE-UP', {maxScore: 100}),
       ],
       drillSessions: [{...session('t', 9), drillId: 'line-up'}],
     }),
   );
   expect([await stored('drills'), await stored('drillSessions')]).toMatchObject(
     [
-      [{unit: 'percent'}, {id: 'd', description: 'Mine\n\nTheirs'}],
+      [{maxScore: 100}, {id: 'd', description: 'Mine\n\nTheirs'}],
       [{drillId: 'd'}, {drillId: 'd'}],
     ],
   );
@@ -234,4 +247,103 @@ test('any string is an id: a match against the rival "" can be edited', async ()
   expect(await stored('matches')).toMatchObject([
     {id: '', opponentId: '', oppScore: 0},
   ]);
+});
+
+describe('two versions of a match', () => {
+  const [first, second] = [1, 2].map(day =>
+    match('win', at(2026, 12, day), {
+      venue: 'Club',
+      notes: 'Mine',
+      racks: [rack()],
+    }),
+  );
+  async function preview(updatedAt) {
+    const phone = await launchWith(backup({matches: [first, second]}));
+    const theirs = {
+      venue: 'Hall',
+      notes: 'Theirs',
+      racks: [rack({fouls: 2})],
+      updatedAt,
+    };
+    phone.files.choose(
+      backup({matches: [first, second].map(own => ({...own, ...theirs}))}),
+    );
+    await tap('Settings', 'Restore backup');
+  }
+  const [OLDER, NEWER] = [at(2026, 1, 1), at(2027, 1, 1)];
+  const BOTH = 'Mine\n\nTheirs';
+
+  test('show both values of each field', async () => {
+    await preview(OLDER);
+    expect(names(/^(On this phone|In the backup)/).slice(0, 6)).toEqual([
+      'On this phone: Club (kept)',
+      'In the backup: Hall',
+      'On this phone: Mine (kept)',
+      'In the backup: Theirs (kept)',
+      'On this phone: 1: fouls 0 (kept)',
+      'In the backup: 1: fouls 2',
+    ]);
+  });
+
+  test.each([
+    [OLDER, [], ['Club', BOTH, 'Club', BOTH]],
+    [NEWER, [], ['Hall', BOTH, 'Hall', BOTH]],
+    [NEWER, ['Keep mine'], ['Hall', BOTH, 'Club', 'Mine']],
+    [OLDER, ['All: the backup’s'], ['Hall', 'Theirs', 'Hall', 'Theirs']],
+    [NEWER, ['All: mine', 'Keep both texts'], ['Club', 'Mine', 'Hall', BOTH]],
+  ])('from %s, after %j, become %j', async (updatedAt, taps, expected) => {
+    await preview(updatedAt);
+    await tap(...taps, 'Add to my data');
+    const kept = await stored('matches');
+    expect(kept.flatMap(({venue, notes}) => [venue, notes])).toEqual(expected);
+    await tap('Restore backup');
+    await tap(...names('Add to my data'));
+    expect(await stored('matches')).toMatchObject(
+      kept.map(({venue}) => ({venue})),
+    );
+  });
+});
+
+test('the preview tells of a namesake and of an event’s second result', async () => {
+  const played = id => {
+    const result = match('win', at(2026, 12, 1), {opponentId: id});
+    return backup({
+      opponents: [rival('Sam T.', {id})],
+      matches: [result],
+      leagueEvents: [event('Cup', result.playedAt, {loggedMatchId: result.id})],
+    });
+  };
+  (await launchWith(played('mine'))).files.choose(played('theirs'));
+  await tap('Settings', 'Restore backup');
+  expect(shows(/It will join 1 rival.* 1 event gets a second result/)).toBe(
+    true,
+  );
+});
+
+test('a match keeps the rival whom the other phone deleted', async () => {
+  const won = match('win', at(2026, 12, 1));
+  const phone = await launchWith(backup({matches: [won]}));
+  const theirs = {
+    ...won,
+    opponentId: null,
+    venue: 'Hall',
+    updatedAt: at(2027, 1, 1),
+  };
+  await restore(phone, backup({opponents: [], matches: [theirs]}));
+  expect(await stored('matches')).toMatchObject([
+    {opponentId: 'Sam T.', venue: 'Hall'},
+  ]);
+});
+
+test('the routine keeps its order, and new drills follow in theirs', async () => {
+  const routine = (from, ...drills) =>
+    backup({
+      drills: drills.map((name, place) =>
+        drill(name, {sortOrder: from + place}),
+      ),
+    });
+  const phone = await launchWith(routine(0, 'Drill D', 'Drill B'));
+  await restore(phone, routine(-2, 'Drill C', 'Drill B', 'Drill A', 'Drill D'));
+  await tab('Practice');
+  expect(names(/^Drill .,/).map(name => name[6])).toEqual([...'DBCA']);
 });

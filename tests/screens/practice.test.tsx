@@ -237,3 +237,53 @@ test('archiving takes a drill out of the routine and keeps its history', async (
   await tap('Archived (1)', 'Line-up…', 'Return to routine', 'Back');
   expect(routine()[0]).toBe('Line-up, Last 12 balls · Best 12 balls');
 });
+
+test('a paused routine resumes with the drills not yet done, after one is archived', async () => {
+  await openPractice();
+  await tap('Start routine');
+  await type({Score: 9});
+  await tap(
+    'Save and go on',
+    'Cancel',
+    'Long pots…',
+    'Archive',
+    'Back',
+    'Resume routine',
+  );
+  expect([shows('Drill 2 of 2'), shows('Stops')]).toEqual([true, true]);
+});
+
+test('a paused routine misses no drill that is moved to its start', async () => {
+  await openPractice();
+  await tap('Start routine', 'Skip', 'Cancel');
+  for (let moves = 0; moves < 2; moves++) {
+    fireEvent(button('Drag to reorder Stops'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'moveUp'},
+    });
+    await wait();
+  }
+  await tap('Resume routine');
+  for (const label of ['Save and go on', 'Save and finish']) {
+    await type({Score: 5});
+    await tap(label);
+  }
+  expect((await stored('drillSessions')).slice(1)).toMatchObject([
+    {drillId: 'Stops'},
+    {drillId: 'Long pots'},
+  ]);
+});
+
+test('a score is timed as it is saved', async () => {
+  const phone = await openPractice();
+  await tap('Stops…', 'Add session');
+  phone.now += 3_600_000;
+  await type({Score: 9});
+  await tap('Save');
+  expect((await stored('drillSessions')).pop().performedAt).toBe(phone.now);
+});
+
+test('the well-known drills can be reached beside one’s own', async () => {
+  await openPractice();
+  await tap('Well-known drills', 'Add Long blues…');
+  expect(await stored('drills')).toHaveLength(4);
+});

@@ -225,12 +225,12 @@ test('Home and the event’s card lead to the next rival’s notes', async () =>
   expect(has('Edit notes')).toBe(true);
 });
 
-test('an event moved to the future lets go of its result', async () => {
+test('an event moved to the future asks, and lets go of its result', async () => {
   await launchWith(beforeSam());
   await tab('Schedule');
   await tap('Past events…', 'Cup…');
   await pickDate(new Date(2027, 1, 1, 19));
-  await tap('Save');
+  await tap('Save', 'Move event');
   expect((await stored('leagueEvents')).pop()).toMatchObject({
     title: 'Cup',
     loggedMatchId: null,

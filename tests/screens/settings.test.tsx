@@ -1,14 +1,17 @@
 import {parse} from 'csv-parse/sync';
 import {
   alerts,
+  field,
   has,
   isDisabled,
   isSelected,
   launch,
   launchWith,
   shows,
+  tab,
   tap,
   type,
+  wait,
 } from '../support/app';
 import {makeHistory} from '../support/history';
 import {Phone} from '../support/phone';
@@ -83,9 +86,9 @@ describe('CSV', () => {
 
   test('reads back to the same values in an independent parser', async () => {
     const history = makeHistory({seed: 11, matches: 200});
-    const total = (racks, field) =>
+    const total = (racks, cell) =>
       racks.length
-        ? `${racks.reduce((sum, one) => sum + Number(one[field]), 0)}`
+        ? `${racks.reduce((sum, one) => sum + Number(one[cell]), 0)}`
         : '';
     const rows = rowsOf(await exported(history));
     expect(
@@ -180,4 +183,34 @@ test('Delete all data needs the word, and leaves nothing but the subscription', 
   expect([shows('No matches yet'), has('Resume')]).toEqual([true, false]);
   await tap('Log match');
   expect(isSelected('No race')).toBe(true);
+});
+
+async function deleteAll() {
+  await tap('Settings', 'Delete all data');
+  await type({'Type DELETE to confirm': 'DELETE'});
+  await tap('Delete everything');
+}
+
+test('Delete all data forgets what was searched for', async () => {
+  const history = makeHistory({matches: 30});
+  const phone = await launchWith(history);
+  await tab('Matches');
+  await type({'Search…': 'Sam'});
+  await tab('Home');
+  await deleteAll();
+  phone.files.choose(history);
+  await tap('Restore backup', 'Add to my data', 'Back');
+  await tab('Matches');
+  expect(field('Search…').props.value).toBe('');
+});
+
+test('Delete all data says when writes fail, and can be tried again', async () => {
+  const phone = await launchWith(makeHistory({matches: 3}));
+  phone.disk.failWrites();
+  await deleteAll();
+  expect(shows('Some of your data could not be removed…')).toBe(true);
+  phone.disk.heal();
+  await tap('Try again');
+  await wait(4000);
+  expect(shows('All data was deleted.')).toBe(true);
 });

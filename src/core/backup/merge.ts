@@ -5,114 +5,37 @@ import {
   type CareerList,
   type RecordOf,
 } from 'core/career/lists';
-import {allItems, paginate, type Identified, type Paged} from 'core/paging';
+import {allItems, paginate, type Paged} from 'core/paging';
 import {mergePreferences} from 'core/preferences';
-import {withoutLostResults} from 'core/schedule/event';
 import {isBackedUp, loggedThrough} from './coverage';
 import type {BackedUp, Backup} from './format';
-import {
-  fitDrillsToSessions,
-  later,
-  mergeDrills,
-  mergeEvent,
-  mergeMatch,
-  mergeRivals,
-} from './mergeLists';
-import {
-  createNotesJoiner,
-  type NotesChoices,
-  type NotesClash,
-} from './notesJoiner';
+import {mergeLists} from './mergeLists';
+import {settler, type CopyChoices, type Difference} from './settle';
+import {indexById} from './unite';
 
-type Lists = {[List in CareerList]: RecordOf[List][]};
+export type Merge = ReturnType<typeof mergeBackup>;
 
-export interface Merge extends BackedUp {
-  added: Record<CareerList, number>;
-  /** The phone's own records that change, as they are now. */
-  replaced: Lists;
-  clashes: NotesClash[];
-  changesPreferences: boolean;
-}
-
-const indexById = <Item extends Identified>(items: readonly Item[]) =>
-  new Map(items.map(item => [item.id, item]));
-
-function unite<Item extends Identified>(
-  own: Paged<Item>,
-  incoming: readonly Item[],
-  merge: (own: Item, incoming: Item) => Item,
-) {
-  const united = indexById(allItems(own));
-  for (const item of incoming) {
-    const known = united.get(item.id);
-    united.set(item.id, known ? merge(known, item) : item);
-  }
-  return [...united.values()];
-}
-
-function uniteLists({career}: BackedUp, backup: Backup, choices: NotesChoices) {
-  const {clashes, join} = createNotesJoiner(choices);
-  const rivals = mergeRivals(
-    allItems(career.opponents),
-    backup.opponents,
-    join,
-  );
-  function withSurvivor<Item extends {opponentId: string | null}>(item: Item) {
-    const opponentId =
-      item.opponentId === null ? null : rivals.survivorOf(item.opponentId);
-    return opponentId === item.opponentId ? item : {...item, opponentId};
-  }
-  const matches = unite(career.matches, backup.matches, (own, incoming) =>
-    mergeMatch(own, incoming, join),
-  ).map(withSurvivor);
-  const ownDrills = allItems(career.drills);
-  const drills = mergeDrills(ownDrills, backup.drills, join);
-  const drillSessions = unite(
-    career.drillSessions,
-    backup.drillSessions,
-    later,
-  ).map(session => ({...session, drillId: drills.survivorOf(session.drillId)}));
-  const matchesById = indexById(matches);
-  const events = backup.leagueEvents.map(
-    withoutLostResults(id => !matchesById.has(id)),
-  );
-  const lists: Lists = {
-    opponents: rivals.all(),
-    matches,
-    drills: fitDrillsToSessions(
-      drills,
-      [...ownDrills, ...backup.drills],
-      drillSessions,
-    ),
-    drillSessions,
-    leagueEvents: unite(career.leagueEvents, events, mergeEvent).map(
-      withSurvivor,
-    ),
-  };
-  return {lists, clashes};
-}
-
-/** Adds what is missing, takes the later of two versions, and deletes nothing. */
+/** Adds what is missing, settles each record that differs, and deletes nothing. */
 export function mergeBackup(
   own: BackedUp,
   backup: Backup,
-  choices: NotesChoices = {},
-): Merge {
-  const {lists, clashes} = uniteLists(own, backup, choices);
-  const added = {} as Merge['added'];
-  const replaced = {} as Lists;
+  choices: CopyChoices = {},
+) {
+  const differences: Difference[] = [];
+  const lists = mergeLists(own.career, backup, settler(choices, differences));
+  const added = {} as Record<CareerList, number>;
+  const updated = {...added};
   const career = buildCareer(<List extends CareerList>(list: List) => {
     const pages: Paged<RecordOf[List]> = own.career[list];
     const merged: RecordOf[List][] = lists[list];
     const unmatched = indexById(merged);
-    const changed = allItems(pages).filter(record => {
+    updated[list] = allItems(pages).filter(record => {
       const version = unmatched.get(record.id);
       unmatched.delete(record.id);
       return !dequal(record, version);
-    });
+    }).length;
     added[list] = unmatched.size;
-    replaced[list] = changed as Lists[List];
-    return unmatched.size + changed.length === 0
+    return added[list] + updated[list] === 0
       ? pages
       : paginate(merged.sort(ORDERS[list]));
   });
@@ -134,7 +57,7 @@ export function mergeBackup(
     preferences,
     changesPreferences: chosen !== own.preferences,
     added,
-    replaced,
-    clashes,
+    updated,
+    differences,
   };
 }

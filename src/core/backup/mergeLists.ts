@@ -1,157 +1,113 @@
-import type {Stamped} from 'core/fields';
+import type {Career, CareerList, RecordOf} from 'core/career/lists';
 import {
   highestScore,
-  MAX_DESCRIPTION,
   nextSortOrder,
   type Drill,
   type DrillSession,
 } from 'core/drills/drill';
 import {nameKey} from 'core/input/text';
-import {MATCH_LIMITS, type Match} from 'core/matches/match';
-import {keyOfRival, MAX_RIVAL_NOTES, type Opponent} from 'core/rivals/opponent';
-import type {LeagueEvent} from 'core/schedule/event';
-import {JoinedRecords} from './joinRecords';
-import type {JoinNotes} from './notesJoiner';
+import {allItems} from 'core/paging';
+import {keyOfRival} from 'core/rivals/opponent';
+import {withoutLostResults} from 'core/schedule/event';
+import {followRival} from 'core/schedule/eventRival';
+import type {Backup} from './format';
+import type {settler} from './settle';
+import {following, idsOf, indexById, uniteById, uniteJoinable} from './unite';
 
-export const later = <Item extends Stamped>(own: Item, incoming: Item) =>
-  incoming.updatedAt > own.updatedAt ? incoming : own;
+type Settler = ReturnType<typeof settler>;
 
-/**
- * Whether both versions may hold words that the other never saw. An older
- * version in the file does not, nor one that was never edited on this phone.
- */
-const mayHaveForked = (own: Stamped, incoming: Stamped) =>
-  own.updatedAt === incoming.updatedAt ||
-  (own.updatedAt < incoming.updatedAt && own.updatedAt > own.createdAt);
-
-export function mergeRivals(
-  own: Opponent[],
-  incoming: Opponent[],
-  join: JoinNotes,
+function mergeDrills(
+  own: Drill[],
+  incoming: Drill[],
+  sessions: DrillSession[],
+  settle: Settler,
 ) {
-  const rivals = new JoinedRecords(own, (kept, other, isLater) => ({
-    ...(isLater ? other : kept),
-    notes: join(
-      {
-        key: `rival/${kept.id}/${other.id}`,
-        subject: kept.name,
-        own: kept.notes,
-        incoming: other.notes,
-      },
-      MAX_RIVAL_NOTES,
-    ),
-  }));
-  incoming.forEach(rival => rivals.receive(rival));
-  const byName = new Map<string, Opponent>();
-  for (const rival of rivals.all()) {
-    const namesake = byName.get(keyOfRival(rival));
-    byName.set(
-      keyOfRival(rival),
-      namesake ? rivals.join(namesake, rival) : rival,
-    );
+  const bests = new Map<string, number>();
+  for (const {drillId, score} of sessions) {
+    bests.set(drillId, Math.max(score, bests.get(drillId) ?? 0));
   }
-  return rivals;
+  const [here, inFile] = [indexById(own), indexById(incoming)];
+  const end = nextSortOrder(own);
+  const shift = incoming.reduce(
+    (most, {sortOrder}) => Math.max(most, end - sortOrder),
+    0,
+  );
+  return uniteJoinable(
+    own,
+    incoming,
+    settle(
+      'drills',
+      (taken, other) =>
+        [taken, other]
+          .flatMap(idsOf)
+          .some(id => (bests.get(id) ?? 0) > highestScore(taken)) && {
+          unit: other.unit,
+          maxScore: other.maxScore,
+        },
+    ),
+    ({name, unit, maxScore}) => `${unit}/${maxScore}/${nameKey(name)}`,
+    // Two drills that one copy keeps apart stay apart.
+    (first, second) =>
+      ![...first].some(id => inFile.has(id)) &&
+      ![...second].some(id => here.has(id)),
+  ).map(drill => ({
+    ...drill,
+    sortOrder: here.get(drill.id)?.sortOrder ?? drill.sortOrder + shift,
+  }));
 }
 
-export function mergeMatch(
-  own: Match,
-  incoming: Match,
-  join: JoinNotes,
-): Match {
-  const kept = later(own, incoming);
-  if (!mayHaveForked(own, incoming)) {
-    return kept;
-  }
-  // Deleting a rival is no edit of their matches, which get them back.
-  const hasLostRival = kept === own && own.opponentId === null && !own.isSolo;
+export function mergeLists(
+  career: Career,
+  backup: Backup,
+  settle: Settler,
+): {[List in CareerList]: RecordOf[List][]} {
+  const opponents = uniteJoinable(
+    allItems(career.opponents),
+    backup.opponents,
+    settle('opponents'),
+    keyOfRival,
+  );
+  const withRival = following(opponents, 'opponentId');
+  const matches = uniteById(
+    allItems(career.matches).map(withRival),
+    backup.matches.map(withRival),
+    settle(
+      'matches',
+      (taken, other) =>
+        !taken.isSolo && {opponentId: taken.opponentId ?? other.opponentId},
+    ),
+  );
+  const sessions = uniteById(
+    allItems(career.drillSessions),
+    backup.drillSessions,
+    settle('drillSessions'),
+  );
+  const drills = mergeDrills(
+    allItems(career.drills),
+    backup.drills,
+    sessions,
+    settle,
+  );
+  const rivals = [opponents];
+  const played = indexById(matches);
   return {
-    ...kept,
-    opponentId: hasLostRival ? incoming.opponentId : kept.opponentId,
-    notes: join(
-      {
-        key: `match/${own.id}`,
-        subject: own.playedAt,
-        own: own.notes,
-        incoming: incoming.notes,
-      },
-      MATCH_LIMITS.notes,
+    opponents,
+    matches,
+    drills,
+    drillSessions: sessions.map(following(drills, 'drillId')),
+    leagueEvents: uniteById(
+      allItems(career.leagueEvents).map(followRival(career.opponents, rivals)),
+      backup.leagueEvents
+        .map(followRival([backup.opponents], rivals))
+        .map(withoutLostResults(id => !played.has(id))),
+      settle('leagueEvents', (taken, other) => ({
+        ...(taken.title === other.title && {
+          opponentId: taken.opponentId ?? other.opponentId,
+        }),
+        ...(taken.startsAt === other.startsAt && {
+          loggedMatchId: taken.loggedMatchId ?? other.loggedMatchId,
+        }),
+      })),
     ),
   };
-}
-
-const keyOfDrill = ({name, unit}: Drill) => `${unit}/${nameKey(name)}`;
-
-export function mergeDrills(own: Drill[], incoming: Drill[], join: JoinNotes) {
-  const drills = new JoinedRecords(own, (kept, other, isLater) => ({
-    ...(isLater ? other : kept),
-    sortOrder: kept.sortOrder,
-    ...((kept.id !== other.id || mayHaveForked(kept, other)) && {
-      description: join(
-        {
-          key: `drill/${kept.id}/${other.id}`,
-          subject: kept.name,
-          own: kept.description,
-          incoming: other.description,
-        },
-        MAX_DESCRIPTION,
-      ),
-    }),
-  }));
-  const firstPlace = nextSortOrder(own);
-  incoming.forEach(drill =>
-    drills.receive({...drill, sortOrder: firstPlace + drill.sortOrder}),
-  );
-
-  // Two drills that one side keeps apart stay apart, whatever their names.
-  const ownIds = new Set(own.map(({id}) => drills.survivorOf(id)));
-  const incomingIds = new Set(incoming.map(({id}) => drills.survivorOf(id)));
-  const onlyOwn = new Map(
-    drills
-      .all()
-      .filter(({id}) => !incomingIds.has(id))
-      .map(drill => [keyOfDrill(drill), drill]),
-  );
-  for (const drill of drills.all().filter(({id}) => !ownIds.has(id))) {
-    const namesake = onlyOwn.get(keyOfDrill(drill));
-    if (namesake) {
-      drills.join(namesake, drill);
-      onlyOwn.delete(keyOfDrill(drill));
-    }
-  }
-  return drills;
-}
-
-/** A drill too small for both sides' sessions takes the scale of a version that fits. */
-export function fitDrillsToSessions(
-  drills: JoinedRecords<Drill>,
-  versions: Drill[],
-  sessions: DrillSession[],
-) {
-  const bestScores = new Map<string, number>();
-  for (const {drillId, score} of sessions) {
-    bestScores.set(drillId, Math.max(score, bestScores.get(drillId) ?? 0));
-  }
-  return drills.all().map(drill => {
-    const fits = (version: Drill) =>
-      drills.survivorOf(version.id) === drill.id &&
-      highestScore(version) >= (bestScores.get(drill.id) ?? 0);
-    const {unit, maxScore} = fits(drill)
-      ? drill
-      : (versions.find(fits) ?? drill);
-    return {...drill, unit, maxScore};
-  });
-}
-
-/** Logging a result or deleting a rival is no edit of an event, so either side may know them. */
-export function mergeEvent(
-  own: LeagueEvent,
-  incoming: LeagueEvent,
-): LeagueEvent {
-  const kept =
-    own.updatedAt === incoming.updatedAt
-      ? {...own, opponentId: own.opponentId ?? incoming.opponentId}
-      : later(own, incoming);
-  return own.startsAt === incoming.startsAt
-    ? {...kept, loggedMatchId: own.loggedMatchId ?? incoming.loggedMatchId}
-    : kept;
 }

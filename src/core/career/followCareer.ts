@@ -14,6 +14,7 @@ import {
 import {BLANK_ROW, isBlankRow} from 'core/entry/rowEntry';
 import {findById} from 'core/paging';
 import {findRival} from 'core/rivals/opponent';
+import {isMovedAhead} from 'core/schedule/event';
 import type {Career} from './lists';
 
 type Fields = Record<string, unknown>;
@@ -124,23 +125,27 @@ function followRivals(draft: Draft, before: Career, after: Career): Draft {
 
 /**
  * Keeps a draft true to a change of the career. It changes and goes with its match,
- * follows its rival, and lets go of an event that is gone or has its result.
+ * follows its rival, and lets go of an event that is gone, put off or has its result.
  */
 export function followCareer(
   draft: Draft,
   before: Career,
   after: Career,
+  now: number,
 ): Draft | null {
   const edit = followMatch(draft, before, after);
   if (!edit) {
     return null;
   }
   const event = findById(after.leagueEvents, draft.eventId);
+  const isAwaited =
+    event?.loggedMatchId === null &&
+    !isMovedAhead(findById(before.leagueEvents, event.id), event, now);
   const followed = {
     ...(before.opponents === after.opponents
       ? edit
       : followRivals(edit, before, after)),
-    eventId: event?.loggedMatchId === null ? event.id : null,
+    eventId: isAwaited ? event.id : null,
   };
   return dequal(followed, draft) ? draft : followed;
 }

@@ -1,6 +1,7 @@
 import type {Draft} from 'core/draft';
 import {chosenRival} from 'core/entry/opponentChoice';
 import {toMatch} from 'core/entry/toMatch';
+import {timeAfter} from 'core/fields';
 import {joinNotes} from 'core/input/notes';
 import type {Match} from 'core/matches/match';
 import {findById, removeById, revise} from 'core/paging';
@@ -11,6 +12,7 @@ import {
   type RivalEntry,
 } from 'core/rivals/opponent';
 import {withoutLostResults} from 'core/schedule/event';
+import {followRival} from 'core/schedule/eventRival';
 import type {Career} from './lists';
 import {saveRecord} from './saveRecord';
 
@@ -68,21 +70,32 @@ export interface RivalDeletion {
   keepMatches: boolean;
 }
 
-/** This is no edit, so a backup can still name the rival of a match or an event. */
+/** This is no edit, so a backup can still name the rival of a match. */
 function replaceRival(
   career: Career,
   id: string,
   opponentId: string | null,
 ): Career {
-  const move = <Item extends Pick<Match, 'opponentId'>>(item: Item) =>
-    item.opponentId === id ? {...item, opponentId} : item;
   return {
     ...career,
     opponents: removeById(career.opponents, id),
-    matches: revise(career.matches, move),
-    leagueEvents: revise(career.leagueEvents, move),
+    matches: revise(career.matches, match =>
+      match.opponentId === id ? {...match, opponentId} : match,
+    ),
   };
 }
+
+/** Whatever changes the rivals, their events follow. */
+export const withEventsFollowing = (before: Career, after: Career): Career =>
+  before.opponents === after.opponents
+    ? after
+    : {
+        ...after,
+        leagueEvents: revise(
+          after.leagueEvents,
+          followRival(before.opponents, after.opponents),
+        ),
+      };
 
 export const deleteRival = (career: Career, {id, keepMatches}: RivalDeletion) =>
   replaceRival(
@@ -117,7 +130,7 @@ export function mergeRival(
     replaceRival(career, from.id, into.id),
     'opponents',
     joinedRival(from, into),
-    Math.max(now, fromUpdatedAt),
+    timeAfter(fromUpdatedAt, now),
   );
 }
 

@@ -42,7 +42,14 @@ const MIGRATIONS: Migration[] = [
         ? {...preferences, chosenAt: {countsSolo: 0}}
         : preferences,
   },
-  {drafts: draft => fromSecondDraft(draft) ?? draft},
+  {
+    drafts: draft => fromSecondDraft(draft) ?? draft,
+    // A league's later weeks had the first one's UUID and their number as an id.
+    leagueEvents: event => ({
+      ...event,
+      seriesId: /^([\da-f-]{36})-\d\d?$/.exec(String(event.id))?.[1],
+    }),
+  },
 ];
 
 /** The version of both storage and backup files. */

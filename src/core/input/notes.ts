@@ -1,10 +1,18 @@
-const GAP = '\n\n';
+const paragraphsOf = (text: string) =>
+  text
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim())
+    .filter(Boolean);
 
-/** Both texts. A paragraph that the first already holds is not added again. */
+function paragraphsOnlyIn(text: string, other: string) {
+  const known = new Set(paragraphsOf(other));
+  return paragraphsOf(text).filter(paragraph => !known.has(paragraph));
+}
+
+/** Both texts, with each whole paragraph once. */
 export function joinNotes(first: string, second: string) {
-  if (!first.includes(second) && second.includes(first)) {
-    return second;
-  }
-  const added = second.split(GAP).filter(part => !first.includes(part.trim()));
-  return [first, ...added].join(GAP);
+  const added = paragraphsOnlyIn(second, first);
+  return added.length > 0 && paragraphsOnlyIn(first, second).length === 0
+    ? second
+    : [first, ...added].join('\n\n');
 }

@@ -10,12 +10,12 @@ import type {Prefilled} from 'core/draft';
 import {rivalChoice} from 'core/entry/opponentChoice';
 import {checkDate, checkLength} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
-import {cleanLine} from 'core/input/text';
 import {DISCIPLINES} from 'core/matches/disciplines';
 import {checkVenue} from 'core/matches/validate';
 import {allItems, byId, type Order, type Paged} from 'core/paging';
-import {findByName, type Opponent} from 'core/rivals/opponent';
-import {DAY, nextEvening} from 'core/time';
+import type {Opponent} from 'core/rivals/opponent';
+import {DAY, HOUR, isSameDay, nextEvening} from 'core/time';
+import {rivalOf} from './eventRival';
 
 export const REMINDER_LEADS = [0, 30, 60, 120, 1440] as const;
 
@@ -40,6 +40,7 @@ export type EventEntry = Unstamped<LeagueEvent>;
 
 export const MAX_TITLE = 120;
 const RESULT_DUE_FOR = 7 * DAY;
+const LONGEST_NIGHT = 6 * HOUR;
 
 export const inStartOrder: Order<LeagueEvent> = (first, second) =>
   first.startsAt - second.startsAt || byId(first, second);
@@ -72,8 +73,33 @@ export const withoutLostResults =
       ? {...event, loggedMatchId: null}
       : event;
 
+/** A match that was scored live can be over before its time. */
 export const isUpcoming = (event: EventEntry, now: number) =>
-  event.startsAt > now;
+  event.startsAt > now && event.loggedMatchId === null;
+
+export const isTonight = ({startsAt}: EventEntry, now: number) =>
+  isSameDay(startsAt, now) || Math.abs(now - startsAt) < LONGEST_NIGHT;
+
+/** A match that is still to be played has no result, saved or in a draft. */
+export const isMovedAhead = (
+  before: EventEntry | undefined,
+  after: EventEntry,
+  now: number,
+) =>
+  before !== undefined &&
+  before.startsAt !== after.startsAt &&
+  after.startsAt > now;
+
+const seriesOf = ({id, seriesId}: EventEntry) => seriesId ?? id;
+
+/** The rest of a weekly league, apart from the nights that have their result. */
+export const laterEvents = (events: Paged<LeagueEvent>, first: EventEntry) =>
+  allItems(events).filter(
+    event =>
+      seriesOf(event) === seriesOf(first) &&
+      event.startsAt > first.startsAt &&
+      event.loggedMatchId === null,
+  );
 
 /** Each list starts with the event nearest to now. */
 export function splitEvents(events: Paged<LeagueEvent>, now: number) {
@@ -92,29 +118,16 @@ export function splitEvents(events: Paged<LeagueEvent>, now: number) {
 }
 
 export const nextEvent = (events: Paged<LeagueEvent>, now: number) =>
-  events
-    .find(page => isUpcoming(page[page.length - 1]!, now))
-    ?.find(event => isUpcoming(event, now));
+  allItems(events).find(event => isUpcoming(event, now));
 
-/** The title without a leading "v" or "vs". */
-export const opponentIn = (title: string) =>
-  cleanLine(title).replace(/^vs?(\. ?| )(?=\S)/i, '');
-
-/** Only a whole name counts: "Sam Jones" is not the rival Sam. */
-export const rivalOf = (
-  {title}: Pick<LeagueEvent, 'title'>,
-  opponents: Paged<Opponent>,
-) => findByName(opponents, title) ?? findByName(opponents, opponentIn(title));
-
-/** What "Log result" fills in. */
-export function resultEntry(
+/** What an event fills in of its match. */
+export function matchOf(
   event: LeagueEvent,
   opponents: Paged<Opponent>,
 ): Prefilled {
   const rival = rivalOf(event, opponents);
   return {
     eventId: event.id,
-    playedAt: event.startsAt,
     venue: event.venue,
     discipline: event.discipline,
     isLeague: true,

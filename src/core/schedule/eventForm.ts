@@ -1,19 +1,34 @@
+import pick from 'lodash/pick';
 import {checkDate, checkWholeNumber} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, parseNumber} from 'core/input/text';
-import {addDays} from 'core/time';
+import {findById, type Paged} from 'core/paging';
+import type {Opponent} from 'core/rivals/opponent';
+import {addDays, daysBetween, onDayOf} from 'core/time';
 import {
   checkEvent,
-  isUpcoming,
+  isMovedAhead,
+  laterEvents,
   type EventEntry,
   type LeagueEvent,
 } from './event';
+import {rivalOf} from './eventRival';
 import {reminderTime} from './reminders';
 
 const MOST_WEEKS = 52;
+const TYPED = [
+  'startsAt',
+  'title',
+  'venue',
+  'discipline',
+  'reminderMinutes',
+] as const;
 
 /** An event as typed. `weeks` is null unless it repeats. */
-export type EventForm = EventEntry & {weeks: string | null};
+export type EventForm = EventEntry & {
+  weeks: string | null;
+  includesLater: boolean;
+};
 
 const cleanEvent = (event: EventEntry): EventEntry => ({
   ...event,
@@ -40,30 +55,67 @@ export function checkEventForm({weeks, ...event}: EventForm): Problems {
   };
 }
 
+export const changedFields = (before: EventEntry, typed: EventEntry) =>
+  TYPED.filter(field => before[field] !== cleanEvent(typed)[field]);
+
 /** One ordinary event a week. Their ids follow from the first's, so saving twice adds none. */
-export function toEvents(
-  {weeks, ...typed}: EventForm,
-  before: LeagueEvent | undefined,
-  now: number,
-) {
-  const isMovedAhead =
-    before?.startsAt !== typed.startsAt && isUpcoming(typed, now);
-  const first: EventEntry = {
-    ...cleanEvent(typed),
-    notificationId:
-      before && reminderTime(before) === reminderTime(typed)
-        ? before.notificationId
-        : null,
-    // A match that is still to be played has no result. The old one stays in Matches.
-    loggedMatchId: isMovedAhead ? null : typed.loggedMatchId,
+const weekly = (first: EventEntry, count: number) =>
+  Array.from({length: count}, (_, week) => ({
+    ...first,
+    id: week === 0 ? first.id : `${first.id}-${week}`,
+    seriesId: first.id,
+    startsAt: startInWeek(first, week),
+  }));
+
+/** Moves a start by as many days as `from` went to `to`, and to its time of day if that changed. */
+function movedAlike(startsAt: number, from: number, to: number) {
+  const moved = addDays(startsAt, daysBetween(from, to));
+  return onDayOf(from, to) === to ? moved : onDayOf(to, moved);
+}
+
+function edited(before: LeagueEvent, change: Partial<EventEntry>, now: number) {
+  const event = {...before, ...change};
+  const keepsReminder =
+    reminderTime(event) === reminderTime(before) &&
+    (reminderTime(event) <= now || changedFields(before, event).length === 0);
+  return {
+    ...event,
+    notificationId: keepsReminder ? before.notificationId : null,
+    loggedMatchId: isMovedAhead(before, event, now)
+      ? null
+      : before.loggedMatchId,
   };
-  return Array.from({length: countOf(weeks)}, (_, week) =>
-    week === 0
-      ? first
-      : {
-          ...first,
-          id: `${first.id}-${week}`,
-          startsAt: startInWeek(first, week),
-        },
+}
+
+/** The events that a form saves. Later ones take only what was changed. */
+export function toEvents(
+  {weeks, includesLater, ...form}: EventForm,
+  events: Paged<LeagueEvent>,
+  opponents: Paged<Opponent>,
+  now: number,
+): EventEntry[] {
+  const typed = cleanEvent(form);
+  const withRival = (event: EventEntry) => ({
+    ...event,
+    opponentId: rivalOf({...event, opponentId: null}, opponents)?.id ?? null,
+  });
+  if (weeks !== null) {
+    return weekly(withRival(typed), countOf(weeks));
+  }
+  const before = findById(events, typed.id);
+  if (!before) {
+    return [withRival(typed)];
+  }
+  const change = pick(typed, changedFields(before, typed));
+  return [before, ...(includesLater ? laterEvents(events, before) : [])].map(
+    event => {
+      const startsAt = movedAlike(
+        event.startsAt,
+        before.startsAt,
+        typed.startsAt,
+      );
+      const changed = edited(event, {...change, startsAt}, now);
+      return changed.title === event.title ? changed : withRival(changed);
+    },
   );
 }

@@ -36,6 +36,6 @@ export function reminderStateOf(
 /** The events whose reminders should be pending now, soonest first. */
 export const eventsToRemind = (events: Paged<LeagueEvent>, now: number) =>
   allItems(events)
-    .filter(event => reminderTime(event) > now)
+    .filter(event => isUpcoming(event, now) && reminderTime(event) > now)
     .sort((first, second) => reminderTime(first) - reminderTime(second))
     .slice(0, MAX_PENDING_REMINDERS);

@@ -44,6 +44,11 @@ export function yearOf(instant: number): Period {
 export const addDays = (instant: number, days: number) =>
   moment(instant).add(days, 'days').valueOf();
 
+export const daysBetween = (from: number, to: number) =>
+  Math.round(
+    moment(to).startOf('day').diff(moment(from).startOf('day'), 'days', true),
+  );
+
 export const isSameDay = (first: number, second: number) =>
   moment(first).isSame(second, 'day');
 

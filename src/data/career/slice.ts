@@ -11,6 +11,7 @@ import {
   deleteRival,
   mergeRival,
   saveMatch,
+  withEventsFollowing,
 } from 'core/career';
 import {EMPTY_CAREER, type Career} from 'core/career/lists';
 import {removeById, revise} from 'core/paging';
@@ -23,7 +24,8 @@ const change =
   <Payload>(apply: (career: Career, payload: Payload) => Partial<Career>) =>
   (draft: Draft<Career>, {payload}: PayloadAction<Payload>) => {
     const career = original(draft) as Career;
-    const changed = Object.entries(apply(career, payload)).filter(
+    const next = {...career, ...apply(career, payload)};
+    const changed = Object.entries(withEventsFollowing(career, next)).filter(
       ([list, pages]) => pages !== career[list as keyof Career],
     );
     return changed.length === 0
@@ -51,8 +53,10 @@ export const careerSlice = createSlice({
     sessionDeleted: change(({drillSessions}, id: string) => ({
       drillSessions: removeById(drillSessions, id),
     })),
-    eventDeleted: change(({leagueEvents}, id: string) => ({
-      leagueEvents: removeById(leagueEvents, id),
+    eventsDeleted: change(({leagueEvents}, ids: string[]) => ({
+      leagueEvents: revise(leagueEvents, event =>
+        ids.includes(event.id) ? null : event,
+      ),
     })),
     /** The payload maps event ids to the ids of their pending reminders. */
     remindersLinked: change(({leagueEvents}, ids: Map<string, string>) => ({
@@ -77,7 +81,7 @@ export const {
   drillDeleted,
   drillsReordered,
   sessionDeleted,
-  eventDeleted,
+  eventsDeleted,
   remindersLinked,
   backupMerged,
   everythingDeleted,

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {MINUTE} from 'core/time';
+import {everythingDeleted} from 'data/career/slice';
 import type {Clock} from 'services/clock/contract';
 import type {ReminderAccess} from 'services/reminders/contract';
 
@@ -10,6 +11,8 @@ interface DeviceState {
   now: number;
   timeZone: string;
   isWriteFailing: boolean;
+  /** How often all data was deleted since launch. */
+  wipes: number;
   reminderAccess: ReminderAccess;
   reminderFault: ReminderFault | null;
 }
@@ -18,6 +21,7 @@ const initialState: DeviceState = {
   now: 0,
   timeZone: '',
   isWriteFailing: false,
+  wipes: 0,
   reminderAccess: {notifications: 'unasked', exactAlarms: true},
   reminderFault: null,
 };
@@ -43,6 +47,10 @@ export const deviceSlice = createSlice({
       state.reminderFault = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(everythingDeleted, state => {
+      state.wipes++;
+    }),
 });
 
 export const {writeSettled, reminderAccessRead, schedulingSettled} =

@@ -6,7 +6,7 @@ import {
   reminderId,
   reminderTime,
 } from 'core/schedule/reminders';
-import {eventDeleted, remindersLinked} from 'data/career/slice';
+import {eventsDeleted, remindersLinked} from 'data/career/slice';
 import {saveTo} from 'data/career/thunks';
 import {commit} from 'data/commit';
 import {reminderAccessRead, schedulingSettled} from 'data/device/slice';
@@ -33,9 +33,15 @@ const matchRemindersToEvents =
       access.notifications === 'allowed' ? eventsToRemind(events, now) : [];
     // Their reminders have fired, or Android may still deliver them a little late.
     const due = allItems(events).filter(event => hasBeenReminded(event, now));
+    // An edit unlinks its reminder, which is cancelled first in case the new one cannot be set.
+    const standing = wanted.filter(
+      ({notificationId}) => notificationId && pending.includes(notificationId),
+    );
 
-    const links = new Map(due.map(event => [event.id, reminderId(event)]));
-    const kept = [...wanted, ...due].map(reminderId);
+    const links = new Map(
+      [...standing, ...due].map(event => [event.id, reminderId(event)]),
+    );
+    const kept = [...links.values()];
     const areAllCancelled = await eachInTime(
       pending.filter(id => !kept.includes(id)),
       id => reminders.cancel(id),
@@ -102,11 +108,8 @@ export const saveEvent =
   (form: EventForm): AppThunk =>
   async (dispatch, getState, {clock}) => {
     const now = clock.now();
-    const events = toEvents(
-      form,
-      findById(getState().career.leagueEvents, form.id),
-      now,
-    );
+    const {leagueEvents, opponents} = getState().career;
+    const events = toEvents(form, leagueEvents, opponents, now);
     await dispatch(saveTo('leagueEvents', ...events));
     dispatch(
       events.some(event => reminderTime(event) > now)
@@ -115,11 +118,11 @@ export const saveEvent =
     );
   };
 
-export const deleteEvent =
-  (id: string): AppThunk =>
+export const deleteEvents =
+  (ids: string[]): AppThunk =>
   async dispatch => {
     await Promise.all([
-      dispatch(commit(eventDeleted(id))),
+      dispatch(commit(eventsDeleted(ids))),
       dispatch(reconcileReminders()),
     ]);
   };

@@ -1,11 +1,11 @@
 import moment from 'moment';
 import {loggedThrough} from 'core/backup/coverage';
-import type {BackedUp, Backup} from 'core/backup/format';
+import type {Backup} from 'core/backup/format';
 import {checkBackupSize} from 'core/backup/limits';
 import {mergeBackup, type Merge} from 'core/backup/merge';
-import type {NotesChoices} from 'core/backup/notesJoiner';
 import {readBackup} from 'core/backup/read';
 import type {Reading} from 'core/backup/readRecords';
+import type {CopyChoices} from 'core/backup/settle';
 import {writeBackup} from 'core/backup/write';
 import {writeCsv} from 'core/csv';
 import type {Match} from 'core/matches/match';
@@ -72,11 +72,9 @@ export const shareBackup =
     }
   };
 
-export type RestorePreview = Reading & Omit<Merge, keyof BackedUp>;
-
 /** Reads a file of the player's choice and changes nothing. Null on cancel. */
 export const previewRestore =
-  (onProgress: OnProgress): AppThunk<Promise<RestorePreview | null>> =>
+  (onProgress: OnProgress): AppThunk<Promise<(Reading & Merge) | null>> =>
   async (_dispatch, getState, {files}) => {
     const file = await files.pick();
     if (!file) {
@@ -94,7 +92,7 @@ export const previewRestore =
  * blocks no later save. False if it could not be stored; nothing has changed then.
  */
 export const restoreBackup =
-  (backup: Backup, choices?: NotesChoices): AppThunk<Promise<boolean>> =>
+  (backup: Backup, choices?: CopyChoices): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {tryToWrite}) => {
     await letScreenDraw();
     const before = getState();

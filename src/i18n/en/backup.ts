@@ -16,8 +16,17 @@ export const backup = {
   willUpdate: 'It will update %{records}.',
   willSetPreferences: 'It will take the backup’s later settings.',
   keepsAll: 'Nothing is deleted.',
-  replacesNotes: 'The backup’s notes replace yours where you chose them.',
-  replaces: 'These take the backup’s later version or extra notes:',
+  willJoin: 'It will join %{records} with another, as shown below.',
+  willDouble: {
+    one: '1 event gets a second result, since both phones logged it. Both matches are kept: delete one if they are the same.',
+    other:
+      '%{#count} events get a second result, since both phones logged them. All those matches are kept: delete any repeats.',
+  },
+  replacesChosen: 'The backup’s version replaces yours where you chose it.',
+  changesNothing: 'With these choices, nothing changes.',
+  differing: {one: '1 record differs', other: '%{#count} records differ'},
+  showMore: 'Show more (%{#count} left)',
+  joinsWith: 'Will be joined with “%{name}”, and keep the history of both.',
   leavesOut: {
     one: '1 faulty record is left out. The rest can be restored.',
     other: '%{#count} faulty records are left out. The rest can be restored.',
@@ -25,11 +34,15 @@ export const backup = {
   onlyFaulty:
     'Apart from faulty records, everything in this backup is already here. Nothing was changed.',
   andMore: 'And %{#count} more.',
-  clashTitle: 'Which notes on %{subject}?',
-  clashMatch: 'the match of %{date}',
-  clashMessage: 'Yours and the backup’s are too long to keep together.',
-  ownNotes: 'On this phone',
-  incomingNotes: 'In the backup',
+  tooLongTogether:
+    'The two texts are too long to keep together. Yours stays unless you use the backup’s.',
+  ownValue: 'On this phone',
+  incomingValue: 'In the backup',
+  kept: '%{text} (kept)',
+  laterForAll: 'All: the later version',
+  ownForAll: 'All: mine',
+  incomingForAll: 'All: the backup’s',
+  bothChoice: 'Keep both texts',
   ownChoice: 'Keep mine',
   incomingChoice: 'Use the backup’s',
   noRoom:

@@ -3,6 +3,7 @@ import {board} from './board';
 import {common} from './common';
 import {disciplines} from './disciplines';
 import {drills} from './drills';
+import {fields} from './fields';
 import {finishes} from './finishes';
 import {form} from './form';
 import {home} from './home';
@@ -30,6 +31,7 @@ export const en = {
   common,
   disciplines,
   drills,
+  fields,
   finishes,
   form,
   home,

@@ -28,6 +28,18 @@ export const schedule = {
   deleteTitle: 'Delete this event?',
   deleteMessage: 'Its reminder is cancelled. A logged result stays.',
   deleteConfirm: 'Delete event',
+  seriesTitle: 'Change the later events too?',
+  laterCount: {
+    zero: '',
+    one: 'This league has 1 later event.',
+    other: 'This league has %{count} later events.',
+  },
+  onlyThis: 'Only this event',
+  withLater: 'This and later events',
+  partsTitle: 'Move an event that has a result?',
+  partsMessage:
+    'The match stays in Matches, but is no longer this event’s result.',
+  partsConfirm: 'Move event',
   deniedBanner: 'Notifications are off, so reminders will not be shown.',
   unaskedBanner: 'Reminders need your permission to send notifications.',
   openSettings: 'Open settings',

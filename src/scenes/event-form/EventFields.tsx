@@ -5,7 +5,7 @@ import {NAME_INPUT, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {MATCH_LIMITS} from 'core/matches/match';
-import {isUpcoming, MAX_TITLE, REMINDER_LEADS} from 'core/schedule/event';
+import {MAX_TITLE, REMINDER_LEADS} from 'core/schedule/event';
 import type {EventForm} from 'core/schedule/eventForm';
 import {isTooLateToRemind} from 'core/schedule/reminders';
 import {useNow} from 'data/hooks';
@@ -48,7 +48,7 @@ export function EventFields({
       <WhenField
         value={event.startsAt}
         problem={problems.startsAt}
-        warning={isUpcoming(event, now) ? null : t('schedule.inThePast')}
+        warning={event.startsAt > now ? null : t('schedule.inThePast')}
         onChange={startsAt => onChange({startsAt})}>
         {isNew && (
           <Chip

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {Dialog} from 'components/Dialog';
 import {findById} from 'core/paging';
-import {newEvent} from 'core/schedule/event';
+import {laterEvents, newEvent} from 'core/schedule/event';
 import {checkEventForm, type EventForm} from 'core/schedule/eventForm';
 import {selectEvents} from 'data/career/selectors';
+import {currentTime} from 'data/device/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {deleteEvent, saveEvent} from 'data/schedule/thunks';
+import {deleteEvents, saveEvent} from 'data/schedule/thunks';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
 import {EntryForm} from 'scenes/shared/EntryForm';
@@ -13,6 +14,7 @@ import {RecordActions} from 'scenes/shared/RecordActions';
 import {useFreshStamp} from 'scenes/shared/useFreshStamp';
 import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 import {EventFields} from './EventFields';
+import {editQuestion} from './editQuestion';
 
 export function EventFormScene({route}: SceneProps<'EventForm'>) {
   const dispatch = useAppDispatch();
@@ -23,13 +25,25 @@ export function EventFormScene({route}: SceneProps<'EventForm'>) {
   const isNew = id === undefined;
   const event = isNew ? newEvent(fresh.id, fresh.now) : findById(events, id);
   useLeaveWhenGone(event);
+  if (!event) {
+    return null;
+  }
 
-  return event ? (
+  const laterIds = laterEvents(events, event).map(later => later.id);
+  const deletion = (label: string, others: string[]) => ({
+    label,
+    isDestructive: true,
+    onPress: () => dispatch(deleteEvents([event.id, ...others])),
+  });
+  return (
     <>
       <EntryForm<EventForm>
         title={t(isNew ? 'schedule.add' : 'schedule.edit')}
-        initial={{...event, weeks: null}}
+        initial={{...event, weeks: null, includesLater: false}}
         check={checkEventForm}
+        saveQuestion={typed =>
+          editQuestion(event, typed, laterIds.length, dispatch(currentTime()))
+        }
         onSave={entry => dispatch(saveEvent(entry))}
         actions={
           !isNew && <RecordActions onDelete={() => setDeleting(true)} />
@@ -39,17 +53,16 @@ export function EventFormScene({route}: SceneProps<'EventForm'>) {
       {isDeleting && (
         <Dialog
           title={t('schedule.deleteTitle')}
-          message={t('schedule.deleteMessage')}
+          message={`${t('schedule.deleteMessage')} ${t('schedule.laterCount', {count: laterIds.length})}`.trim()}
           actions={[
-            {
-              label: t('schedule.deleteConfirm'),
-              isDestructive: true,
-              onPress: () => dispatch(deleteEvent(event.id)),
-            },
+            deletion(t('schedule.deleteConfirm'), []),
+            ...(laterIds.length > 0
+              ? [deletion(t('schedule.withLater'), laterIds)]
+              : []),
           ]}
           onCancel={() => setDeleting(false)}
         />
       )}
     </>
-  ) : null;
+  );
 }

@@ -3,7 +3,8 @@ import {rivalsByRecency} from 'core/entry/habits';
 import {knownVenues, suggestVenues} from 'core/entry/venues';
 import {lastItems} from 'core/paging';
 import {searchRivals} from 'core/rivals/search';
-import {opponentIn, rivalOf, type EventEntry} from 'core/schedule/event';
+import type {EventEntry} from 'core/schedule/event';
+import {opponentIn, rivalOf} from 'core/schedule/eventRival';
 import {
   selectEvents,
   selectHabits,
@@ -22,7 +23,7 @@ export function useSuggestions(event: EventEntry) {
     rivals: rivalsByRecency(opponents, habits),
     venues: knownVenues(habits, lastItems(events, EVENTS_RECALLED).reverse()),
   }));
-  const named = rivalOf(event, opponents);
+  const named = rivalOf({...event, opponentId: null}, opponents);
   return {
     rivals: searchRivals(known.rivals, opponentIn(event.title))
       .filter(rival => rival !== named)

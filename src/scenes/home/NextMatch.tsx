@@ -1,6 +1,7 @@
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
-import {nextEvent, rivalOf} from 'core/schedule/event';
+import {nextEvent} from 'core/schedule/event';
+import {rivalOf} from 'core/schedule/eventRival';
 import {selectEvents, selectOpponents} from 'data/career/selectors';
 import {selectHeadToHead} from 'data/figures/selectors';
 import {useAppSelector, useNow} from 'data/hooks';

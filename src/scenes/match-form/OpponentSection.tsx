@@ -8,7 +8,7 @@ import {likelyRivals, rivalsByRecency} from 'core/entry/habits';
 import {rivalChoice, type OpponentChoice} from 'core/entry/opponentChoice';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {findById} from 'core/paging';
-import {opponentIn, rivalOf} from 'core/schedule/event';
+import {opponentIn, rivalOf} from 'core/schedule/eventRival';
 import {selectEvents, selectOpponents} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
@@ -40,7 +40,9 @@ export function OpponentSection() {
     state => findById(selectEvents(state), eventId)?.title,
   );
   const offeredName =
-    title && !rivalOf({title}, opponents) ? opponentIn(title) : '';
+    title && !rivalOf({title, opponentId: null}, opponents)
+      ? opponentIn(title)
+      : '';
   const [mode, setMode] = useState<'chips' | 'naming' | 'searching'>('chips');
 
   const recent = useMemo(

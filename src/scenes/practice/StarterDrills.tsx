@@ -1,13 +1,15 @@
+import {useState} from 'react';
 import {View} from 'react-native';
+import {Disclosure} from 'components/Disclosure';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
-import {Section} from 'components/Section';
 import {newDrill} from 'core/drills/drill';
 import {selectDrills, selectSessions} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
 import {freshStamp} from 'data/device/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
+import {joinParts} from 'i18n/describeMatch';
 import {layout} from 'theme/layout';
 
 const STARTERS = [
@@ -18,7 +20,7 @@ const STARTERS = [
   {key: 'longBlues', unit: 'balls', maxScore: 20},
 ] as const;
 
-/** On offer until the player has a drill of their own, or a score. */
+/** Folded away once the player has a drill of their own, or a score. */
 export function StarterDrills() {
   const dispatch = useAppDispatch();
   const drills = useAppSelector(selectDrills).all;
@@ -31,20 +33,29 @@ export function StarterDrills() {
   const offered = starters.filter(
     ({name}) => !drills.some(drill => drill.name === name),
   );
-  if (
-    hasScores ||
-    offered.length === 0 ||
-    offered.length + drills.length > starters.length
-  ) {
+  const [isOpened, setOpened] = useState<boolean>();
+  const isOpen =
+    isOpened ??
+    (!hasScores && offered.length + drills.length === starters.length);
+  if (offered.length === 0) {
     return null;
   }
   return (
-    <Section title={t('drills.title')}>
-      <View style={layout.stack}>
-        {offered.map(starter => (
+    <View style={layout.stack}>
+      <Disclosure
+        title={t('drills.title')}
+        isOpen={isOpen}
+        onToggle={() => setOpened(!isOpen)}
+      />
+      {isOpen &&
+        offered.map(starter => (
           <Row
             key={starter.name}
-            title={t('drills.add', {name: starter.name})}
+            title={starter.name}
+            label={joinParts(
+              t('drills.add', {name: starter.name}),
+              starter.description,
+            )}
             subtitle={starter.description}
             trailing={<Icon name="plus" color="gold" />}
             onPress={() =>
@@ -57,7 +68,6 @@ export function StarterDrills() {
             }
           />
         ))}
-      </View>
-    </Section>
+    </View>
   );
 }

@@ -1,7 +1,11 @@
 import {reorderItems} from 'react-native-reorderable-list';
 import type {Drill} from 'core/drills/drill';
-import {resumableRun} from 'core/drills/routine';
-import {selectDrillProgress, selectDrills} from 'data/career/selectors';
+import {resumedRun} from 'core/drills/routine';
+import {
+  selectDrillProgress,
+  selectDrills,
+  selectSessions,
+} from 'data/career/selectors';
 import {drillsReordered} from 'data/career/slice';
 import {commit} from 'data/commit';
 import {useAppDispatch, useAppSelector, useNow} from 'data/hooks';
@@ -14,10 +18,11 @@ export function usePractice() {
   const navigation = useAppNavigation();
   const {routine, archived} = useAppSelector(selectDrills);
   const progress = useAppSelector(selectDrillProgress);
+  const sessions = useAppSelector(selectSessions);
   const run = useAppSelector(state => state.preferences.thisPhone.routineRun);
   const onStart = () => navigation.navigate('Routine');
   return {
-    canResume: resumableRun(run, routine, useNow()) !== null,
+    canResume: resumedRun(run, routine, sessions, useNow()) !== null,
     routine,
     archived,
     rowOf: (drill: Drill) => ({

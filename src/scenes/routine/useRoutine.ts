@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {sessionsOf} from 'core/drills/progress';
-import {resumableRun, scoresInRun, type RoutineRun} from 'core/drills/routine';
+import {resumedRun, scoresInRun} from 'core/drills/routine';
 import {selectDrills, selectSessions} from 'data/career/selectors';
 import {useAppDispatch, useAppSelector, useNow} from 'data/hooks';
 import {phoneNoted} from 'data/preferences/slice';
@@ -8,41 +8,40 @@ import {phoneNoted} from 'data/preferences/slice';
 export function useRoutine() {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const {routine} = useAppSelector(selectDrills);
+  const drills = useAppSelector(selectDrills).routine;
   const sessions = useAppSelector(selectSessions);
   const left = useAppSelector(state => state.preferences.thisPhone.routineRun);
-  const [run, setRun] = useState<RoutineRun>(
+  const [run, setRun] = useState(
     () =>
-      resumableRun(left, routine, now) ?? {
-        drillId: routine[0]?.id ?? null,
+      resumedRun(left, drills, sessions, now) ?? {
+        routine: drills,
+        step: 0,
         sessionIds: [],
-        touchedAt: now,
       },
   );
-  const step =
-    run.drillId === null
-      ? routine.length
-      : routine.findIndex(({id}) => id === run.drillId);
-  const runAt = (place: number, sessionIds = run.sessionIds) => ({
-    drillId: routine[place]?.id ?? null,
-    sessionIds,
-    touchedAt: now,
-  });
+  const {routine, step} = run;
+
+  function note(place: number, sessionIds: readonly string[]) {
+    const passedIds = routine.slice(0, place).map(({id}) => id);
+    const routineRun =
+      place < routine.length ? {passedIds, sessionIds, touchedAt: now} : null;
+    dispatch(phoneNoted({routineRun}));
+  }
 
   return {
     routine,
     step,
     scoresOf: (drillId: string) =>
-      scoresInRun(sessionsOf(sessions, drillId), run),
+      scoresInRun(sessionsOf(sessions, drillId), run.sessionIds),
     onGoTo(place: number) {
-      setRun(runAt(place));
-      dispatch(phoneNoted({routineRun: runAt(place)}));
+      setRun({...run, step: place});
+      note(place, run.sessionIds);
     },
     /** The screen moves on once the score is stored; a kill before then resumes after it. */
     onSaving(sessionId: string) {
       const sessionIds = [...new Set([...run.sessionIds, sessionId])];
       setRun({...run, sessionIds});
-      dispatch(phoneNoted({routineRun: runAt(step + 1, sessionIds)}));
+      note(step + 1, sessionIds);
     },
   };
 }

@@ -5,11 +5,12 @@ import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
 import {Row} from 'components/Row';
 import {
+  isTonight,
   isUpcoming,
-  resultEntry,
-  rivalOf,
+  matchOf,
   type LeagueEvent,
 } from 'core/schedule/event';
+import {rivalOf} from 'core/schedule/eventRival';
 import {reminderStateOf} from 'core/schedule/reminders';
 import {selectOpponents} from 'data/career/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
@@ -58,7 +59,7 @@ function AfterMatch({event}: {event: LeagueEvent}) {
       color="gold"
       onPress={() =>
         navigation.navigate('MatchForm', {
-          prefilled: resultEntry(event, opponents),
+          prefilled: {...matchOf(event, opponents), playedAt: event.startsAt},
         })
       }
     />
@@ -73,6 +74,7 @@ function AfterMatch({event}: {event: LeagueEvent}) {
 export function EventCard({event}: {event: LeagueEvent}) {
   const navigation = useAppNavigation();
   const now = useNow();
+  const opponents = useAppSelector(selectOpponents);
   return (
     <Card>
       <Row
@@ -86,6 +88,17 @@ export function EventCard({event}: {event: LeagueEvent}) {
         <BeforeMatch event={event} />
       ) : (
         <AfterMatch event={event} />
+      )}
+      {event.loggedMatchId === null && isTonight(event, now) && (
+        <Chip
+          label={t('board.open')}
+          color="gold"
+          onPress={() =>
+            navigation.navigate('MatchForm', {
+              prefilled: {...matchOf(event, opponents), view: 'setUp'},
+            })
+          }
+        />
       )}
     </Card>
   );

@@ -115,7 +115,7 @@ export function DataCard() {
       )}
       {preview && (
         <RestoreDialog
-          preview={preview}
+          reading={preview}
           onRestore={tasks.onRestore}
           onCancel={tasks.onCancelRestore}
         />

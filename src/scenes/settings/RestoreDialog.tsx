@@ -1,90 +1,94 @@
-import {useState} from 'react';
-import {Dialog, type DialogProps} from 'components/Dialog';
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
+import {Dialog} from 'components/Dialog';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
-import type {NotesChoices} from 'core/backup/notesJoiner';
-import type {RestorePreview} from 'data/transfer/thunks';
+import {mergeBackup} from 'core/backup/merge';
+import type {Reading} from 'core/backup/readRecords';
+import {COPIES, type CopyChoices} from 'core/backup/settle';
+import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
-import {formatDate} from 'i18n/dates';
-import {
-  describeChanges,
-  describeLeftOut,
-  describeReplaced,
-} from 'i18n/describeBackup';
+import {describeChanges, describeLeftOut} from 'i18n/describeBackup';
+import {layout} from 'theme/layout';
+import {DifferenceCard} from './DifferenceCard';
+
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 20;
 
 interface Props {
-  preview: RestorePreview;
-  onRestore(preview: RestorePreview, choices: NotesChoices): void;
+  reading: Reading;
+  onRestore(reading: Reading, choices: CopyChoices): void;
   onCancel(): void;
 }
 
-type Content = Omit<DialogProps, 'onCancel'>;
-
-const SIDES = ['own', 'incoming'] as const;
-
-function clashContent(
-  clash: RestorePreview['clashes'][number],
-  onChoose: (side: (typeof SIDES)[number]) => void,
-): Content {
-  const subject =
-    typeof clash.subject === 'string'
-      ? clash.subject
-      : t('backup.clashMatch', {date: formatDate(clash.subject)});
-  return {
-    step: clash.key,
-    title: t('backup.clashTitle', {subject}),
-    message: t('backup.clashMessage'),
-    actions: SIDES.map(side => ({
-      label: t(`backup.${side}Choice`),
-      onPress: () => onChoose(side),
-    })),
-    children: SIDES.map(side => (
-      <Section key={side} title={t(`backup.${side}Notes`)}>
-        <Text selectable>{clash[side]}</Text>
-      </Section>
-    )),
-  };
-}
-
-function previewContent(
-  preview: RestorePreview,
-  choices: NotesChoices,
-  onConfirm: () => void,
-): Content {
-  const {leftOut} = preview;
-  const replaced = describeReplaced(preview.replaced);
+/** Says what a restore will change, and follows the player's choices. */
+export function RestoreDialog({reading, onRestore, onCancel}: Props) {
+  const {backup, leftOut} = reading;
+  const career = useAppSelector(state => state.career);
+  const preferences = useAppSelector(state => state.preferences);
+  const [choices, setChoices] = useState<CopyChoices>({});
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const merge = useMemo(
+    () => mergeBackup({career, preferences}, backup, choices),
+    [career, preferences, backup, choices],
+  );
+  const {differences} = merge;
   const outcome = Object.values(choices).includes('incoming')
-    ? t('backup.replacesNotes')
+    ? t('backup.replacesChosen')
     : t('backup.keepsAll');
-  return {
-    title: t('backup.previewTitle'),
-    message: `${describeChanges(preview)} ${outcome}`.trim(),
-    actions: [{label: t('backup.confirm'), onPress: onConfirm}],
-    children: (
-      <>
+  const changes = describeChanges(merge);
+  return (
+    <Dialog
+      title={t('backup.previewTitle')}
+      message={changes ? `${changes} ${outcome}` : t('backup.changesNothing')}
+      actions={[
+        {
+          label: t('backup.confirm'),
+          onPress: () => onRestore(reading, choices),
+        },
+      ]}
+      onCancel={onCancel}>
+      {leftOut.count > 0 && (
         <Message
-          tone="info"
-          text={replaced && t('backup.replaces')}
-          hint={replaced}
+          text={t('backup.leavesOut', {count: leftOut.count})}
+          hint={describeLeftOut(leftOut)}
         />
-        {leftOut.count > 0 && (
-          <Message
-            text={t('backup.leavesOut', {count: leftOut.count})}
-            hint={describeLeftOut(leftOut)}
-          />
-        )}
-      </>
-    ),
-  };
-}
-
-/** Asks about each pair of notes that cannot be joined, then says what will change. */
-export function RestoreDialog({preview, onRestore, onCancel}: Props) {
-  const [choices, setChoices] = useState<NotesChoices>({});
-  const clash = preview.clashes.find(({key}) => !choices[key]);
-  const content = clash
-    ? clashContent(clash, side => setChoices({...choices, [clash.key]: side}))
-    : previewContent(preview, choices, () => onRestore(preview, choices));
-  return <Dialog {...content} onCancel={onCancel} />;
+      )}
+      {differences.length > 0 && (
+        <Section title={t('backup.differing', {count: differences.length})} />
+      )}
+      {differences.length > 1 && (
+        <View style={layout.wrap}>
+          {[undefined, ...COPIES].map(copy => (
+            <Chip
+              key={copy ?? 'later'}
+              label={t(`backup.${copy ?? 'later'}ForAll`)}
+              isSelected={differences.every(({key}) => choices[key] === copy)}
+              onPress={() =>
+                setChoices(
+                  Object.fromEntries(differences.map(({key}) => [key, copy])),
+                )
+              }
+            />
+          ))}
+        </View>
+      )}
+      {differences.slice(0, shown).map(difference => (
+        <DifferenceCard
+          key={difference.key}
+          difference={difference}
+          career={merge.career}
+          choice={choices[difference.key]}
+          onChoose={copy => setChoices({...choices, [difference.key]: copy})}
+        />
+      ))}
+      {differences.length > shown && (
+        <Chip
+          label={t('backup.showMore', {count: differences.length - shown})}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
+    </Dialog>
+  );
 }

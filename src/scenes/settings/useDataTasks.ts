@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import type {MessageProps} from 'components/Message';
 import {BackupError} from 'core/backup/format';
-import type {NotesChoices} from 'core/backup/notesJoiner';
+import type {Reading} from 'core/backup/readRecords';
+import type {CopyChoices} from 'core/backup/settle';
 import {deleteAllData} from 'data/deleteAllData';
 import {useAppDispatch} from 'data/hooks';
 import {
@@ -10,7 +11,6 @@ import {
   restoreBackup,
   saveBackup,
   shareBackup,
-  type RestorePreview,
 } from 'data/transfer/thunks';
 import {t, type TextKey} from 'i18n';
 import {
@@ -30,7 +30,7 @@ export function useDataTasks() {
   /** The share done, or null while nothing runs. */
   const [progress, setProgress] = useState<number | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const [preview, setPreview] = useState<RestorePreview | null>(null);
+  const [preview, setPreview] = useState<Reading | null>(null);
 
   /** A task resolves with its news, if it has any. */
   async function run(failure: TextKey, task: () => Promise<Outcome | void>) {
@@ -56,7 +56,7 @@ export function useDataTasks() {
 
   async function pick() {
     const picked = await dispatch(previewRestore(setProgress));
-    if (!picked || picked.clashes.length > 0 || describeChanges(picked)) {
+    if (!picked || picked.differences.length > 0 || describeChanges(picked)) {
       return setPreview(picked);
     }
     return picked.leftOut.count > 0
@@ -92,7 +92,7 @@ export function useDataTasks() {
     // Not busy until a file is chosen: the picker may stay open for long.
     onPick: () => run('backup.unreadable', pick),
     onCancelRestore: () => setPreview(null),
-    onRestore: ({backup}: RestorePreview, choices: NotesChoices) =>
+    onRestore: ({backup}: Reading, choices: CopyChoices) =>
       runBusy('backup.unreadable', async () => {
         setPreview(null);
         setProgress(1);

@@ -62,7 +62,13 @@ export function SessionForm({
       }
       onSave={entry => {
         onSaving?.(entry.id);
-        return dispatch(saveTo('drillSessions', toSession(entry)));
+        const isTimeSet = session || entry.performedAt !== fresh.now;
+        const performedAt = isTimeSet
+          ? entry.performedAt
+          : dispatch(currentTime());
+        return dispatch(
+          saveTo('drillSessions', toSession({...entry, performedAt})),
+        );
       }}>
       {form => (
         <>

@@ -6,17 +6,20 @@ import type {Problems} from 'core/input/problems';
 import {
   FormFrameContext,
   FormReaderContext,
+  useFormChange,
   type FormFrame,
   type FormReader,
 } from './formContext';
 import {LeaveGuard, type LeaveEvents} from './LeaveGuard';
 
-export interface SaveQuestion {
+export interface SaveQuestion<Values = never> {
   title: string;
   message: string;
   confirmLabel: string;
   /** A way to put it right instead. */
   mend?: {label: string; onPress(): void};
+  /** Another way to save, with these values changed. */
+  variant?: {label: string; change: Partial<Values>};
 }
 
 export interface FormRootProps<Values> extends LeaveEvents<Values> {
@@ -29,7 +32,7 @@ export interface FormRootProps<Values> extends LeaveEvents<Values> {
   };
   check(values: Values): Problems;
   /** Something valid but unlikely, which the player confirms first. */
-  saveQuestion?(values: Values): SaveQuestion | null;
+  saveQuestion?(values: Values): SaveQuestion<Values> | null;
   /** Resolves once the values are stored. */
   onSave(values: Values): Promise<void>;
 }
@@ -82,14 +85,17 @@ function useReader<Values>({source, check}: FormRootProps<Values>) {
   )[0];
 }
 
-function Frame<Values>(props: FormRootProps<Values> & {children: ReactNode}) {
+function Frame<Values extends object>(
+  props: FormRootProps<Values> & {children: ReactNode},
+) {
   const {source, saveQuestion, children} = props;
   const form = useForm<Values>();
   const reader = useReader(props);
+  const onChange = useFormChange<Values>();
   const [faults, setFaults] = useState<Pick<FormFrame, 'refusals' | 'flagged'>>(
     {refusals: 0, flagged: []},
   );
-  const [question, setQuestion] = useState<SaveQuestion | null>(null);
+  const [question, setQuestion] = useState<SaveQuestion<Values> | null>(null);
 
   const frame = useMemo(() => {
     const onFlag = (flagged: FormFrame['flagged']) =>
@@ -130,6 +136,15 @@ function Frame<Values>(props: FormRootProps<Values> & {children: ReactNode}) {
           actions={[
             ...(question.mend ? [question.mend] : []),
             {label: question.confirmLabel, onPress: form.submit},
+            ...(question.variant ? [question.variant] : []).map(
+              ({label, change}) => ({
+                label,
+                onPress() {
+                  onChange(change);
+                  form.submit();
+                },
+              }),
+            ),
           ].map(closing)}
           onCancel={() => setQuestion(null)}
         />
