@@ -35,6 +35,7 @@ const coreOrder = [
   'draft',
   'schedule',
   'career',
+  'import',
   'backup',
 ];
 

@@ -72,9 +72,10 @@ export function playerOn(page) {
       await field('Rival name').press('Enter');
     },
     /** From Settings; a path, or a backup as an object. */
-    async chooseBackup(file) {
+    chooseBackup: file => player.chooseFile('Restore backup', file),
+    async chooseFile(control, file) {
       const chooser = page.waitForEvent('filechooser');
-      await player.tap('Restore backup');
+      await player.tap(control);
       await (
         await chooser
       ).setFiles(

@@ -35,7 +35,13 @@ export async function tourEmpty(player, look) {
     await tab(name);
     await look(`empty-${name}`);
   }
-  await tap('Log match');
+  await player.chooseFile('Import CSV', 'tests/samples/league-results.csv');
+  await tap('Ana', 'Snooker', 'One frame a row');
+  await player.sees('Add 3 matches');
+  await look('import');
+  await tap('home_team…');
+  await look('import-column');
+  await tap('Cancel', 'Back', 'Log match');
   await look('empty-form');
   await tap('Save');
   await look('form-errors');
@@ -80,7 +86,14 @@ export async function tourFull(player, look) {
   await player.chooseBackup(season());
   await player.sees('Add to my data');
   await look('restore-preview');
-  await tap('Add to my data', 'Delete all data');
+  await tap('Add to my data');
+  const edited = season();
+  edited.opponents[0].notes = 'Rushes the last ball';
+  edited.matches[3].venue = 'Union Hall';
+  await player.chooseBackup(edited);
+  await player.sees('All: mine');
+  await look('restore-differences');
+  await tap('Cancel', 'Delete all data');
   await look('delete-all');
   await tap('Cancel', 'Back');
   await look('home');

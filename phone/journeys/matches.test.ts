@@ -49,7 +49,7 @@ test('ten times the matches open with about as many views', async () => {
 
 test('a line of Home’s breakdown opens its matches', async () => {
   const phone = await phoneOnTwoMatches();
-  await phone.tap('Log match', 'Ana B.', 'Lost 2–5', 'Save…', 'Done', 'Home');
+  await phone.tap('Home', 'Log match', 'Ana B.', 'Lost 2–5', 'Save…', 'Done');
   await phone.tap('Toughest rivals', 'Ana B.: 50%…');
   phone.sees('Ana B. · 2–5…', 'Ana B. · 5–3…');
   expect(phone.shows('Sam T.…')).toBe(false);

@@ -16,6 +16,7 @@ import {BreaksScene} from 'scenes/breaks';
 import {DrillDetailScene} from 'scenes/drill-detail';
 import {DrillFormScene} from 'scenes/drill-form';
 import {EventFormScene} from 'scenes/event-form';
+import {ImportScene} from 'scenes/import';
 import {LegalScene} from 'scenes/legal';
 import {MatchDetailScene} from 'scenes/match-detail';
 import {MatchFormScene} from 'scenes/match-form';
@@ -86,6 +87,7 @@ export function Navigator() {
             <Stack.Screen name="SessionForm" component={SessionFormScene} />
             <Stack.Screen name="Routine" component={RoutineScene} />
             <Stack.Screen name="EventForm" component={EventFormScene} />
+            <Stack.Screen name="Import" component={ImportScene} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Paywall" component={PaywallScene} />

@@ -12,3 +12,16 @@ export function memoByReference<Key extends object, Result extends {}>(
     return result;
   };
 }
+
+/** With lodash's `memoize`, an export takes 40% longer on Hermes. */
+export function remembering<Key, Value>(compute: (key: Key) => Value) {
+  const known = new Map<Key, Value>();
+  return (key: Key) => {
+    let value = known.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      known.set(key, value);
+    }
+    return value;
+  };
+}

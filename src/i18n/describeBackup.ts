@@ -25,7 +25,7 @@ const KNOWN_FORMS = [
   'object',
 ] as const;
 
-const quoted = (text: string) =>
+export const quoted = (text: string) =>
   text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
 
 function fileCause(fault: FileFault) {

@@ -6,7 +6,7 @@ import {
   type Discipline,
 } from 'core/matches/disciplines';
 import type {Match, Result, Score} from 'core/matches/match';
-import {sumRacks} from 'core/matches/rackTotals';
+import {totalsOf} from 'core/matches/rackTotals';
 import type {LeagueEvent} from 'core/schedule/event';
 import {played, winRate, type WinLoss} from 'core/stats/rates';
 import {t} from '.';
@@ -110,13 +110,13 @@ export function formatText({discipline, raceTo, handicap, forfeit}: Match) {
 }
 
 /** "2 B&R" or "Break 52", for a match's row. */
-export function highlightText({discipline, racks}: Match) {
-  const {breakAndRuns, highRun} = sumRacks(racks);
-  const {hasLongRuns, runWord} = RULES[discipline];
+export function highlightText(match: Match) {
+  const {breakAndRuns, highRun = 0} = totalsOf(match) ?? {};
+  const {hasLongRuns, runWord} = RULES[match.discipline];
   if (highRun > 0 && hasLongRuns) {
     return t(`match.${runWord}Highlight`, {run: highRun});
   }
-  return breakAndRuns > 0 && t('match.breakAndRunsShort', {breakAndRuns});
+  return breakAndRuns ? t('match.breakAndRunsShort', {breakAndRuns}) : false;
 }
 
 export const eventDetails = ({startsAt, venue, discipline}: LeagueEvent) =>

@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 import {useNavigation} from '@react-navigation/native';
 import type {Prefilled} from 'core/draft';
+import type {SheetFile} from 'core/import/sheet';
 import type {Discipline} from 'core/matches/disciplines';
 import type {Group} from 'core/stats/breakdown';
 
@@ -26,6 +27,7 @@ export type Routes = {
   SessionForm: {drillId: string; sessionId?: string};
   Routine: undefined;
   EventForm: {id?: string};
+  Import: {file: SheetFile};
   Paywall: undefined;
   Settings: undefined;
   Legal: {page: 'terms' | 'privacy'};

@@ -94,10 +94,10 @@ test('a season’s dates are checked and remembered', async () => {
   await tap('Period…', 'Season…');
   await pickDay('First day', new Date(2026, 0, 15));
   await tap('Show this season');
-  expect(has(/80% this season, 100% in the one from 1 Jan 2026/)).toBe(true);
+  expect(has(/80% in the season, 100% in 1 Jan 2026 –/)).toBe(true);
   await tap('Period…');
   expect(names(/^Season:/)).toHaveLength(2);
-  await tap('Delete the season of 1 Jan…');
+  await tap('Delete the season of 1 Jan…', 'Delete season');
   expect(names(/^Season:/)).toEqual(['Season: 15 Jan 2026 – 6 Jan 2027']);
 });
 

@@ -119,3 +119,14 @@ test('weeks are counted again after the phone changes zone', async () => {
   await comeToForeground();
   expect(weeks()).toBe('2026-W50 100%');
 });
+
+test('an imported time without a zone is local', async () => {
+  const phone = await launchWith(backup(), phoneIn('America/New_York'));
+  phone.files.choose(
+    'date,opponent,game,score\n2025-06-01 23:30:00,Ana,9-ball,5-3',
+  );
+  await tap('Import CSV', 'Add 1 match');
+  expect(await stored('matches')).toMatchObject([
+    {playedAt: Date.parse('2025-06-02T03:30Z')},
+  ]);
+});

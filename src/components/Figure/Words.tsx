@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Text} from 'components/Text';
 import {layout} from 'theme/layout';
 
@@ -57,20 +57,19 @@ export const LineWords = ({label, shown, detail}: Props) => (
 
 export const RuledWords = ({label, shown, detail}: Props) => (
   <>
-    <View style={layout.fill}>
-      <Text>{label}</Text>
-      {detail ? (
-        <Text face="caption" color="muted">
-          {detail}
-        </Text>
-      ) : null}
-    </View>
+    <Text style={layout.fill}>{label}</Text>
     <Text face="cell" style={styles.value}>
       {shown}
     </Text>
+    {detail ? (
+      <Text face="caption" color="muted" style={styles.beneath}>
+        {detail}
+      </Text>
+    ) : null}
   </>
 );
 
 const styles = StyleSheet.create({
   value: {maxWidth: '50%', textAlign: 'right'},
+  beneath: {width: '100%'},
 });

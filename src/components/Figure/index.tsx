@@ -115,6 +115,8 @@ const styles = StyleSheet.create({
   line: layout.spread,
   ruled: {
     ...layout.row,
+    flexWrap: 'wrap',
+    rowGap: 0,
     paddingTop: spacing.xs,
     paddingRight: spacing.lg,
     borderTopWidth: 1,

@@ -38,6 +38,7 @@ export type FileFault =
       code:
         | 'empty'
         | 'notBackup'
+        | 'isSheet'
         | 'notUtf8'
         | 'cutShort'
         | 'newer'

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import {CAREER_LISTS} from 'core/career/lists';
 import {FORMAT_VERSION} from 'core/career/migrations';
+import {looksLikeSheet} from 'core/import/sheet';
+import {wasGarbled} from 'core/input/text';
 import {asPart, type Progressing} from 'core/progress';
 import {BACKUP_FORMAT, BackupError} from './format';
 import {checkJsonLimits} from './limits';
@@ -11,20 +13,14 @@ const SHARE_OF_LIMITS = 0.2;
 const Envelope = v.looseObject({format: v.literal(BACKUP_FORMAT)});
 const Version = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-// Hermes has it, but React Native's types leave it out.
-declare const TextEncoder: new () => {encode(text: string): Uint8Array};
-
-/** Bytes that are not UTF-8 each become U+FFFD, which is longer than they were. */
-const wasGarbled = (text: string, bytes: number) =>
-  text.includes('\uFFFD') && new TextEncoder().encode(text).length > bytes;
-
 function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
     // The format's name may be in the part that is missing.
     const beganAsOne = /^\{\s*("|$)/.test(json);
-    throw new BackupError({code: beganAsOne ? 'cutShort' : 'notBackup'});
+    const other = looksLikeSheet(json) ? 'isSheet' : 'notBackup';
+    throw new BackupError({code: beganAsOne ? 'cutShort' : other});
   }
 }
 

@@ -43,7 +43,7 @@ export function saveMatch(
   };
 }
 
-function deleteMatches(
+export function deleteMatches(
   career: Career,
   isDeleted: (match: Match) => boolean,
 ): Career {

@@ -19,7 +19,7 @@ export const lastCreatedIn = memoByReference((pages: Paged<Stamped>) =>
 );
 
 /** Later than every record's, so that `createdAt` is the order of logging. */
-const creationTime = (career: Career, now: number) =>
+export const creationTime = (career: Career, now: number) =>
   timeAfter(
     Math.max(...CAREER_LISTS.map(list => lastCreatedIn(career[list]))),
     now,

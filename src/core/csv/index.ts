@@ -1,8 +1,9 @@
 import type {Match} from 'core/matches/match';
 import {totalsOf} from 'core/matches/rackTotals';
+import {remembering} from 'core/memo';
 import type {Paged} from 'core/paging';
 import type {Progressing} from 'core/progress';
-import {DAY, HOUR, MINUTE} from 'core/time';
+import {DAY, HOUR, localTime, MINUTE} from 'core/time';
 
 // Without it, Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -16,18 +17,9 @@ const textCell = (text: string) =>
     ? text
     : (FORMULA_START.test(text) ? "'" : '') + text.replace(/"/g, '""');
 
-/** With lodash's `memoize`, an export takes 40% longer on Hermes. */
-function remembering<Key>(format: (key: Key) => string) {
-  const known = new Map<Key, string>();
-  return (key: Key) => {
-    let text = known.get(key);
-    if (text === undefined) {
-      text = format(key);
-      known.set(key, text);
-    }
-    return text;
-  };
-}
+/** A cell's text without the apostrophe that guarded it. */
+export const unguarded = (cell: string) =>
+  cell[0] === "'" && FORMULA_START.test(cell.slice(1)) ? cell.slice(1) : cell;
 
 /** Local `YYYY-MM-DD HH:mm:ss` by arithmetic, which is many times as fast as moment. */
 function createDateCell() {
@@ -35,7 +27,7 @@ function createDateCell() {
     new Date(start).toISOString().slice(0, 10),
   );
   return (instant: number) => {
-    const local = instant - new Date(instant).getTimezoneOffset() * MINUTE;
+    const local = localTime(instant);
     const start = Math.floor(local / DAY) * DAY;
     const time = local - start;
     const hours = TWO_DIGITS[Math.floor(time / HOUR)];

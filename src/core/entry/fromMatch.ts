@@ -138,7 +138,9 @@ export function toEntry(match: Match, rivalName: string): MatchEntry {
       isBlankRow,
     );
   const isOverridden =
-    !forfeit && !targetsOf(match) && result !== resultByScore(match);
+    !forfeit &&
+    !targetsOf(match) &&
+    (result !== resultByScore(match) || score.myScore === score.oppScore);
   const typed: MatchEntry = {
     ...NOTHING_PLAYED,
     discipline,

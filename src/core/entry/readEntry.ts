@@ -33,8 +33,11 @@ export function inningsInRows(entry: MatchEntry) {
 export function namedResultOf(entry: MatchEntry) {
   const {forfeit, noRace} = entry.namedResults;
   const {override} = entry;
+  const score = scoreOf(entry);
+  // Only an imported handicap match is won at a level score.
+  const isLevel = score !== null && score.myScore === score.oppScore;
   const hasLapsed =
-    override?.isOutgrown && !dequal(override.score, scoreOf(entry));
+    (override?.isOutgrown || isLevel) && !dequal(override?.score, score);
   const named = entry.terms.isForfeit ? forfeit : hasLapsed ? null : noRace;
   return canNameResult(entry) ? named : null;
 }

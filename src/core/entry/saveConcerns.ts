@@ -10,7 +10,7 @@ import {enteredCount, storedCount} from './rows';
 import {runningScore, scoreOf} from './score';
 import {toMatch, type MatchContent} from './toMatch';
 
-const MOST_FRAMES = 35;
+export const MOST_FRAMES = 35;
 
 export type Concern =
   | Impossibility

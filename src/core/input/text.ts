@@ -40,3 +40,10 @@ export function parseNumber(text: string): number | null {
 
 export const numberText = (value: number | null | undefined) =>
   value === null || value === undefined ? '' : String(value);
+
+// Hermes has it, but React Native's types leave it out.
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
+/** Bytes that are not UTF-8 each become U+FFFD, which is longer than they were. */
+export const wasGarbled = (text: string, bytes: number) =>
+  text.includes('\uFFFD') && new TextEncoder().encode(text).length > bytes;

@@ -11,12 +11,13 @@ export const BREAK_ORDERS = ['alternate', 'winner', 'loser'] as const;
 export type Result = (typeof RESULTS)[number];
 export type BreakOrder = (typeof BREAK_ORDERS)[number];
 
+/** A count is null where the sheet had none, so that it lowers no rate. */
 const TotalsSchema = v.object({
   highRun: v.number(),
-  breakAndRuns: v.number(),
+  breakAndRuns: v.nullable(v.number()),
   safetiesAttempted: v.number(),
   safetiesSuccessful: v.number(),
-  fouls: v.number(),
+  fouls: v.nullable(v.number()),
 });
 
 const WrittenMatchSchema = v.object({

@@ -1,3 +1,4 @@
+import {rulesOf} from './disciplines';
 import type {Match} from './match';
 import type {Play} from './rows';
 
@@ -49,3 +50,31 @@ export function sumRacks(racks: readonly Play[]): RackTotals {
 /** Null for a match that has neither rows nor their sums. */
 export const totalsOf = ({racks, totals}: Match): Match['totals'] =>
   racks.length > 0 ? sumRacks(racks) : totals;
+
+/** A count, with the part of it that falls in a known number of rows. */
+export interface CountInRows {
+  all: number;
+  inRows: number;
+  rows: number;
+}
+
+export const NO_COUNT: CountInRows = {all: 0, inRows: 0, rows: 0};
+
+/** Imported totals are set against the racks of the score, where it counts racks. */
+export function countInRows(
+  match: Match,
+  count: number | null | undefined,
+  before = NO_COUNT,
+): CountInRows {
+  if (count === null || count === undefined) {
+    return before;
+  }
+  const countsRows = rulesOf(match).scoreUnit !== 'points';
+  const rows =
+    match.racks.length || (countsRows ? match.myScore + match.oppScore : 0);
+  return {
+    all: before.all + count,
+    inRows: before.inRows + (rows > 0 ? count : 0),
+    rows: before.rows + rows,
+  };
+}

@@ -47,7 +47,7 @@ export function decideResult(
   if (!line.handicap && line.myScore === line.oppScore) {
     // Under a race the message is about the race, and its hint names the tie.
     return line.raceTo === null
-      ? {code: 'tie'}
+      ? (named ?? {code: 'tie'})
       : {code: 'raceTie', values: {raceTo: line.raceTo}};
   }
   const targets = targetsOf(line);

@@ -44,8 +44,8 @@ function checkTotals(totals: NonNullable<Match['totals']>) {
   const most = MATCH_LIMITS.racks * MATCH_LIMITS.rackCount;
   return (
     checkWholeNumber(totals.highRun, 0, MATCH_LIMITS.score) ??
-    checkWholeNumber(totals.breakAndRuns, 0, MATCH_LIMITS.racks) ??
-    checkWholeNumber(totals.fouls, 0, most) ??
+    checkWholeNumber(totals.breakAndRuns ?? 0, 0, MATCH_LIMITS.racks) ??
+    checkWholeNumber(totals.fouls ?? 0, 0, most) ??
     checkWholeNumber(attempted, 0, most) ??
     checkWholeNumber(safetiesSuccessful, 0, attempted)
   );

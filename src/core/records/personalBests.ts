@@ -1,5 +1,5 @@
 import {inPlayOrder, type Match} from 'core/matches/match';
-import {sumRacks} from 'core/matches/rackTotals';
+import {sumRacks, totalsOf} from 'core/matches/rackTotals';
 import {sequenceOf} from 'core/matches/sequence';
 import {findById, findLast, type Paged} from 'core/paging';
 
@@ -14,7 +14,7 @@ export interface PersonalBest {
 const measure = (match: Match, kind: PersonalBest['kind']) =>
   kind === 'breakAndRunsInARow'
     ? sumRacks(match.racks).breakAndRuns && sequenceOf(match)[kind]
-    : sumRacks(match.racks)[kind];
+    : (totalsOf(match)?.[kind] ?? 0);
 
 /** What the match did better than every earlier one in its discipline, if it counts at all. */
 export function personalBests(

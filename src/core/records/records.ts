@@ -1,7 +1,13 @@
 import cloneDeep from 'lodash/cloneDeep';
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {sumRacks} from 'core/matches/rackTotals';
+import {
+  countInRows,
+  NO_COUNT,
+  sumRacks,
+  totalsOf,
+  type CountInRows,
+} from 'core/matches/rackTotals';
 import {deficitOf, sequenceOf, type Share} from 'core/matches/sequence';
 import type {BySide} from 'core/matches/sides';
 import {timelineOf, type Timeline} from 'core/matches/timeline';
@@ -19,7 +25,7 @@ import {
 } from './breakAndRunRate';
 import {framePoints, NO_FRAME_POINTS, type FramePoints} from './frameFigures';
 import {countRackFigures, noRackFigures, type RackFigures} from './rackFigures';
-import {runsIn, type Run} from './runs';
+import {runsOf, type Run} from './runs';
 
 const TOP_RUNS = 5;
 
@@ -55,10 +61,13 @@ export interface Records {
   biggestComeback: Best | null;
   /** How many runs there were of each length. */
   runsByLength: Record<number, number>;
+  /** Some match has rows, or their sums. */
+  hasTotals: boolean;
   racks: number;
+  breakAndRuns: number;
   safetiesAttempted: number;
   safetiesSuccessful: number;
-  fouls: number;
+  fouls: CountInRows;
   byInning: InningTotals;
   biggestWin: Match | null;
 }
@@ -95,22 +104,15 @@ const addShares = (first: Share, second: Share) => ({
 });
 
 function countRuns({topRuns, runsByLength}: Records, match: Match) {
-  match.racks.forEach((row, rackIndex) =>
-    runsIn(row).forEach(length => {
-      runsByLength[length] = (runsByLength[length] ?? 0) + 1;
-      if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
-        const {breakAndRun} = row;
-        const place = topRuns.filter(run => run.length > length).length;
-        topRuns.splice(place, Number(topRuns[place]?.length === length), {
-          length,
-          rackIndex,
-          breakAndRun,
-          match,
-        });
-        topRuns.splice(TOP_RUNS);
-      }
-    }),
-  );
+  for (const run of runsOf(match)) {
+    const {length} = run;
+    runsByLength[length] = (runsByLength[length] ?? 0) + 1;
+    if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
+      const place = topRuns.filter(top => top.length > length).length;
+      topRuns.splice(place, Number(topRuns[place]?.length === length), run);
+      topRuns.splice(TOP_RUNS);
+    }
+  }
 }
 
 function countMonthlyRun(
@@ -127,20 +129,34 @@ function countMonthlyRun(
 }
 
 function countTotals(records: Records, match: Match, timeline: Timeline) {
-  const totals = sumRacks(match.racks);
-  const {breakAndRuns} = totals;
-  records.racks += totals.racks;
+  const totals = totalsOf(match);
+  if (!totals) {
+    return;
+  }
+  const breakAndRuns = countInRows(match, totals.breakAndRuns);
+  records.hasTotals = true;
+  records.racks += countInRows(match, 0).rows;
+  records.breakAndRuns += breakAndRuns.all;
   records.safetiesAttempted += totals.safetiesAttempted;
   records.safetiesSuccessful += totals.safetiesSuccessful;
-  records.fouls += totals.fouls;
+  records.fouls = countInRows(match, totals.fouls, records.fouls);
+  records.framePoints = framePoints(match, records.framePoints);
+  records.mostInAMatch = better(records.mostInAMatch, breakAndRuns.all, match);
   countMonthlyRun(records, totals.highRun, match.playedAt);
-  records.mostInAMatch = better(records.mostInAMatch, breakAndRuns, match);
-  countRate(
-    records.perRack,
-    {breakAndRuns, chances: totals.racks},
-    match.playedAt,
-  );
-  const perBreak = ratePerBreak(match, timeline, breakAndRuns);
+  countRackFigures(records.rackFigures, timeline);
+  countRuns(records, match);
+  if (breakAndRuns.rows > 0) {
+    countRate(
+      records.perRack,
+      {
+        breakAndRuns: Math.min(breakAndRuns.all, breakAndRuns.rows),
+        chances: breakAndRuns.rows,
+      },
+      match.playedAt,
+    );
+  }
+  const perBreak =
+    match.racks.length > 0 && ratePerBreak(match, timeline, breakAndRuns.all);
   if (perBreak) {
     countRate(records.perBreak, perBreak, match.playedAt);
   }
@@ -182,10 +198,12 @@ export const recordsTally = (
     mostRacksInARow: null,
     biggestComeback: null,
     runsByLength: {},
+    hasTotals: false,
     racks: 0,
+    breakAndRuns: 0,
     safetiesAttempted: 0,
     safetiesSuccessful: 0,
-    fouls: 0,
+    fouls: NO_COUNT,
     byInning: NO_INNINGS,
     biggestWin: null,
   }),
@@ -199,12 +217,7 @@ export const recordsTally = (
     records.byInning = inningTotals(match, records.byInning);
     const timeline = timelineOf(match);
     countSequence(records, match, timeline);
-    if (match.racks.length > 0) {
-      records.framePoints = framePoints(match, records.framePoints);
-      countTotals(records, match, timeline);
-      countRackFigures(records.rackFigures, timeline);
-      countRuns(records, match);
-    }
+    countTotals(records, match, timeline);
   },
   copy: records => ({
     ...records,

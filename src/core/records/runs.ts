@@ -5,7 +5,8 @@ import {allItems, type Paged} from 'core/paging';
 
 export interface Run {
   length: number;
-  rackIndex: number;
+  /** Null for an imported high run. */
+  rackIndex: number | null;
   breakAndRun: boolean;
   match: Match;
 }
@@ -13,6 +14,25 @@ export interface Run {
 /** A frame keeps every break, and any other row only its longest run. */
 export const runsIn = (row: Row) =>
   row.kind === 'frame' ? row.runs : [row.highRun];
+
+export function runsOf(match: Match): Run[] {
+  const runs: Run[] = [];
+  match.racks.forEach((row, rackIndex) =>
+    runsIn(row).forEach(length =>
+      runs.push({length, rackIndex, breakAndRun: row.breakAndRun, match}),
+    ),
+  );
+  return match.totals && match.racks.length === 0
+    ? [
+        {
+          length: match.totals.highRun,
+          rackIndex: null,
+          breakAndRun: false,
+          match,
+        },
+      ]
+    : runs;
+}
 
 /** Longest first, and the latest first among equals. */
 export const runsFrom = (
@@ -22,17 +42,6 @@ export const runsFrom = (
 ): Run[] =>
   allItems(pages)
     .filter(match => match.discipline === discipline)
-    .flatMap(match =>
-      match.racks.flatMap((row, rackIndex) =>
-        runsIn(row)
-          .filter(length => length >= least)
-          .map(length => ({
-            length,
-            rackIndex,
-            breakAndRun: row.breakAndRun,
-            match,
-          })),
-      ),
-    )
+    .flatMap(match => runsOf(match).filter(({length}) => length >= least))
     .reverse()
     .sort((first, second) => second.length - first.length);

@@ -3,10 +3,15 @@ import {searchKey, searchWords} from 'core/input/text';
 import {memoByReference} from 'core/memo';
 import type {Opponent} from './opponent';
 
-const keyOf = memoByReference(({name}: Opponent) => searchKey(name));
+type Named = Pick<Opponent, 'name'>;
+
+const keyOf = memoByReference(({name}: Named) => searchKey(name));
 
 /** Those whose name holds every word, in their order, but with the very name first. */
-export function searchRivals(rivals: readonly Opponent[], query: string) {
+export function searchRivals<Rival extends Named>(
+  rivals: readonly Rival[],
+  query: string,
+) {
   const words = searchWords(query);
   const whole = searchKey(query);
   return sortBy(

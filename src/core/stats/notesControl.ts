@@ -6,7 +6,7 @@ import type {Page, Paged} from 'core/paging';
 
 function hasControl(match: Match) {
   const totals = totalsOf(match);
-  return totals !== null && totals.safetiesAttempted + totals.fouls > 0;
+  return totals !== null && totals.safetiesAttempted + (totals.fouls ?? 0) > 0;
 }
 
 const notedOn = memoByReference(

@@ -69,8 +69,14 @@ function countStreak(overview: Overview, {result, playedAt}: Match) {
 }
 
 function countRacks(overview: Overview, match: Match) {
-  const {racks} = match;
+  const {racks, totals} = match;
   let toEqual = overview.bestRun?.length ?? 1;
+  if (totals && racks.length === 0) {
+    overview.breakAndRuns += totals.breakAndRuns ?? 0;
+    if (totals.highRun >= toEqual) {
+      overview.bestRun = {length: totals.highRun, match};
+    }
+  }
   for (let index = 0; index < racks.length; index++) {
     const rack = racks[index]!;
     if (rack.breakAndRun) {

@@ -67,3 +67,7 @@ export function onDayOf(instant: number, day: number) {
 // The slack allows for a `now` that was read to the minute.
 export const isInFuture = (instant: number, now: number) =>
   instant > now + 2 * MINUTE;
+
+/** What the clock on the wall shows, counted like an instant. */
+export const localTime = (instant: number) =>
+  instant - new Date(instant).getTimezoneOffset() * MINUTE;

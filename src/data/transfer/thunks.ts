@@ -1,6 +1,6 @@
 import moment from 'moment';
 import {loggedThrough} from 'core/backup/coverage';
-import type {Backup} from 'core/backup/format';
+import type {BackedUp, Backup} from 'core/backup/format';
 import {checkBackupSize} from 'core/backup/limits';
 import {mergeBackup, type Merge} from 'core/backup/merge';
 import {readBackup} from 'core/backup/read';
@@ -88,15 +88,15 @@ export const previewRestore =
   };
 
 /**
- * Stores the merge before the app takes it, so that one the disk cannot hold
+ * Stores a large change before the app takes it, so that one the disk cannot hold
  * blocks no later save. False if it could not be stored; nothing has changed then.
  */
-export const restoreBackup =
-  (backup: Backup, choices?: CopyChoices): AppThunk<Promise<boolean>> =>
+export const storeWhole =
+  (change: (own: BackedUp) => BackedUp): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {tryToWrite}) => {
     await letScreenDraw();
     const before = getState();
-    const merged = backupMerged(mergeBackup(before, backup, choices));
+    const merged = backupMerged(change(before));
     if (!(await tryToWrite(merged))) {
       return false;
     }
@@ -104,14 +104,13 @@ export const restoreBackup =
     const isCurrent =
       after.career === before.career &&
       after.preferences === before.preferences;
-    await dispatch(
-      commit(
-        isCurrent ? merged : backupMerged(mergeBackup(after, backup, choices)),
-      ),
-    );
+    await dispatch(commit(isCurrent ? merged : backupMerged(change(after))));
     await dispatch(reconcileReminders());
     return true;
   };
+
+export const restoreBackup = (backup: Backup, choices?: CopyChoices) =>
+  storeWhole(own => mergeBackup(own, backup, choices));
 
 /** At launch, when no other app can still be reading an earlier export. */
 export const keepFilesPrivate =

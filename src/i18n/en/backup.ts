@@ -65,6 +65,8 @@ export const backup = {
   unreadable: 'The file could not be read as UTF-8 text. Nothing was changed.',
   empty: 'This file is empty.',
   notBackup: 'This file is not a backup from this app.',
+  isSheet:
+    'This file is not a backup, but a spreadsheet. Use Import CSV to add its matches.',
   cutShort: 'This file is damaged or cut short.',
   newer: 'This backup is from a newer version. Update the app to restore it.',
   notUtf8:

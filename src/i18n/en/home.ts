@@ -19,6 +19,7 @@ export const home = {
   rolling: 'last 10 matches',
   weekly: 'Weekly win rate',
   byYear: 'By year',
+  byMonth: 'Month by month',
   byVenue: 'By venue',
   toughest: 'Toughest rivals',
   byVenueEmpty: 'Name the venue when you log a match, and it shows here.',

@@ -7,6 +7,7 @@ import {fields} from './fields';
 import {finishes} from './finishes';
 import {form} from './form';
 import {home} from './home';
+import {importing} from './importing';
 import {legal} from './legal';
 import {match} from './match';
 import {matches} from './matches';
@@ -35,6 +36,7 @@ export const en = {
   finishes,
   form,
   home,
+  importing,
   legal,
   match,
   matches,

@@ -10,6 +10,7 @@ export const records = {
   mostRacksInARow: 'Most %{rows} in a row',
   comeback: 'Biggest comeback',
   fromTo: '%{from} to %{to}',
+  outsideRate: 'with %{#count} imported in points',
   rateDetail: 'in %{rows} logged · %{rate}',
   bests: 'Bests',
   control: 'Control',

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
+import {Section} from 'components/Section';
 import {Touchable} from 'components/Touchable';
 import {
   resultsByPeriod,
@@ -53,6 +54,9 @@ export function Breakdown({matches, overview, scope}: HomeView) {
           />
         ))}
       </View>
+      {view === 'byYear' && scope.period !== 'career' && (
+        <Section title={t('home.byMonth')} />
+      )}
       {lines.slice(0, shown).map(({group, results}) => {
         const name = groupName(group, rivalNames);
         return (

@@ -1,9 +1,12 @@
+import {View} from 'react-native';
+import {Chip} from 'components/Chip';
 import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {played} from 'core/stats/rates';
 import {t} from 'i18n';
+import {useStartImport} from 'scenes/import/useStartImport';
 import {DisciplineRates} from 'scenes/shared/DisciplineRates';
 import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {BackupReminder} from './BackupReminder';
@@ -19,6 +22,7 @@ import {SoloSwitch, WinRateCard} from './WinRateCard';
 
 export function HomeScene() {
   const home = useHome();
+  const onImport = useStartImport();
   const {overview, isEmpty} = home;
   const hasResults = played(home.overall) > 0;
 
@@ -55,8 +59,15 @@ export function HomeScene() {
           <EmptyState
             icon="billiards-rack"
             title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}
-          />
+            message={t('home.emptyMessage')}>
+            <View>
+              <Chip
+                label={t('importing.title')}
+                icon="file-import-outline"
+                onPress={onImport}
+              />
+            </View>
+          </EmptyState>
         ) : (
           <>
             {home.hasSolo && <SoloSwitch {...home} />}

@@ -3,7 +3,7 @@ import {Figure} from 'components/Figure';
 import {Message} from 'components/Message';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {sumRacks} from 'core/matches/rackTotals';
+import {countInRows, sumRacks, totalsOf} from 'core/matches/rackTotals';
 import {sequenceOf} from 'core/matches/sequence';
 import type {Timeline} from 'core/matches/timeline';
 import {ratePerBreak} from 'core/records/breakAndRunRate';
@@ -31,10 +31,11 @@ export function RackFigures({
   timeline: Timeline;
 }) {
   const rules = rulesOf(match);
-  const totals = sumRacks(match.racks);
+  const sums = sumRacks(match.racks);
+  const totals = {...sums, breakAndRuns: null, fouls: null, ...totalsOf(match)};
   const hasRacks = totals.racks > 0;
   const hasRun = totals.highRun > 0;
-  const rate = ratePerBreak(match, timeline, totals.breakAndRuns);
+  const rate = ratePerBreak(match, timeline, sums.breakAndRuns);
   const {onBreakOf, breakAndRunsInARow, racksInARow} = sequenceOf(
     match,
     timeline,
@@ -57,15 +58,15 @@ export function RackFigures({
           isUnit
           detail={
             hasRun
-              ? `${t(`racks.${rules.runUnit}`)}, ${rowPlace(rules, totals.highRunIndex)}`
+              ? `${t(`racks.${rules.runUnit}`)}${hasRacks ? `, ${rowPlace(rules, totals.highRunIndex)}` : ''}`
               : null
           }
         />
         <PointsAFrame {...framePoints(match)} />
-        {(rules.tracksBreaks ? !hasRacks : totals.breakAndRuns > 0) && (
+        {(rules.tracksBreaks ? !hasRacks : Boolean(totals.breakAndRuns)) && (
           <Figure
             label={t('racks.breakAndRuns')}
-            value={hasRacks ? totals.breakAndRuns : null}
+            value={totals.breakAndRuns}
             isUnit
             detail={hasRacks ? inRows : null}
           />
@@ -80,7 +81,7 @@ export function RackFigures({
           />
         )}
         <ControlFigures
-          totals={totals}
+          totals={{...totals, fouls: countInRows(match, totals.fouls)}}
           byInning={inningTotals(match)}
           discipline={match.discipline}
         />

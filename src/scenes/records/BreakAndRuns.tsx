@@ -3,10 +3,11 @@ import {Card} from 'components/Card';
 import {LineChart} from 'components/Chart/LineChart';
 import {Figure} from 'components/Figure';
 import {percentOf, recentRate, type Rate} from 'core/records/breakAndRunRate';
-import {headlineOf} from 'core/records/records';
+import {headlineOf, type Records} from 'core/records/records';
 import {played} from 'core/stats/rates';
 import {t} from 'i18n';
 import {formatMonth} from 'i18n/dates';
+import {joinParts} from 'i18n/describeMatch';
 import {
   amountInRows,
   perBreakText,
@@ -31,16 +32,27 @@ function headline({records, rules}: RecordsView) {
   };
 }
 
-const totalDetail = ({records, rules}: RecordsView) =>
-  t('records.rateDetail', {
-    rows: rowCount(records.racks, rules),
-    rate: rateText(records.perRack) ?? '',
-  });
+/** Imported break-and-runs in an unknown number of racks are outside the rate. */
+const totalDetail = ({records: {perRack, breakAndRuns}, rules}: RecordsView) =>
+  joinParts(
+    breakAndRuns > perRack.breakAndRuns &&
+      t('records.outsideRate', {count: breakAndRuns - perRack.breakAndRuns}),
+    perRack.chances > 0 &&
+      t('records.rateDetail', {
+        rows: rowCount(perRack.chances, rules),
+        rate: rateText(perRack) ?? '',
+      }),
+  );
+
+const finishesOf = ({rackFigures: {finishes}, breakAndRuns}: Records) => ({
+  ...finishes,
+  me: {...finishes.me, breakAndRun: breakAndRuns},
+});
 
 /** While the total of break-and-runs leads the page, its line here goes by another name. */
 export const Finishing = (view: RecordsView) => (
   <FinishingCard
-    finishes={view.records.rackFigures.finishes}
+    finishes={finishesOf(view.records)}
     kinds={view.rules.finishes}
     own={
       headline(view).isPerBreak

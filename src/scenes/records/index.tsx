@@ -16,10 +16,11 @@ import {useRecords, type RecordsView} from './useRecords';
 
 function DisciplineRecords(view: RecordsView) {
   const {discipline, rules, records} = view;
-  const hasRacks = records.racks > 0;
+  const hasRacks = records.hasTotals;
   // Where runs are long, the highest leads and a break-and-run is a rarity.
   const showsBreakAndRuns =
-    hasRacks && (rules.tracksBreaks || records.perRack.breakAndRuns > 0);
+    (rules.tracksBreaks && records.perRack.chances > 0) ||
+    records.breakAndRuns > 0;
   return (
     <>
       {hasRacks && rules.hasLongRuns && <HighestRun {...view} />}
@@ -29,7 +30,7 @@ function DisciplineRecords(view: RecordsView) {
         onBreakOf={records.onBreakOf}
         breakShots={records.rackFigures.breakShots}
       />
-      {hasRacks && <Finishing {...view} />}
+      {showsBreakAndRuns && <Finishing {...view} />}
       <Bests {...view} />
       {(hasRacks || records.byInning.innings > 0) && (
         <Card title={t('records.control')}>

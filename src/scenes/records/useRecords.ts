@@ -31,8 +31,10 @@ export function useRecords() {
   const [first] = useState(
     () =>
       (
-        findLast(matches, match => match.racks.length > 0) ??
-        findLast(matches, () => true)
+        findLast(
+          matches,
+          match => match.racks.length > 0 || match.totals !== null,
+        ) ?? findLast(matches, () => true)
       )?.discipline,
   );
   const [chosen, setChosen] = useState(first);

@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Figure} from 'components/Figure';
 import {Hint} from 'components/Hint';
 import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
-import {Meter} from 'components/Meter';
+import {Progress} from 'components/Progress';
 import {Row} from 'components/Row';
 import {Revealed} from 'components/ScrollArea/Revealed';
 import {Text} from 'components/Text';
@@ -14,8 +14,8 @@ import {selectMatches} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
 import {t} from 'i18n';
 import {formatDate} from 'i18n/dates';
-import {colors, spacing} from 'theme';
-import {layout} from 'theme/layout';
+import {useStartImport} from 'scenes/import/useStartImport';
+import {spacing} from 'theme';
 import {DeleteAllDialog} from './DeleteAllDialog';
 import {RestoreDialog} from './RestoreDialog';
 import {useDataTasks} from './useDataTasks';
@@ -26,12 +26,19 @@ export function DataCard() {
   const hasMatches = useAppSelector(selectMatches).length > 0;
   const {lastBackupAt} = useAppSelector(state => state.preferences.thisPhone);
   const [isDeleting, setDeleting] = useState(false);
+  const onImport = useStartImport();
   const rows = [
     {
       title: 'settings.exportCsv',
       hint: hasMatches ? 'settings.exportHint' : 'settings.exportEmptyHint',
       icon: 'file-delimited-outline',
       onPress: hasMatches ? tasks.onExport : undefined,
+    },
+    {
+      title: 'importing.title',
+      hint: 'importing.hint',
+      icon: 'file-import-outline',
+      onPress: onImport,
     },
     {
       title: 'backup.save',
@@ -90,19 +97,7 @@ export function DataCard() {
       </View>
       {progress !== null && (
         <Revealed>
-          <View
-            accessible
-            role="progressbar"
-            aria-label={t('settings.working')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={Math.round(progress * 100)}
-            style={layout.row}>
-            <ActivityIndicator aria-hidden color={colors.gold} />
-            <View style={layout.fill}>
-              <Meter percent={progress * 100} />
-            </View>
-          </View>
+          <Progress share={progress} />
         </Revealed>
       )}
       {outcome && (

@@ -40,8 +40,8 @@ export function Change({
         style={isCentered && layout.centeredText}>
         <Text face="label" color={COLORS[verdict]}>
           {t(`scope.${verdict}Mark`, {amount})}
-        </Text>{' '}
-        {comparison}
+        </Text>
+        {` · ${comparison}`}
       </Text>
     </View>
   );

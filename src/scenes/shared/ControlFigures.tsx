@@ -1,7 +1,6 @@
 import {Figure} from 'components/Figure';
 import {RULES, type Discipline} from 'core/matches/disciplines';
-import type {RackTotals} from 'core/matches/rackTotals';
-import type {InningTotals} from 'core/records/records';
+import type {InningTotals, Records} from 'core/records/records';
 import {notesControl} from 'core/stats/notesControl';
 import {percent, ratio} from 'core/stats/rates';
 import {selectMatches} from 'data/career/selectors';
@@ -11,10 +10,7 @@ import {percentText} from 'i18n/describeMatch';
 import {amountInRows, rowWord} from 'i18n/describeRacks';
 
 interface Props {
-  totals: Pick<
-    RackTotals,
-    'racks' | 'safetiesAttempted' | 'safetiesSuccessful' | 'fouls'
-  >;
+  totals: Pick<Records, 'safetiesAttempted' | 'safetiesSuccessful' | 'fouls'>;
   byInning: InningTotals;
   discipline: Discipline;
   variant?: 'ruled';
@@ -25,8 +21,8 @@ export function ControlFigures({totals, byInning, discipline, variant}: Props) {
   const rules = RULES[discipline];
   const isNoted = useAppSelector(
     state =>
-      totals.racks > 0 &&
-      (totals.fouls > 0 || notesControl(selectMatches(state), discipline)),
+      totals.fouls.all > 0 ||
+      (totals.fouls.rows > 0 && notesControl(selectMatches(state), discipline)),
   );
   const made = totals.safetiesSuccessful;
   const attempted = totals.safetiesAttempted;
@@ -43,15 +39,15 @@ export function ControlFigures({totals, byInning, discipline, variant}: Props) {
   // Rows need not be all the innings played, so only a count of innings divides.
   const fouls = !isNoted ? (
     <Figure variant={variant} label={foulsPerRow} value={null} />
-  ) : !isByInning ? (
-    perRow(foulsPerRow, totals.fouls, totals.racks)
+  ) : !isByInning && totals.fouls.rows > 0 ? (
+    perRow(foulsPerRow, totals.fouls.inRows, totals.fouls.rows)
   ) : byInning.inningsWithRows > 0 ? (
     perRow(foulsPerRow, byInning.fouls, byInning.inningsWithRows)
   ) : (
     <Figure
       variant={variant}
       label={t('racks.fouls')}
-      value={totals.racks > 0 ? totals.fouls : null}
+      value={totals.fouls.all}
     />
   );
   return (

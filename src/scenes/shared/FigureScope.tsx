@@ -25,19 +25,20 @@ export function FigureScope() {
 
 /** Says why the scope has no matches, or none of one discipline. */
 export function NothingInScope({discipline}: {discipline?: Discipline | null}) {
+  const {leagueOnly} = useAppSelector(selectScope);
   const title = useAppSelector(state => {
     const scope = selectScope(state);
     return discipline
       ? t(`scope.${selectWhyEmpty(state, scope, discipline)}Empty`, {
           discipline: disciplineName(discipline),
         })
-      : t(scope.leagueOnly ? 'scope.noLeagueMatches' : 'scope.noMatches');
+      : t(leagueOnly ? 'scope.noLeagueMatches' : 'scope.noMatches');
   });
   return (
     <EmptyState
       icon="calendar-blank-outline"
       title={title}
-      message={t('scope.chooseAnother')}
+      message={t(leagueOnly ? 'scope.chooseAll' : 'scope.chooseAnother')}
     />
   );
 }

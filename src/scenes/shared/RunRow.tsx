@@ -30,7 +30,7 @@ export function RunRow({run, times = 1, isInCard}: Props) {
     times > 1 ? t('records.timesAndLast', {times, opponent: against}) : against;
   const place = joinParts(
     formatDay(match.playedAt, useNow()),
-    rowPlace(rules, rackIndex),
+    rackIndex !== null && rowPlace(rules, rackIndex),
   );
   return (
     <Row

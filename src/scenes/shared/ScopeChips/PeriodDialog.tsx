@@ -68,6 +68,7 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
   const matches = useAppSelector(selectMatches);
   const seasons = useAppSelector(selectSeasons);
   const [typed, setTyped] = useState<Season | null>(null);
+  const [doomed, setDoomed] = useState<Season | null>(null);
 
   const pick = (period: PeriodChoice) => {
     onClose();
@@ -79,6 +80,28 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
       pick(typed);
     }
   };
+  if (doomed) {
+    const onDelete = () => {
+      dispatch(
+        saveChoices(seasonChoices(seasons.filter(other => other !== doomed))),
+      );
+      setDoomed(null);
+    };
+    return (
+      <Dialog
+        title={t('scope.deleteTitle')}
+        message={t('scope.deleteMessage', seasonDates(doomed))}
+        actions={[
+          {
+            label: t('scope.deleteConfirm'),
+            isDestructive: true,
+            onPress: onDelete,
+          },
+        ]}
+        onCancel={() => setDoomed(null)}
+      />
+    );
+  }
   const periods: PeriodChoice[] = ['career', 'recent', ...yearsPlayed(matches)];
 
   const chipOf = (period: PeriodChoice) => (
@@ -109,13 +132,7 @@ export function PeriodDialog({chosen, onChoose, onClose}: Props) {
                 label={t('scope.deleteSeason', seasonDates(season))}
                 icon="trash-can-outline"
                 color="muted"
-                onPress={() =>
-                  dispatch(
-                    saveChoices(
-                      seasonChoices(seasons.filter(other => other !== season)),
-                    ),
-                  )
-                }
+                onPress={() => setDoomed(season)}
               />
             </View>
           ))}
