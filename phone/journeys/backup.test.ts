@@ -41,7 +41,7 @@ test('a cancelled save is no backup', async () => {
 });
 
 test('a restore’s long differences scroll to their choices', async () => {
-  const history = makeHistory({rivals: 2});
+  const history = makeHistory({rivals: 1});
   const withNotes = (letter, updatedAt) => ({
     ...history,
     opponents: history.opponents.map(rival => ({
@@ -57,6 +57,6 @@ test('a restore’s long differences scroll to their choices', async () => {
     JSON.stringify(withNotes('b', '2027-01-02T12:00:00.000Z')),
   );
   expect(phone.layoutFaults()).toEqual([]);
-  await phone.tap('All: mine', 'Use the backup’s', 'Add to my data');
+  await phone.tap('Keep mine', 'Use the backup’s', 'Add to my data');
   phone.sees('The backup was restored.');
 });

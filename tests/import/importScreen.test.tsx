@@ -50,6 +50,10 @@ test('a log is previewed, added once, and undone', async () => {
     true,
     false,
   ]);
+  await tap('Back');
+  await choose(`${OWN_LOG}2025-12-01,Sam T.,9-ball,5-0`, phone);
+  await tap('Add 1 match');
+  expect(await stored('opponents')).toHaveLength(3);
 });
 
 test('a league’s sheet gives one player’s frames', async () => {

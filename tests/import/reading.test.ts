@@ -59,6 +59,7 @@ describe.each(['own-log', 'league-results'])('%s.csv reads the same', name => {
 test.each([
   ['2025-04-13', local(2025, 4, 13)],
   ['2025/4/13 7:05 pm', local(2025, 4, 13, 19, 5)],
+  ['2025-04-13 8pm', local(2025, 4, 13, 20)],
   ['20250413', local(2025, 4, 13)],
   ['13-Apr-25', local(2025, 4, 13)],
   ['Sunday 13th April 2025', local(2025, 4, 13)],
@@ -88,7 +89,7 @@ test('day and month are settled once for the file, or asked', () => {
 test.each([
   ['10-Apr,Sam,5-3', 'noYear'],
   ['2025-02-30,Sam,5-3', 'notDate'],
-  ['45760,Sam,5-3', 'notDate'],
+  ['45760,Sam,5-3', 'dateIsNumber'],
   [',Sam,5-3', 'noDate'],
   ['1825-04-13,Sam,5-3', 'dateOutOfRange'],
   ['2025-04-13,Sam,5-Mar', 'scoreIsDate'],
@@ -170,3 +171,15 @@ test.each([
 ])('a whole file is refused: %s', (code, content) =>
   expect(sheetOf(content).code).toBe(code),
 );
+
+test.each([
+  ['opponent,score,high break', 'Sam,3-1,"34, 102*"', 102],
+  ['opponent,score,high break', 'Sam,3-1,-', undefined],
+  ['home,frames,away,frames,high break', 'Ana,3,Sam,1,88', undefined],
+  ['p1,frames,p2,frames,p1 high break,p2 high break', 'Sam,1,Ana,3,88,61', 61],
+])('only the player’s own run is taken from %s', (headings, row, run) => {
+  const [match] = readCsv(`date,${headings}\n2025-04-13,${row}`, {
+    ownName: 'Ana',
+  }).matches;
+  expect([match.myScore, match.totals?.highRun]).toEqual([3, run]);
+});

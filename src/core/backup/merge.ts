@@ -29,13 +29,18 @@ export function mergeBackup(
     const pages: Paged<RecordOf[List]> = own.career[list];
     const merged: RecordOf[List][] = lists[list];
     const unmatched = indexById(merged);
+    let isSame = true;
     updated[list] = allItems(pages).filter(record => {
       const version = unmatched.get(record.id);
       unmatched.delete(record.id);
-      return !dequal(record, version);
+      const isKept = dequal(record, version);
+      isSame &&= isKept;
+      return (
+        !isKept && !dequal(record, {...version, updatedAt: record.updatedAt})
+      );
     }).length;
     added[list] = unmatched.size;
-    return added[list] + updated[list] === 0
+    return isSame && added[list] === 0
       ? pages
       : paginate(merged.sort(ORDERS[list]));
   });

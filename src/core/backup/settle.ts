@@ -53,6 +53,12 @@ function joinTexts(list: CareerList, own: Fields, incoming: Fields) {
     : ({texts: 'fit', both: {[field]: joined}} as const);
 }
 
+/** Two records that become one keep all that they can, so there is no side to take. */
+export const hasChoice = ({
+  isJoin,
+  texts,
+}: Pick<Difference, 'isJoin' | 'texts'>) => !isJoin || texts === 'tooLong';
+
 export type Settle<Item> = (own: Item, incoming: Item, isJoin: boolean) => Item;
 
 /**
@@ -76,13 +82,14 @@ export const settler =
       }
       const key = `${list}/${own.id}/${incoming.id}`;
       const later = incoming.updatedAt > own.updatedAt ? 'incoming' : 'own';
-      const [taken, other]: [Item, Item] =
-        (choices[key] ?? later) === 'own' ? [own, incoming] : [incoming, own];
       const {texts, both} = joinTexts(list, own, incoming);
+      const choice = hasChoice({isJoin, texts}) ? choices[key] : undefined;
+      const [taken, other]: [Item, Item] =
+        (choice ?? later) === 'own' ? [own, incoming] : [incoming, own];
       const kept: Item = {
         ...taken,
         ...complete(taken, other),
-        ...(!choices[key] && both),
+        ...(!choice && both),
         // So that the same file does not undo the player's choice.
         updatedAt: Math.max(own.updatedAt, incoming.updatedAt),
       };

@@ -71,7 +71,19 @@ export function* findAdditions(
   }
   const onPhone = counter();
   for (const match of own) {
-    if (!unseen.delete(match.id)) {
+    const imported = unseen.get(match.id);
+    if (imported) {
+      unseen.delete(match.id);
+      // New rows follow a rival who was renamed or merged since.
+      const rivalKey = keyOf(imported.row.rivalName);
+      if (
+        rivalKey !== '' &&
+        match.opponentId !== null &&
+        !rivalIds.has(rivalKey)
+      ) {
+        rivalIds.set(rivalKey, match.opponentId);
+      }
+    } else {
       const rivalKey = rivalKeys.get(match.opponentId) ?? '';
       onPhone(contentKey(match, rivalKey, true), 1);
       onPhone(contentKey(match, rivalKey, false), 1);

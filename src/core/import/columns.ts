@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import {searchKey} from 'core/input/text';
 
 /** A heading or a fixed word, whatever its case, spaces and punctuation. */
@@ -5,6 +6,7 @@ export const wordKey = (text: string) =>
   searchKey(text).replace(/[^a-z\d]/g, '');
 
 const COUNT = '(score|racks|frames|games|points)';
+const HIGH_RUN = '(high(est)?|best)(run|break)';
 
 // In a league's sheet, `player` and `myScore` are the side that is named first.
 const HEADINGS = {
@@ -21,7 +23,8 @@ const HEADINGS = {
   venue: 'venue|location|place|hall|club|where',
   raceTo: 'race(to)?',
   league: '(is)?league',
-  highRun: '(high(est)?|best)(run|break)',
+  highRun: `(my|home|player[1a]|p1)?${HIGH_RUN}`,
+  secondHighRun: `(away|player[2b]|p2)${HIGH_RUN}`,
   breakAndRuns: 'break(and|n)?runs?|bn?rs?',
   safetiesAttempted: 'safetiesattempted',
   safetiesSuccessful: 'safetiessuccessful',
@@ -38,6 +41,14 @@ export type Columns = Partial<Record<Role, number>>;
 export function guessColumns(headings: string[]): Columns {
   const keys = headings.map(wordKey);
   const columns: Columns = {};
+  const counts = keys.flatMap((key, index) =>
+    new RegExp(`^${COUNT}$`).test(key) ? index : [],
+  );
+  const [first = 0, second = 0] = counts;
+  // As in "Home, Frames, Away, Frames".
+  if (counts.length === 2 && keys[first] === keys[second]) {
+    [keys[first], keys[second]] = ['myscore', 'oppscore'];
+  }
   for (const role of ROLES) {
     const heading = new RegExp(`^(${HEADINGS[role]})$`);
     const index = keys.findIndex(key => heading.test(key));
@@ -47,10 +58,20 @@ export function guessColumns(headings: string[]): Columns {
     }
   }
   const {player, ...rest} = columns;
-  // A lone column of names holds the opponents.
-  return player === undefined || 'opponent' in rest
-    ? columns
-    : {...rest, opponent: player};
+  if (player === undefined) {
+    return columns;
+  }
+  if (!('opponent' in rest)) {
+    // A lone column of names holds the opponents.
+    return {...rest, opponent: player};
+  }
+  // One column of runs for two players does not say whose they are.
+  return omit(
+    columns,
+    'breakAndRuns',
+    'fouls',
+    'secondHighRun' in rest ? [] : 'highRun',
+  );
 }
 
 export const roleOf = (columns: Columns, index: number) =>

@@ -6,7 +6,8 @@ export const DATE_ORDERS = ['day', 'month'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export type ReadDate =
-  {instant: number; hasTime: boolean} | {code: 'notDate' | 'noYear'};
+  | {instant: number; hasTime: boolean}
+  | {code: 'notDate' | 'noYear' | 'dateIsNumber'};
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const TIME =
@@ -39,7 +40,14 @@ function yearMonthDay(parts: string[], order: DateOrder) {
 
 /** Local unless it names a zone, and at noon unless it has a time. */
 export function readDate(cell: string, order: DateOrder): ReadDate {
-  const text = cell.trim().toLowerCase();
+  const text = cell
+    .trim()
+    .toLowerCase()
+    .replace(/( \d\d?) ?([ap]m)$/, '$1:00$2');
+  // Spreadsheets do not all count these from the same day.
+  if (/^\d{5}([.,]\d+)?$/.test(text)) {
+    return {code: 'dateIsNumber'};
+  }
   const time = TIME.exec(text);
   const parts =
     text

@@ -10,7 +10,9 @@ const SCORE =
   /^'?(?:(w|won|win|l|lost|loss)\s*)?\(?(\d+)\s*(?:[-–—−:/]|to|vs?)\s*(\d+)\)?\s*(w|won|win|l|lost|loss)?$/i;
 
 export function resultOfWord(cell: string): Result | null {
-  const word = /^[a-z]/i.test(cell) ? wordKey(cell) : String(parseNumber(cell));
+  const word = /^[a-z]/i.test(cell)
+    ? wordKey(cell.replace(/\(.*/, ''))
+    : String(parseNumber(cell));
   return WIN.test(word) ? 'win' : LOSS.test(word) ? 'loss' : null;
 }
 

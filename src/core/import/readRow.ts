@@ -5,7 +5,7 @@ import type {Problem} from 'core/input/problems';
 import {cleanLine, nameKey, parseNumber} from 'core/input/text';
 import {DISCIPLINES, RULES, type Discipline} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
-import {toRow} from 'core/matches/rows';
+import {longestOf, toRow} from 'core/matches/rows';
 import {checkMatch} from 'core/matches/validate';
 import {remembering} from 'core/memo';
 import {wordKey, type Columns, type Role} from './columns';
@@ -27,7 +27,10 @@ export interface Answers {
 
 export type RowFault =
   | OutcomeFault
-  | {code: 'noDate' | 'notDate' | 'noYear' | 'notDiscipline'; cell?: string}
+  | {
+      code: 'noDate' | 'notDate' | 'noYear' | 'dateIsNumber' | 'notDiscipline';
+      cell?: string;
+    }
   | {code: 'invalid'; field: string; problem: Problem};
 
 export interface ReadMatch {
@@ -47,6 +50,7 @@ const SPELLINGS: Record<Discipline, RegExp> = {
   bank_pool: /^banks?(pool)?$/,
 };
 const NO_LEAGUE = /^(false|no?|0|-|friendly|casual|practice|)$/i;
+const NOTHING = /^([-–—]|n\/?a|)$/i;
 const NO_RIVAL = /^(ghost|unknown opponent|)$/i;
 const NAMESAKE = /^(ghost|unknown opponent) \(rival\)$/i;
 
@@ -87,11 +91,17 @@ function asOneFrame(match: MatchContent): MatchContent {
 export const cellIn = (cells: string[], columns: Columns, role: Role) =>
   cells[columns[role] ?? cells.length]?.trim() ?? '';
 
-function totalsIn(cell: (role: Role) => string): Match['totals'] {
+/** The totals are those of the side that is named first, apart from the second's own high run. */
+function totalsIn(
+  cell: (role: Role) => string,
+  isSecond: boolean,
+): Match['totals'] {
   const count = (role: Role) =>
-    cell(role) === '' ? null : parseNumber(cell(role));
+    isSecond || NOTHING.test(cell(role)) ? null : parseNumber(cell(role));
+  // As in "102*" or "34, 22".
+  const runs = cell(isSecond ? 'secondHighRun' : 'highRun').match(/\d+/g);
   const [highRun, breakAndRuns, attempted, successful, fouls] = [
-    count('highRun'),
+    runs && longestOf(runs.map(Number)),
     count('breakAndRuns'),
     count('safetiesAttempted'),
     count('safetiesSuccessful'),

@@ -38,6 +38,10 @@ export const backup = {
     'The two texts are too long to keep together. Yours stays unless you use the backup’s.',
   ownValue: 'On this phone',
   incomingValue: 'In the backup',
+  ownJoined: 'The first',
+  incomingJoined: 'The second',
+  keptAnyway:
+    'A restore takes away no rival or result, and leaves a drill room for its scores.',
   kept: '%{text} (kept)',
   laterForAll: 'All: the later version',
   ownForAll: 'All: mine',

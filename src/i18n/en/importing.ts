@@ -32,7 +32,8 @@ export const importing = {
   venueRole: 'Venue',
   raceToRole: 'Race to',
   leagueRole: 'League',
-  highRunRole: 'High run',
+  highRunRole: 'My or first high run',
+  secondHighRunRole: 'Second high run',
   breakAndRunsRole: 'Break-and-runs',
   safetiesAttemptedRole: 'Safeties attempted',
   safetiesSuccessfulRole: 'Safeties successful',
@@ -57,6 +58,10 @@ export const importing = {
   racks: 'Racks',
   isLeague: 'These are league matches',
 
+  rowsFound: {
+    one: 'The file has 1 row. Answer these to see a preview.',
+    other: 'The file has %{#count} rows. Answer these to see a preview.',
+  },
   preview: 'To add',
   newRivals: {zero: '', one: '1 new rival', other: '%{#count} new rivals'},
   alreadyHere: {
@@ -74,6 +79,7 @@ export const importing = {
   row: 'Row %{number}: %{cause}',
   noDate: 'It has no date',
   notDate: '“%{cell}” is not a date',
+  dateIsNumber: 'The date is a number, “%{cell}”. Format that column as dates',
   noYear: '“%{cell}” has no year',
   notDiscipline: '“%{cell}” is not one of the seven disciplines',
   noOutcome: 'It has no score or result',

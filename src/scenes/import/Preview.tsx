@@ -17,6 +17,7 @@ import {fieldName} from 'i18n/describeDifference';
 import {
   createOpponentLabel,
   disciplineName,
+  highlightText,
   joinParts,
   resultText,
   scoreMarks,
@@ -57,22 +58,31 @@ function FirstMatches({matches, opponents}: Additions) {
               formatDate(match.playedAt),
               disciplineName(match.discipline),
               scoreMarks(match),
+              highlightText(match),
               match.venue,
             )}
           </Text>
         </View>
       ))}
-      <Message tone="info" text={t('importing.backupHoldsMore')} />
     </Card>
   );
 }
 
-export function Preview({added, matches, leftOut, othersRows}: ImportPreview) {
+export function Preview({
+  added,
+  answers,
+  matches,
+  leftOut,
+  othersRows,
+}: ImportPreview) {
   const [shown, setShown] = useState(CAUSES_PER_PAGE);
   const known = matches.length - added.matches.length;
   return (
     <>
       {added.matches.length > 0 && <FirstMatches {...added} />}
+      {answers.isExport && (
+        <Message tone="info" text={t('importing.backupHoldsMore')} />
+      )}
       {matches.length === 0 && <Message text={t('importing.noneRead')} />}
       {known > 0 && (
         <Message

@@ -102,6 +102,16 @@ export function SheetImport({sheet}: {sheet: Sheet}) {
         ) : (
           <>
             {reading && (
+              <Message
+                tone="info"
+                text={
+                  reading.questions.size > 0
+                    ? t('importing.rowsFound', {count: sheet.rows.length})
+                    : null
+                }
+              />
+            )}
+            {reading && (
               <Questions
                 reading={reading}
                 given={answers}

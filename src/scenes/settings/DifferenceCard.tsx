@@ -7,7 +7,13 @@ import {Icon} from 'components/Icon';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import {COPIES, TEXTS, type Copy, type Difference} from 'core/backup/settle';
+import {
+  COPIES,
+  hasChoice,
+  TEXTS,
+  type Copy,
+  type Difference,
+} from 'core/backup/settle';
 import type {Career} from 'core/career/lists';
 import {t} from 'i18n';
 import {fieldName, recordName, valueText} from 'i18n/describeDifference';
@@ -22,8 +28,14 @@ interface Props {
 }
 
 /** Both values of each field that differs, with a tick on what will be kept. */
-export function DifferenceCard({difference, career, choice, onChoose}: Props) {
-  const {list, own, kept, fields, later, texts} = difference;
+export function DifferenceCard({
+  difference,
+  career,
+  onChoose,
+  ...props
+}: Props) {
+  const choice = hasChoice(difference) ? props.choice : undefined;
+  const {list, own, kept, fields, later, texts, isJoin} = difference;
   const isKept = (field: string, copy: Copy) =>
     (texts === 'fit' && !choice && field === TEXTS[list]?.field) ||
     dequal(get(kept, field), get(difference[copy], field));
@@ -33,7 +45,7 @@ export function DifferenceCard({difference, career, choice, onChoose}: Props) {
       <Text face="strong">
         {`${t(`backup.${list}Kind`)}: ${recordName(list, own, career)}`}
       </Text>
-      {difference.isJoin && (
+      {isJoin && (
         <Message
           tone="warning"
           text={t('backup.joinsWith', {
@@ -44,7 +56,7 @@ export function DifferenceCard({difference, career, choice, onChoose}: Props) {
       {fields.map(field => (
         <Section key={field} title={fieldName(field)}>
           {COPIES.map(copy => {
-            const text = `${t(`backup.${copy}Value`)}: ${valueText(difference, field, copy, career)}`;
+            const text = `${t(`backup.${copy}${isJoin ? 'Joined' : 'Value'}`)}: ${valueText(difference, field, copy, career)}`;
             const stays = isKept(field, copy);
             return (
               <View
@@ -69,23 +81,29 @@ export function DifferenceCard({difference, career, choice, onChoose}: Props) {
       {texts === 'tooLong' && (
         <Message tone="warning" text={t('backup.tooLongTogether')} />
       )}
-      <View style={layout.wrap}>
-        {texts === 'fit' && (
-          <Chip
-            label={t('backup.bothChoice')}
-            isSelected={!choice}
-            onPress={() => onChoose(undefined)}
-          />
-        )}
-        {COPIES.map(copy => (
-          <Chip
-            key={copy}
-            label={t(`backup.${copy}Choice`)}
-            isSelected={copy === selected}
-            onPress={() => onChoose(copy)}
-          />
-        ))}
-      </View>
+      {fields.some(
+        field =>
+          field !== TEXTS[list]?.field && !isKept(field, choice ?? later),
+      ) && <Message tone="info" text={t('backup.keptAnyway')} />}
+      {hasChoice(difference) && (
+        <View style={layout.wrap}>
+          {texts === 'fit' && (
+            <Chip
+              label={t('backup.bothChoice')}
+              isSelected={!choice}
+              onPress={() => onChoose(undefined)}
+            />
+          )}
+          {COPIES.map(copy => (
+            <Chip
+              key={copy}
+              label={t(`backup.${copy}Choice`)}
+              isSelected={copy === selected}
+              onPress={() => onChoose(copy)}
+            />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
