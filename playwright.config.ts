@@ -33,7 +33,11 @@ export default defineConfig({
   },
   projects: [
     {name: 'tests', testDir: 'e2e'},
-    {name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.ts'},
+    {
+      name: 'screenshots',
+      testDir: 'scripts',
+      testMatch: ['screenshots.ts', 'balls.ts'],
+    },
     {
       name: 'bench',
       testDir: 'bench',

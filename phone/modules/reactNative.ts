@@ -26,6 +26,7 @@ export function reactNativeModules({device, engine, screen}) {
       ...constants({initialAppState: 'active'}),
       getCurrentAppState: answer => answer({app_state: 'active'}),
     },
+    ImageLoader: {},
     I18nManager: constants({isRTL: false}),
     Appearance: {...EMITTER, getColorScheme: () => 'dark'},
     StatusBarManager: {

@@ -29,7 +29,9 @@ export function comparisonText(
   };
   if (period === 'career') {
     return since === null
-      ? t('scope.onlyRate', rates)
+      ? t('scope.onlyRate', {
+          rate: rate === null ? rates.earlierRate : rates.rate,
+        })
       : t('scope.careerRates', {...rates, since: formatFullDate(since)});
   }
   if (typeof period === 'number') {

@@ -27,18 +27,6 @@ export const colors = {
 
 export type Color = keyof typeof colors;
 
-/** Balls 1 to 8; a striped ball has the colour of its number less 8. */
-export const ballColors = [
-  '#F2B705',
-  '#1565D8',
-  '#D8232A',
-  '#8A3FB0',
-  '#F07818',
-  '#12A05C',
-  '#8E2323',
-  '#3A3A3E',
-] as const;
-
 export const glows = {
   soft: '0 4px 14px rgba(255, 20, 20, 0.22)',
   ball: 'inset 0 -4px 8px rgba(0, 0, 0, 0.25)',

@@ -2,21 +2,28 @@ import {StyleSheet} from 'react-native';
 import {Text} from 'components/Text';
 import {layout} from 'theme/layout';
 
-const LONGEST_NUMERAL = 7;
+const LONGEST_NUMERAL = {narrow: 5, roomy: 6};
 
 interface Props {
   label: string;
   shown: string;
   detail?: string | null;
   note?: string;
+  /** A third of a small phone, where a wrapped label would push its value down. */
+  isNarrow: boolean;
 }
 
-export const TileWords = ({label, shown, detail}: Props) => (
+export const TileWords = ({label, shown, detail, isNarrow}: Props) => (
   <>
-    <Text face="caption" color="muted">
+    <Text face={isNarrow ? 'gridLabel' : 'caption'} color="muted">
       {label}
     </Text>
-    <Text face={shown.length > LONGEST_NUMERAL ? 'title' : 'figure'}>
+    <Text
+      face={
+        shown.length > LONGEST_NUMERAL[isNarrow ? 'narrow' : 'roomy']
+          ? 'title'
+          : 'figure'
+      }>
       {shown}
     </Text>
     {detail ? (

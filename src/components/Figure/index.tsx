@@ -34,6 +34,7 @@ const WORDS = {
   line: LineWords,
   ruled: RuledWords,
 };
+const ROOMY_WIDTH = 375;
 const TILE_WIDTHS = {half: 132, third: 90};
 // Of the column's width, so that a wide one takes no extra tile into a row.
 const SHARES = {half: 0.33, third: 0.25};
@@ -52,6 +53,7 @@ export function Figure({
 }: Props) {
   const scale = useTextScale();
   const {width} = useWindowDimensions();
+  const isNarrow = variant === 'third' && width < ROOMY_WIDTH;
   const shown =
     typeof value === 'number'
       ? formatNumber(value)
@@ -62,6 +64,7 @@ export function Figure({
       ? [
           cardStyles.card,
           styles.tile,
+          isNarrow && styles.narrow,
           {
             flexBasis: Math.max(
               TILE_WIDTHS[variant] * scale,
@@ -74,7 +77,13 @@ export function Figure({
   const Words = WORDS[variant];
   const content = (
     <>
-      <Words label={label} shown={shown} detail={detail} note={note} />
+      <Words
+        label={label}
+        shown={shown}
+        detail={detail}
+        note={note}
+        isNarrow={isNarrow}
+      />
       {onPress && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="muted" size={18} />
@@ -105,6 +114,7 @@ export function Figure({
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, flexShrink: 1, gap: 0, paddingVertical: 10},
+  narrow: {paddingHorizontal: spacing.xs},
   hero: {
     ...cardStyles.card,
     gap: 0,

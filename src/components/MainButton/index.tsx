@@ -5,7 +5,7 @@ import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors, glows, radii, spacing} from 'theme';
 import type {Typeface} from 'theme/typography';
 import {useTitleFace} from 'theme/useTitleFace';
-import {Backdrop} from './Backdrop';
+import {backgroundImage} from './backgroundImage';
 
 export interface MainButtonProps extends TouchableProps {
   icon?: IconName;
@@ -24,7 +24,6 @@ export function MainButton({
   const fitting = useTitleFace(rest.label);
   return (
     <Touchable style={[styles.button, style]} aria-busy={isBusy} {...rest}>
-      <Backdrop />
       {isBusy && <ActivityIndicator aria-hidden color={colors.gold} />}
       {icon && <Icon name={icon} color="gold" size={22} />}
       <Text face={face ?? fitting} color="gold" style={styles.text}>
@@ -46,6 +45,9 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.redText,
     backgroundColor: colors.buttonEdge,
+    ...backgroundImage(
+      `linear-gradient(to bottom right, ${colors.buttonEdge}, ${colors.buttonCore}, ${colors.buttonEdge})`,
+    ),
     boxShadow: glows.halo,
   },
   text: {flexShrink: 1, textAlign: 'center'},

@@ -1,4 +1,4 @@
-import {use, useState, type ReactNode} from 'react';
+import {use, useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -8,6 +8,7 @@ import {colors, radii, spacing} from 'theme';
 import {TouchedRowContext} from './SwipeArea';
 
 const TRAVEL = 94;
+const LEFT_AFTER_A_FRAME = 0.8;
 
 interface Props {
   onDelete(): void;
@@ -19,6 +20,15 @@ interface Props {
 export function SwipeToDelete({onDelete, children}: Props) {
   const onTouch = use(TouchedRowContext);
   const [distance, setDistance] = useState(0);
+  const [isHeld, setHeld] = useState(false);
+  useEffect(() => {
+    if (!isHeld && distance > 0) {
+      const glide = () =>
+        setDistance(Math.floor(distance * LEFT_AFTER_A_FRAME));
+      const frame = requestAnimationFrame(glide);
+      return () => cancelAnimationFrame(frame);
+    }
+  }, [isHeld, distance]);
   // Timed, since no click may follow, and a screen reader's next one comes with no touch.
   const [lastDrag] = useState(createTapTimer);
   const nameRow = () => {
@@ -27,6 +37,7 @@ export function SwipeToDelete({onDelete, children}: Props) {
     onTouch({
       onMove(moved) {
         isDragged = true;
+        setHeld(true);
         setDistance(Math.min(TRAVEL, Math.max(0, moved)));
       },
       onRelease(moved) {
@@ -34,7 +45,7 @@ export function SwipeToDelete({onDelete, children}: Props) {
           isDragged = false;
           lastDrag.mark();
         }
-        setDistance(0);
+        setHeld(false);
         if (moved > TRAVEL / 2) {
           onDelete();
         }

@@ -187,7 +187,7 @@ export function rowReader(columns: Columns, answers: Partial<Answers>) {
           : answers.isLeague === true,
       notes: unguarded(answers.isExport ? notes : notes.trim()),
       racks: [],
-      totals: totalsIn(cell),
+      totals: totalsIn(cell, isSecond),
     };
     match.inPoints = answers.arePoints === true && mayBePoints(match);
     const isFrame = answers.isFrameARow && isScored && mayBeFrame(match);

@@ -20,7 +20,13 @@ import {useBilling} from './useBilling';
 import {usePlans} from './usePlans';
 import {useRenewalWait} from './useRenewalWait';
 
-const BENEFITS = ['logging', 'records', 'rivals', 'privacy'] as const;
+const BENEFITS = [
+  'scoreboard',
+  'logging',
+  'records',
+  'rivals',
+  'privacy',
+] as const;
 
 export function PaywallScene({navigation}: SceneProps<'Paywall'>) {
   const {isBusy, message, onPurchase, onRestore} = useBilling();

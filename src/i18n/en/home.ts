@@ -33,6 +33,9 @@ export const home = {
   emptyTitle: 'No matches yet',
   emptyMessage:
     'Log your first match, and your win rate, form and records start here.',
+  byLogging: 'Just played? Log match takes a few taps.',
+  byScoring: 'At the table? Keep score follows each rack or ball.',
+  byImporting: 'Keep a spreadsheet? Bring your history in.',
   draftTitle: 'Unsaved match',
   editDraftTitle: 'Unsaved changes to a match',
   resume: 'Resume',

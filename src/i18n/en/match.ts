@@ -27,7 +27,9 @@ export const match = {
   log: 'Log match',
   logAnother: 'Log another',
   viewRival: 'Head-to-head with %{name}',
-  noRacks: 'No %{rows} were logged one by one. Edit the match to add them.',
+  noRacks:
+    'No %{rows} were logged one by one. They give your runs, safeties and fouls.',
+  addRows: 'Add %{rows} to this match',
   highestBreakBest: 'New best: a break of %{count}',
   highRunBest: 'New best: a high run of %{count}',
   breakAndRunsBest: {

@@ -1,10 +1,11 @@
 export const paywall = {
   eyebrow: 'Subscription',
   headline: 'See your game improve',
+  scoreboard: 'A live scoreboard, at a tap a rack or ball',
   logging: 'Log a match in four taps, in seven games',
   records: 'High runs and break-and-runs, rack by rack',
   rivals: 'Trends, rivals, drills and league reminders',
-  privacy: 'Offline and private, with CSV export',
+  privacy: 'Offline and private, with CSV import and export',
   yearly: 'Yearly',
   monthly: 'Monthly',
   yearlyPrice: '%{price} a year',

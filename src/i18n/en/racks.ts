@@ -18,6 +18,8 @@ export const racks = {
   frameInvitation: 'Breaks, safeties, fouls',
   inningInvitation: 'Runs, safeties, fouls',
   nothingToRecord: 'Nothing to record',
+  nothingToRecordHint:
+    'To count these %{rows} in your rates even if they stay blank:',
   meBreaks: 'I break',
   opponentBreaks: 'They break',
   meBroke: 'your break',

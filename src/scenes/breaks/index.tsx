@@ -5,9 +5,9 @@ import {Screen} from 'components/Screen';
 import {runsFrom} from 'core/records/runs';
 import {selectCountedMatches, selectScope} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
+import {RunRow} from 'features/figures/RunRow';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
-import {RunRow} from 'scenes/shared/RunRow';
 
 /** Every break from one length up, in the scope of Records. */
 export function BreaksScene({navigation, route}: SceneProps<'Breaks'>) {

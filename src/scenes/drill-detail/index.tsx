@@ -14,12 +14,12 @@ import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import type {DrillSession} from 'core/drills/drill';
 import {useNow} from 'data/hooks';
+import {DrillHeading} from 'features/drills/DrillHeading';
+import {RecordActions} from 'features/forms/RecordActions';
 import {t} from 'i18n';
 import {formatDateTime, formatShortDate} from 'i18n/dates';
 import {drillScoreText} from 'i18n/describeDrill';
 import type {SceneProps} from 'navigation';
-import {DrillHeading} from 'scenes/shared/DrillHeading';
-import {RecordActions} from 'scenes/shared/RecordActions';
 import {layout} from 'theme/layout';
 import {useDrillDetail} from './useDrillDetail';
 

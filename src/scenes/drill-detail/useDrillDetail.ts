@@ -10,8 +10,8 @@ import {drillDeleted, sessionDeleted} from 'data/career/slice';
 import {saveTo} from 'data/career/thunks';
 import {commit} from 'data/commit';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {useLeaveWhenGone} from 'features/forms/useLeaveWhenGone';
 import type {SceneProps} from 'navigation';
-import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 
 export function useDrillDetail({navigation, route}: SceneProps<'DrillDetail'>) {
   const {id} = route.params;

@@ -16,12 +16,12 @@ import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {selectDrillProgress, selectDrills} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {EntryForm} from 'features/forms/EntryForm';
+import {fieldProps} from 'features/forms/EntryForm/fieldProps';
+import {useFreshStamp} from 'features/forms/useFreshStamp';
 import {t} from 'i18n';
 import {drillScoreText} from 'i18n/describeDrill';
 import type {SceneProps} from 'navigation';
-import {EntryForm} from 'scenes/shared/EntryForm';
-import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
-import {useFreshStamp} from 'scenes/shared/useFreshStamp';
 import {layout} from 'theme/layout';
 
 export function DrillFormScene({route}: SceneProps<'DrillForm'>) {

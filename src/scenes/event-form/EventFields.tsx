@@ -9,14 +9,14 @@ import {MAX_TITLE, REMINDER_LEADS} from 'core/schedule/event';
 import type {EventForm} from 'core/schedule/eventForm';
 import {isTooLateToRemind} from 'core/schedule/reminders';
 import {useNow} from 'data/hooks';
-import {t} from 'i18n';
-import {DisciplineChips} from 'scenes/shared/DisciplineChips';
+import {DisciplineChips} from 'features/forms/DisciplineChips';
 import {
   fieldProps,
   type FormControls,
-} from 'scenes/shared/EntryForm/fieldProps';
-import {Suggestions} from 'scenes/shared/Suggestions';
-import {WhenField} from 'scenes/shared/WhenField';
+} from 'features/forms/EntryForm/fieldProps';
+import {Suggestions} from 'features/forms/Suggestions';
+import {WhenField} from 'features/forms/WhenField';
+import {t} from 'i18n';
 import {layout} from 'theme/layout';
 import {useSuggestions} from './useSuggestions';
 

@@ -1,7 +1,7 @@
 import {isMovedAhead, type EventEntry} from 'core/schedule/event';
 import {changedFields, type EventForm} from 'core/schedule/eventForm';
+import type {SaveQuestion} from 'features/forms/EntryForm/FormRoot';
 import {t} from 'i18n';
-import type {SaveQuestion} from 'scenes/shared/EntryForm/FormRoot';
 
 /** Asks before an event loses its result, and whether the rest of its league changes too. */
 export function editQuestion(

@@ -7,12 +7,12 @@ import {selectEvents} from 'data/career/selectors';
 import {currentTime} from 'data/device/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {deleteEvents, saveEvent} from 'data/schedule/thunks';
+import {EntryForm} from 'features/forms/EntryForm';
+import {RecordActions} from 'features/forms/RecordActions';
+import {useFreshStamp} from 'features/forms/useFreshStamp';
+import {useLeaveWhenGone} from 'features/forms/useLeaveWhenGone';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
-import {EntryForm} from 'scenes/shared/EntryForm';
-import {RecordActions} from 'scenes/shared/RecordActions';
-import {useFreshStamp} from 'scenes/shared/useFreshStamp';
-import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 import {EventFields} from './EventFields';
 import {editQuestion} from './editQuestion';
 

@@ -12,10 +12,10 @@ import {
 } from 'core/stats/breakdown';
 import {selectRivalNames} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
+import {RateBar, rateLabel} from 'features/figures/RateBar';
 import {t} from 'i18n';
 import {groupName} from 'i18n/describeScope';
 import {useAppNavigation} from 'navigation';
-import {RateBar, rateLabel} from 'scenes/shared/RateBar';
 import {layout} from 'theme/layout';
 import type {HomeView} from './useHome';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
+import {KeepScoreButton} from 'features/matches/KeepScoreButton';
+import {LogMatchButton} from 'features/matches/LogMatchButton';
 import {useAppNavigation} from 'navigation';
-import {KeepScoreButton} from 'scenes/shared/KeepScoreButton';
-import {LogMatchButton} from 'scenes/shared/LogMatchButton';
 import {layout} from 'theme/layout';
 
 export function Footer() {

@@ -5,10 +5,10 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import type {Overview} from 'core/stats/overview';
 import {played} from 'core/stats/rates';
+import {useOpponentLabel} from 'features/matches/useOpponentLabel';
 import {t} from 'i18n';
 import {disciplineName, marginText} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
-import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 import {layout} from 'theme/layout';
 
 export function RecordsCard({overview}: {overview: Overview}) {

@@ -9,11 +9,11 @@ import {winRate} from 'core/stats/rates';
 import {rollingRates, weeklyResults} from 'core/stats/trends';
 import {weekKey} from 'core/time';
 import {useNow} from 'data/hooks';
+import {DisciplineFilter} from 'features/filters/DisciplineFilter';
+import {NothingInScope} from 'features/filters/FigureScope';
 import {t} from 'i18n';
 import {formatShortDate} from 'i18n/dates';
 import {winRateText, wonLostText} from 'i18n/describeMatch';
-import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
-import {NothingInScope} from 'scenes/shared/FigureScope';
 
 interface Props {
   weeks: readonly Week[];

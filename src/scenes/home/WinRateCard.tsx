@@ -3,10 +3,10 @@ import {Card} from 'components/Card';
 import {Switch} from 'components/Switch';
 import {Text} from 'components/Text';
 import {percent, played} from 'core/stats/rates';
+import {ChangeLine} from 'features/figures/ChangeLine';
+import {RecentForm} from 'features/figures/RecentForm';
 import {t} from 'i18n';
 import {percentText, winRateText, wonLostText} from 'i18n/describeMatch';
-import {Change} from 'scenes/shared/Change';
-import {RecentForm} from 'scenes/shared/RecentForm';
 import {colors, spacing} from 'theme';
 import {layout} from 'theme/layout';
 import type {HomeView} from './useHome';
@@ -83,7 +83,7 @@ export function WinRateCard(home: HomeView) {
       </View>
       {wonLost && (
         <>
-          <Change change={change} />
+          <ChangeLine change={change} />
           <RecentForm results={recentForm} />
           <Text aria-hidden face="gridLabel" color="muted">
             {t('home.newestFirst')}

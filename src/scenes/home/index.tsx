@@ -1,14 +1,10 @@
-import {View} from 'react-native';
-import {Chip} from 'components/Chip';
-import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {played} from 'core/stats/rates';
+import {DisciplineRates} from 'features/figures/DisciplineRates';
+import {FigureScope, NothingInScope} from 'features/filters/FigureScope';
 import {t} from 'i18n';
-import {useStartImport} from 'scenes/import/useStartImport';
-import {DisciplineRates} from 'scenes/shared/DisciplineRates';
-import {FigureScope, NothingInScope} from 'scenes/shared/FigureScope';
 import {BackupReminder} from './BackupReminder';
 import {Breakdown} from './Breakdown';
 import {Drafts} from './Drafts';
@@ -18,11 +14,11 @@ import {RecordsCard} from './RecordsCard';
 import {Tiles} from './Tiles';
 import {useHome} from './useHome';
 import {WeeklyTrend} from './WeeklyTrend';
+import {Welcome} from './Welcome';
 import {SoloSwitch, WinRateCard} from './WinRateCard';
 
 export function HomeScene() {
   const home = useHome();
-  const onImport = useStartImport();
   const {overview, isEmpty} = home;
   const hasResults = played(home.overall) > 0;
 
@@ -37,10 +33,10 @@ export function HomeScene() {
         />
       }
       footer={<Footer />}>
-      <ScrollArea isReadOnly>
+      <ScrollArea key={String(isEmpty)} isReadOnly>
         <Drafts />
         {!isEmpty && <FigureScope />}
-        {(hasResults || isEmpty) && (
+        {hasResults && (
           <>
             <WinRateCard {...home} />
             <Tiles overview={overview} />
@@ -56,18 +52,7 @@ export function HomeScene() {
             <DisciplineRates results={overview.byDiscipline} />
           </>
         ) : isEmpty ? (
-          <EmptyState
-            icon="billiards-rack"
-            title={t('home.emptyTitle')}
-            message={t('home.emptyMessage')}>
-            <View>
-              <Chip
-                label={t('importing.title')}
-                icon="file-import-outline"
-                onPress={onImport}
-              />
-            </View>
-          </EmptyState>
+          <Welcome />
         ) : (
           <>
             {home.hasSolo && <SoloSwitch {...home} />}

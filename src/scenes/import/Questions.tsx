@@ -8,8 +8,8 @@ import type {Answers} from 'core/import/readRow';
 import type {SheetReading} from 'core/import/readRows';
 import {MAX_NAME_LENGTH} from 'core/input/checks';
 import {searchRivals} from 'core/rivals/search';
+import {DisciplineChips} from 'features/forms/DisciplineChips';
 import {t} from 'i18n';
-import {DisciplineChips} from 'scenes/shared/DisciplineChips';
 import {layout} from 'theme/layout';
 
 const NAMES_OFFERED = 6;

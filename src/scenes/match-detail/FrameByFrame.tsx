@@ -6,10 +6,10 @@ import {RackDisc} from 'components/RackDisc';
 import {Text} from 'components/Text';
 import {RULES} from 'core/matches/disciplines';
 import type {Step} from 'core/matches/timeline';
+import {rackMark} from 'features/matches/rackMark';
 import {t} from 'i18n';
 import {joinParts} from 'i18n/describeMatch';
 import {controlText, rowName, stepText} from 'i18n/describeRacks';
-import {rackMark} from 'scenes/shared/rackMark';
 import {layout} from 'theme/layout';
 import {styles} from './styles';
 

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
+import {Card} from 'components/Card';
+import {Chip} from 'components/Chip';
 import {Figure} from 'components/Figure';
-import {Message} from 'components/Message';
+import {Text} from 'components/Text';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
 import {countInRows, sumRacks, totalsOf} from 'core/matches/rackTotals';
@@ -10,6 +12,9 @@ import {ratePerBreak} from 'core/records/breakAndRunRate';
 import {framePoints} from 'core/records/frameFigures';
 import {countRackFigures, noRackFigures} from 'core/records/rackFigures';
 import {inningTotals} from 'core/records/records';
+import {ControlFigures} from 'features/figures/ControlFigures';
+import {PointsAFrame} from 'features/figures/PointsAFrame';
+import {BreakCard, FinishingCard} from 'features/figures/RackCards';
 import {t} from 'i18n';
 import {
   perBreakText,
@@ -18,17 +23,16 @@ import {
   rowPlace,
   rowsWord,
 } from 'i18n/describeRacks';
-import {ControlFigures} from 'scenes/shared/ControlFigures';
-import {PointsAFrame} from 'scenes/shared/PointsAFrame';
-import {BreakCard, FinishingCard} from 'scenes/shared/RackCards';
 import {layout} from 'theme/layout';
 
 export function RackFigures({
   match,
   timeline,
+  onEdit,
 }: {
   match: Match;
   timeline: Timeline;
+  onEdit(): void;
 }) {
   const rules = rulesOf(match);
   const sums = sumRacks(match.racks);
@@ -42,50 +46,57 @@ export function RackFigures({
   );
   const {finishes, breakShots} = countRackFigures(noRackFigures(), timeline);
   const inRows = t('racks.inRows', {rows: rowCount(totals.racks, rules)});
+  const variant = totalsOf(match) || match.innings ? undefined : 'line';
+  const figures = (
+    <>
+      {rate && rate.chances > 0 && (
+        <Figure
+          label={t('racks.breakAndRunRate')}
+          value={rateText(rate)}
+          detail={perBreakText(rate)}
+        />
+      )}
+      <Figure
+        variant={variant}
+        label={t(`racks.${rules.runWord}Highest`)}
+        value={hasRun ? totals.highRun : null}
+        isUnit
+        detail={
+          hasRun
+            ? `${t(`racks.${rules.runUnit}`)}${hasRacks ? `, ${rowPlace(rules, totals.highRunIndex)}` : ''}`
+            : null
+        }
+      />
+      <PointsAFrame {...framePoints(match)} />
+      {(rules.tracksBreaks ? !hasRacks : Boolean(totals.breakAndRuns)) && (
+        <Figure
+          variant={variant}
+          label={t('racks.breakAndRuns')}
+          value={totals.breakAndRuns}
+          isUnit
+          detail={hasRacks ? inRows : null}
+        />
+      )}
+      {breakAndRunsInARow > 1 && (
+        <Figure label={t('records.mostInARow')} value={breakAndRunsInARow} />
+      )}
+      {racksInARow > 1 && (
+        <Figure
+          label={t('records.mostRacksInARow', {rows: rowsWord(rules)})}
+          value={racksInARow}
+        />
+      )}
+      <ControlFigures
+        variant={variant}
+        totals={{...totals, fouls: countInRows(match, totals.fouls)}}
+        byInning={inningTotals(match)}
+        discipline={match.discipline}
+      />
+    </>
+  );
   return (
     <>
-      <View style={layout.wrap}>
-        {rate && rate.chances > 0 && (
-          <Figure
-            label={t('racks.breakAndRunRate')}
-            value={rateText(rate)}
-            detail={perBreakText(rate)}
-          />
-        )}
-        <Figure
-          label={t(`racks.${rules.runWord}Highest`)}
-          value={hasRun ? totals.highRun : null}
-          isUnit
-          detail={
-            hasRun
-              ? `${t(`racks.${rules.runUnit}`)}${hasRacks ? `, ${rowPlace(rules, totals.highRunIndex)}` : ''}`
-              : null
-          }
-        />
-        <PointsAFrame {...framePoints(match)} />
-        {(rules.tracksBreaks ? !hasRacks : Boolean(totals.breakAndRuns)) && (
-          <Figure
-            label={t('racks.breakAndRuns')}
-            value={totals.breakAndRuns}
-            isUnit
-            detail={hasRacks ? inRows : null}
-          />
-        )}
-        {breakAndRunsInARow > 1 && (
-          <Figure label={t('records.mostInARow')} value={breakAndRunsInARow} />
-        )}
-        {racksInARow > 1 && (
-          <Figure
-            label={t('records.mostRacksInARow', {rows: rowsWord(rules)})}
-            value={racksInARow}
-          />
-        )}
-        <ControlFigures
-          totals={{...totals, fouls: countInRows(match, totals.fouls)}}
-          byInning={inningTotals(match)}
-          discipline={match.discipline}
-        />
-      </View>
+      {!variant && <View style={layout.wrap}>{figures}</View>}
       <BreakCard onBreakOf={onBreakOf} breakShots={breakShots} />
       {hasRacks ? (
         <FinishingCard
@@ -94,10 +105,16 @@ export function RackFigures({
           own={{unit: inRows}}
         />
       ) : (
-        <Message
-          tone="info"
-          text={t('match.noRacks', {rows: rowsWord(rules)})}
-        />
+        <Card>
+          <Text>{t('match.noRacks', {rows: rowsWord(rules)})}</Text>
+          <Chip
+            label={t('match.addRows', {rows: rowsWord(rules)})}
+            icon="plus"
+            color="gold"
+            onPress={onEdit}
+          />
+          {variant && figures}
+        </Card>
       )}
     </>
   );

@@ -15,13 +15,13 @@ import type {Match} from 'core/matches/match';
 import {closingRun, timelineOf} from 'core/matches/timeline';
 import {selectMatch} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
+import {RecordActions} from 'features/forms/RecordActions';
+import {useLeaveWhenGone} from 'features/forms/useLeaveWhenGone';
+import {DeleteMatchDialog} from 'features/matches/DeleteMatchDialog';
 import {t} from 'i18n';
 import {formatDateTime} from 'i18n/dates';
 import {disciplineName, formatText, joinParts} from 'i18n/describeMatch';
 import type {SceneProps} from 'navigation';
-import {DeleteMatchDialog} from 'scenes/shared/DeleteMatchDialog';
-import {RecordActions} from 'scenes/shared/RecordActions';
-import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 import {layout} from 'theme/layout';
 import {FrameByFrame} from './FrameByFrame';
 import {RackByRack} from './RackByRack';
@@ -150,7 +150,7 @@ function MatchDetail({
         ) : (
           <RackByRack {...rows} />
         )}
-        <RackFigures match={match} timeline={timeline} />
+        <RackFigures match={match} timeline={timeline} onEdit={detail.onEdit} />
         {match.notes.trim() !== '' && (
           <Card title={t('match.notes')}>
             <Text selectable>{match.notes}</Text>

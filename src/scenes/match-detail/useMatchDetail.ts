@@ -5,8 +5,8 @@ import {personalBests} from 'core/records/personalBests';
 import {CAREER} from 'core/stats/scope';
 import {selectCountedMatches} from 'data/figures/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
+import {useOpponentLabel} from 'features/matches/useOpponentLabel';
 import {useAppNavigation} from 'navigation';
-import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 
 export function useMatchDetail(match: Match, isJustLogged: boolean) {
   const now = useNow();

@@ -3,10 +3,10 @@ import {resultOf} from 'core/entry/readEntry';
 import {scoreOf} from 'core/entry/score';
 import {isSameDay} from 'core/time';
 import {useNow} from 'data/hooks';
+import {SaveButton} from 'features/forms/EntryForm/FormScreen';
 import {t} from 'i18n';
 import {formatShortDate} from 'i18n/dates';
 import {joinParts, resultText} from 'i18n/describeMatch';
-import {SaveButton} from 'scenes/shared/EntryForm/FormScreen';
 import {useEntry} from './useDraft';
 
 /** Reads back the result, and the date when it is not today. */

@@ -7,10 +7,10 @@ import {cleanLine} from 'core/input/text';
 import {selectOpponents} from 'data/career/selectors';
 import type {OpenDraft} from 'data/drafts/openDraft';
 import {useAppSelector} from 'data/hooks';
+import {useFormPick} from 'features/forms/EntryForm/formContext';
+import {usePicked} from 'features/forms/usePicked';
 import {t} from 'i18n';
 import {rivalLabel} from 'i18n/describeMatch';
-import {useFormPick} from 'scenes/shared/EntryForm/formContext';
-import {usePicked} from 'scenes/shared/usePicked';
 
 export const OpenDraftContext = createContext<OpenDraft | null>(null);
 

@@ -9,11 +9,11 @@ import {knownVenues, suggestVenues} from 'core/entry/venues';
 import {MATCH_LIMITS} from 'core/matches/match';
 import {addDays, isInFuture, isSameDay, onDayOf} from 'core/time';
 import {useNow} from 'data/hooks';
+import {Suggestions} from 'features/forms/Suggestions';
+import {WhenField} from 'features/forms/WhenField';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
-import {Suggestions} from 'scenes/shared/Suggestions';
-import {WhenField} from 'scenes/shared/WhenField';
 import {layout} from 'theme/layout';
 import {styles} from './styles';
 

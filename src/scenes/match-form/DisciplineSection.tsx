@@ -1,11 +1,9 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {Message} from 'components/Message';
 import {disciplinesByRecency} from 'core/entry/habits';
+import {DisciplineChips} from 'features/forms/DisciplineChips';
 import {describeProblem} from 'i18n/describeProblem';
 import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
-import {DisciplineChips} from 'scenes/shared/DisciplineChips';
-
-const CHIPS_IN_VIEW = 4;
 
 export function DisciplineSection() {
   const {act, memory} = useOpenDraft();
@@ -18,11 +16,10 @@ export function DisciplineSection() {
       ? disciplinesByRecency(memory.habits, discipline)
       : undefined,
   );
-  const drawn = useDeferredValue(line, line?.slice(0, CHIPS_IN_VIEW));
   return (
     <>
       <DisciplineChips
-        line={drawn}
+        line={line}
         chosen={discipline}
         onChoose={chosen => act({kind: 'discipline', discipline: chosen})}
       />

@@ -1,11 +1,11 @@
 import {Keyboard, View} from 'react-native';
 import {MainButton} from 'components/MainButton';
 import {faultySetup} from 'core/scoreboard/board';
+import {useFormFrame} from 'features/forms/EntryForm/formContext';
+import {KeepScoreButton} from 'features/matches/KeepScoreButton';
 import {t} from 'i18n';
 import {SaveMatchButton} from 'scenes/match-draft/SaveMatchButton';
 import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
-import {useFormFrame} from 'scenes/shared/EntryForm/formContext';
-import {KeepScoreButton} from 'scenes/shared/KeepScoreButton';
 import {styles} from './styles';
 
 function useStartPlay() {

@@ -1,12 +1,12 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {checkEntry} from 'core/entry/readEntry';
+import {FormRoot} from 'features/forms/EntryForm/FormRoot';
+import {FormScreen} from 'features/forms/EntryForm/FormScreen';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
 import {OpenDraftContext, useDraft} from 'scenes/match-draft/useDraft';
 import {Scoreboard} from 'scenes/scoreboard';
-import {FormRoot} from 'scenes/shared/EntryForm/FormRoot';
-import {FormScreen} from 'scenes/shared/EntryForm/FormScreen';
 import {DetailsSection} from './DetailsSection';
 import {DisciplineSection} from './DisciplineSection';
 import {Footer, StartButton} from './Footer';
@@ -18,12 +18,6 @@ import {UndoButton} from './UndoButton';
 import {UnsavedEdit} from './UnsavedEdit';
 import {useMatchForm} from './useMatchForm';
 
-const FIRST_CHOICES = (
-  <>
-    <DisciplineSection />
-    <OpponentSection />
-  </>
-);
 const UNDO = <UndoButton />;
 
 interface ViewsProps {
@@ -34,8 +28,6 @@ interface ViewsProps {
 
 /** The set-up, the form and the scoreboard are views of one draft. */
 function Views({isNew, saved}: ViewsProps) {
-  // The screen starts to slide in with its first choices, and the rest joins on the way.
-  const hasOpened = useDeferredValue(true, false);
   const view = useDraft(draft => draft.view);
   const isSetUp = view === 'setUp';
   const footer = useMemo(
@@ -50,15 +42,12 @@ function Views({isNew, saved}: ViewsProps) {
       actions={UNDO}
       footer={footer}>
       {saved && <UnsavedEdit saved={saved} />}
-      {FIRST_CHOICES}
-      {hasOpened && (
-        <>
-          <RaceSection offersForfeit={!isSetUp} />
-          {!isSetUp && <ScoreSection />}
-          {!isSetUp && <RackSection />}
-          <DetailsSection />
-        </>
-      )}
+      <DisciplineSection />
+      <OpponentSection />
+      <RaceSection offersForfeit={!isSetUp} />
+      {!isSetUp && <ScoreSection />}
+      {!isSetUp && <RackSection />}
+      <DetailsSection />
     </FormScreen>
   );
 }

@@ -2,10 +2,10 @@ import {rulesFor} from 'core/entry/format';
 import {saveConcerns} from 'core/entry/saveConcerns';
 import type {Match} from 'core/matches/match';
 import type {OpenDraft} from 'data/drafts/openDraft';
+import type {SaveQuestion} from 'features/forms/EntryForm/FormRoot';
+import {futureDateQuestion} from 'features/forms/futureDateQuestion';
 import {t} from 'i18n';
 import {describeWarning} from 'i18n/describeRacks';
-import type {SaveQuestion} from 'scenes/shared/EntryForm/FormRoot';
-import {futureDateQuestion} from 'scenes/shared/futureDateQuestion';
 
 const MOST_LISTED = 6;
 

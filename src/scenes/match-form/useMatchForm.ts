@@ -11,10 +11,10 @@ import {openDraft} from 'data/drafts/openDraft';
 import {draftDiscarded} from 'data/drafts/slice';
 import {useAppDispatch} from 'data/hooks';
 import type {RootState} from 'data/store';
+import {useFreshStamp} from 'features/forms/useFreshStamp';
 import {t} from 'i18n';
 import {describeDraft} from 'i18n/describeDraft';
 import type {Routes, SceneProps} from 'navigation';
-import {useFreshStamp} from 'scenes/shared/useFreshStamp';
 import {questionBeforeSave} from './questionBeforeSave';
 
 function open(

@@ -8,10 +8,10 @@ import {resultsOf} from 'core/stats/rates';
 import {selectRivalNames} from 'data/career/selectors';
 import {selectCountedMatches, selectScope} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
+import {MatchRow} from 'features/matches/MatchRow';
 import {tallyText} from 'i18n/describeMatch';
 import {groupName} from 'i18n/describeScope';
 import type {SceneProps} from 'navigation';
-import {MatchRow} from 'scenes/shared/MatchRow';
 
 /** The matches behind one line of Home's breakdown. */
 export function MatchGroupScene({navigation, route}: SceneProps<'MatchGroup'>) {

@@ -2,10 +2,10 @@ import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Text} from 'components/Text';
 import {RESULTS} from 'core/matches/match';
+import {DisciplineFilter} from 'features/filters/DisciplineFilter';
+import {ScopeChips} from 'features/filters/ScopeChips';
 import {t} from 'i18n';
 import {tallyText} from 'i18n/describeMatch';
-import {DisciplineFilter} from 'scenes/shared/DisciplineFilter';
-import {ScopeChips} from 'scenes/shared/ScopeChips';
 import {layout} from 'theme/layout';
 import type {MatchesView} from './useMatches';
 
@@ -18,6 +18,7 @@ export function Filters({filter, onFilter, found, results}: MatchesView) {
           onChange={scope => onFilter({scope})}
         />
         <DisciplineFilter
+          isCompact
           chosen={filter.discipline}
           onChoose={discipline => onFilter({discipline})}
         />

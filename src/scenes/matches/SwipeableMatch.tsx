@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {SwipeToDelete} from 'components/SwipeToDelete';
 import type {Match} from 'core/matches/match';
+import {MatchRow} from 'features/matches/MatchRow';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation';
-import {MatchRow} from 'scenes/shared/MatchRow';
 
 interface Props {
   match: Match;

@@ -7,7 +7,7 @@ import {CAREER, type Scope} from 'core/stats/scope';
 import {selectMatches} from 'data/career/selectors';
 import {selectListedMatches} from 'data/figures/selectors';
 import {useAppSelector} from 'data/hooks';
-import {selectOpponentLabel} from 'scenes/shared/useOpponentLabel';
+import {selectOpponentLabel} from 'features/matches/useOpponentLabel';
 
 type Filter = MatchFilter & {scope: Scope};
 

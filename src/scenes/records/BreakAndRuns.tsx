@@ -5,6 +5,8 @@ import {Figure} from 'components/Figure';
 import {percentOf, recentRate, type Rate} from 'core/records/breakAndRunRate';
 import {headlineOf, type Records} from 'core/records/records';
 import {played} from 'core/stats/rates';
+import {ChangeLine} from 'features/figures/ChangeLine';
+import {FinishingCard} from 'features/figures/RackCards';
 import {t} from 'i18n';
 import {formatMonth} from 'i18n/dates';
 import {joinParts} from 'i18n/describeMatch';
@@ -14,8 +16,6 @@ import {
   rateText,
   rowCount,
 } from 'i18n/describeRacks';
-import {Change} from 'scenes/shared/Change';
-import {FinishingCard} from 'scenes/shared/RackCards';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
@@ -65,7 +65,7 @@ export const Finishing = (view: RecordsView) => (
 export function BreakAndRunFigures(view: RecordsView) {
   const {records, rules} = view;
   const {isPerBreak, history, amountText} = headline(view);
-  const change = <Change isCentered change={view.change} />;
+  const change = <ChangeLine isCentered change={view.change} />;
   const isTotalHero = !isPerBreak && !rules.hasLongRuns;
   const total = (
     <Figure

@@ -3,11 +3,11 @@ import {Card} from 'components/Card';
 import {Figure} from 'components/Figure';
 import type {Match} from 'core/matches/match';
 import {sequenceOf} from 'core/matches/sequence';
+import {PointsAFrame} from 'features/figures/PointsAFrame';
+import {ScoreFigures} from 'features/figures/ScoreFigures';
 import {t} from 'i18n';
 import {marginText, scoreText, winRateText} from 'i18n/describeMatch';
 import {rowsWord} from 'i18n/describeRacks';
-import {PointsAFrame} from 'scenes/shared/PointsAFrame';
-import {ScoreFigures} from 'scenes/shared/ScoreFigures';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 

@@ -4,11 +4,11 @@ import {BarChart} from 'components/Chart/BarChart';
 import {LineChart} from 'components/Chart/LineChart';
 import {Figure} from 'components/Figure';
 import {countRunsOf, runBands, type RunBand} from 'core/records/runLengths';
+import {RunRow} from 'features/figures/RunRow';
 import {t} from 'i18n';
 import {formatMonth} from 'i18n/dates';
 import {rowCount} from 'i18n/describeRacks';
 import {formatNumber} from 'i18n/numbers';
-import {RunRow} from 'scenes/shared/RunRow';
 import {spacing} from 'theme';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
@@ -31,10 +31,14 @@ export function HighestRun(view: RecordsView) {
             <Figure
               key={length}
               label={t('records.milestone', {length})}
-              value={countRunsOf(records, length)}
+              value={best && countRunsOf(records, length)}
               isUnit
-              detail={t('racks.inRows', {rows: rowCount(records.racks, rules)})}
-              onPress={() => view.onOpenBreaks(length)}
+              detail={
+                best && records.racks > 0
+                  ? t('racks.inRows', {rows: rowCount(records.racks, rules)})
+                  : null
+              }
+              onPress={best && (() => view.onOpenBreaks(length))}
             />
           ))}
         </View>

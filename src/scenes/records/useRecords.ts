@@ -12,11 +12,11 @@ import {
   selectScope,
 } from 'data/figures/selectors';
 import {useAppSelector, useNow} from 'data/hooks';
+import {useOpponentLabel} from 'features/matches/useOpponentLabel';
 import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
 import {joinParts} from 'i18n/describeMatch';
 import {useAppNavigation} from 'navigation';
-import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 
 export type RecordsView = ReturnType<typeof useRecords>;
 

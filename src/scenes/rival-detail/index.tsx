@@ -12,6 +12,14 @@ import {rivalChoice} from 'core/entry/opponentChoice';
 import {FINISHES} from 'core/matches/rows';
 import {isOnlySnooker, overallResults} from 'core/stats/overview';
 import {useNow} from 'data/hooks';
+import {DisciplineRates} from 'features/figures/DisciplineRates';
+import {PointsAFrame} from 'features/figures/PointsAFrame';
+import {BreakCard, FinishingCard} from 'features/figures/RackCards';
+import {RecentForm} from 'features/figures/RecentForm';
+import {ScoreFigures} from 'features/figures/ScoreFigures';
+import {RecordActions} from 'features/forms/RecordActions';
+import {LogMatchButton} from 'features/matches/LogMatchButton';
+import {MatchRow} from 'features/matches/MatchRow';
 import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
 import {
@@ -22,14 +30,6 @@ import {
 } from 'i18n/describeMatch';
 import {bestRunUnit} from 'i18n/describeRacks';
 import type {SceneProps} from 'navigation';
-import {DisciplineRates} from 'scenes/shared/DisciplineRates';
-import {PointsAFrame} from 'scenes/shared/PointsAFrame';
-import {LogMatchButton} from 'scenes/shared/LogMatchButton';
-import {MatchRow} from 'scenes/shared/MatchRow';
-import {BreakCard, FinishingCard} from 'scenes/shared/RackCards';
-import {RecentForm} from 'scenes/shared/RecentForm';
-import {RecordActions} from 'scenes/shared/RecordActions';
-import {ScoreFigures} from 'scenes/shared/ScoreFigures';
 import {layout} from 'theme/layout';
 import {useRivalDetail} from './useRivalDetail';
 

@@ -7,8 +7,8 @@ import {rivalDeleted} from 'data/career/slice';
 import {commit} from 'data/commit';
 import {selectCountedMatches} from 'data/figures/selectors';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {useLeaveWhenGone} from 'features/forms/useLeaveWhenGone';
 import type {SceneProps} from 'navigation';
-import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 
 export function useRivalDetail({navigation, route}: SceneProps<'RivalDetail'>) {
   const dispatch = useAppDispatch();

@@ -13,12 +13,12 @@ import {
 import {selectOpponents} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {EntryForm} from 'features/forms/EntryForm';
+import {fieldProps} from 'features/forms/EntryForm/fieldProps';
+import {useFreshStamp} from 'features/forms/useFreshStamp';
+import {useLeaveWhenGone} from 'features/forms/useLeaveWhenGone';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
-import {EntryForm} from 'scenes/shared/EntryForm';
-import {fieldProps} from 'scenes/shared/EntryForm/fieldProps';
-import {useFreshStamp} from 'scenes/shared/useFreshStamp';
-import {useLeaveWhenGone} from 'scenes/shared/useLeaveWhenGone';
 import {MergeOffer} from './MergeOffer';
 
 export function RivalFormScene({navigation, route}: SceneProps<'RivalForm'>) {

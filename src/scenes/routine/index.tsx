@@ -1,6 +1,6 @@
 import {parseNumber} from 'core/input/text';
+import {SessionForm} from 'features/drills/SessionForm';
 import {t} from 'i18n';
-import {SessionForm} from 'scenes/shared/SessionForm';
 import {StepButtons} from './StepButtons';
 import {Summary} from './Summary';
 import {useRoutine} from './useRoutine';

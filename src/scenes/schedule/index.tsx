@@ -4,8 +4,8 @@ import {List} from 'components/List';
 import {MainButton} from 'components/MainButton';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {ReminderBanner} from 'features/reminders/ReminderBanner';
 import {t} from 'i18n';
-import {ReminderBanner} from 'scenes/shared/ReminderBanner';
 import {EventCard} from './EventCard';
 import {useSchedule, type ScheduleRow} from './useSchedule';
 

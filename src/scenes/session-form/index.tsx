@@ -1,9 +1,9 @@
 import {findById} from 'core/paging';
 import {selectDrill, selectSessions} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
+import {SessionForm} from 'features/drills/SessionForm';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
-import {SessionForm} from 'scenes/shared/SessionForm';
 
 export function SessionFormScene({route}: SceneProps<'SessionForm'>) {
   const drill = useAppSelector(state =>

@@ -5,11 +5,11 @@ import {ScrollArea} from 'components/ScrollArea';
 import {useAppSelector} from 'data/hooks';
 import {selectNotificationStatus} from 'data/schedule/thunks';
 import {selectIsUnlocked} from 'data/subscription/thunks';
+import {ReminderBanner} from 'features/reminders/ReminderBanner';
 import {LegalLinks} from 'features/subscription/LegalLinks';
 import {SubscriptionCard} from 'features/subscription/SubscriptionCard';
 import {t} from 'i18n';
 import type {SceneProps} from 'navigation';
-import {ReminderBanner} from 'scenes/shared/ReminderBanner';
 import {DataCard} from './DataCard';
 
 export function SettingsScene({navigation}: SceneProps<'Settings'>) {

@@ -12,13 +12,13 @@ import {
   saveBackup,
   shareBackup,
 } from 'data/transfer/thunks';
+import {useOpponentLabel} from 'features/matches/useOpponentLabel';
 import {t, type TextKey} from 'i18n';
 import {
   describeChanges,
   describeFileFault,
   describeLeftOut,
 } from 'i18n/describeBackup';
-import {useOpponentLabel} from 'scenes/shared/useOpponentLabel';
 
 type Outcome = MessageProps & {onRetry?(): void};
 

@@ -11,6 +11,7 @@ import type {warningsOf} from 'core/entry/readEntry';
 import {COUNTERS, countersOf, pointsText} from 'core/entry/rowEntry';
 import {checkRowOnce} from 'core/matches/checkRow';
 import {pointsOf} from 'core/matches/timeline';
+import {rackMark} from 'features/matches/rackMark';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {
@@ -26,7 +27,6 @@ import {
 } from 'scenes/match-draft/RowChoices';
 import {RunChips} from 'scenes/match-draft/RunChips';
 import {useOpenDraft} from 'scenes/match-draft/useDraft';
-import {rackMark} from 'scenes/shared/rackMark';
 import {CountCell} from './CountCell';
 import {RowFields} from './RowFields';
 import {RowInput, type TypedRowProps} from './RowInput';
@@ -88,7 +88,7 @@ function RackCells(props: Props) {
         onPress={() => act(starAction(index, row))}>
         <Icon
           name={row.breakAndRun ? 'star' : 'star-outline'}
-          color={row.breakAndRun ? 'onBright' : 'muted'}
+          color={row.breakAndRun ? 'onBright' : 'gold'}
         />
       </Touchable>
       <CountCell
@@ -114,6 +114,7 @@ function CounterCells({index, row, rules}: Props) {
       )}
       icon={COUNTER_ICONS[counter]}
       count={countersOf(row)[counter]}
+      style={countersOf(row)[counter] === 0 && styles.quietCell}
       onPress={() => act({kind: 'count', index, counter, step: 1})}
     />
   ));

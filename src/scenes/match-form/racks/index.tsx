@@ -6,24 +6,27 @@ import {Disclosure} from 'components/Disclosure';
 import {useGrowingCount} from 'components/List/useGrowingCount';
 import {Message} from 'components/Message';
 import {Revealed} from 'components/ScrollArea/Revealed';
+import {Text} from 'components/Text';
 import {rulesFor} from 'core/entry/format';
 import {isSolo} from 'core/entry/matchEntry';
 import {playedSoFar, warningsOf} from 'core/entry/readEntry';
 import {shownRows} from 'core/entry/rows';
 import {checkRowOnce} from 'core/matches/checkRow';
 import {sumRacks} from 'core/matches/rackTotals';
+import {useFormFrame} from 'features/forms/EntryForm/formContext';
 import {t} from 'i18n';
 import {describeProblem} from 'i18n/describeProblem';
 import {
   describeWarning,
   rowCount,
+  rowsWord,
   rowWord,
   summariseRacks,
 } from 'i18n/describeRacks';
 import {BreakChoice} from 'scenes/match-draft/BreakChoice';
 import {RefusalMessage} from 'scenes/match-draft/RefusalMessage';
 import {useDraft, useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
-import {useFormFrame} from 'scenes/shared/EntryForm/formContext';
+import {layout} from 'theme/layout';
 import {RackRow, type Panel} from './RackRow';
 import {styles} from './styles';
 
@@ -48,13 +51,19 @@ function Rows({panel, onPanel}: RowsProps) {
   return (
     <View style={styles.rows}>
       {rules.tracksBreaks && !view.isSolo && <BreakChoice />}
-      <Chip
-        isQuiet
-        label={t('racks.nothingToRecord')}
-        isSelected={isBlank && areAskedFor}
-        disabled={!isBlank}
-        onPress={() => act({kind: 'nothingToRecord', isOn: !areAskedFor})}
-      />
+      <View style={layout.row}>
+        <Text face="caption" color="muted" style={layout.fill}>
+          {t('racks.nothingToRecordHint', {rows: rowsWord(rules)})}
+        </Text>
+        <Chip
+          style={styles.asIs}
+          isQuiet
+          label={t('racks.nothingToRecord')}
+          isSelected={isBlank && areAskedFor}
+          disabled={!isBlank}
+          onPress={() => act({kind: 'nothingToRecord', isOn: !areAskedFor})}
+        />
+      </View>
       {read.slice(0, drawn).map((row, index) => (
         <RackRow
           key={index}

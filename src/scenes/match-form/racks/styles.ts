@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   card: {gap: spacing.xxs, paddingHorizontal: 5, paddingVertical: spacing.xxs},
   rows: {gap: spacing.xxs, paddingBottom: spacing.xxs},
   row: {flexDirection: 'row', gap: spacing.xxs},
+  asIs: {flexGrow: 0, maxWidth: '50%'},
   numberCell: {flex: 1, minWidth: MIN_TARGET},
   number: {flex: 1, justifyContent: 'center', paddingLeft: 2},
   mark: {
@@ -24,6 +25,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.chip,
   },
   cellInput: {width: 0, paddingHorizontal: 0, textAlign: 'center'},
+  quietCell: {borderColor: colors.hairline, backgroundColor: colors.card},
   wideCell: {flex: 2.5},
   ends: {flex: 3.6},
   secondLine: {marginLeft: '17%', marginBottom: spacing.xs},

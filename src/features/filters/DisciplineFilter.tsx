@@ -10,6 +10,8 @@ import {spacing} from 'theme';
 
 interface Props {
   chosen: Discipline | null;
+  /** Shows the ball alone, in a crowded row. */
+  isCompact?: boolean;
   onChoose(discipline: Discipline | null): void;
 }
 
@@ -18,14 +20,15 @@ const CHOICES = [null, ...DISCIPLINES];
 const nameOf = (choice: Discipline | null) =>
   choice ? disciplineName(choice) : t('disciplines.all');
 
-export function DisciplineFilter({chosen, onChoose}: Props) {
+export function DisciplineFilter({chosen, isCompact, onChoose}: Props) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Chip
         label={t('disciplines.filter', {chosen: nameOf(chosen)})}
-        text={nameOf(chosen)}
-        icon="filter-variant"
+        text={isCompact ? '' : nameOf(chosen)}
+        icon={chosen ? undefined : 'filter-variant'}
+        leading={chosen && <Ball number={RULES[chosen].ball} size={18} />}
         style={styles.opener}
         onPress={() => setOpen(true)}
       />

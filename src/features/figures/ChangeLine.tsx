@@ -15,7 +15,7 @@ const COLORS = {
 } as const;
 
 /** A verdict, then both rates and what they cover. */
-export function Change({
+export function ChangeLine({
   change,
   isCentered,
 }: {

@@ -15,14 +15,14 @@ import {selectDrillProgress} from 'data/career/selectors';
 import {saveTo} from 'data/career/thunks';
 import {currentTime} from 'data/device/thunks';
 import {useAppDispatch, useAppSelector, useNow} from 'data/hooks';
+import {EntryForm} from 'features/forms/EntryForm';
+import {fieldProps} from 'features/forms/EntryForm/fieldProps';
+import {futureDateQuestion} from 'features/forms/futureDateQuestion';
+import {useFreshStamp} from 'features/forms/useFreshStamp';
+import {WhenField} from 'features/forms/WhenField';
 import {t} from 'i18n';
 import {progressText} from 'i18n/describeDrill';
 import {DrillHeading} from './DrillHeading';
-import {EntryForm} from './EntryForm';
-import {fieldProps} from './EntryForm/fieldProps';
-import {futureDateQuestion} from './futureDateQuestion';
-import {useFreshStamp} from './useFreshStamp';
-import {WhenField} from './WhenField';
 
 interface Props {
   drill: Drill;

@@ -5,13 +5,13 @@ import {Text} from 'components/Text';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Run} from 'core/records/runs';
 import {useNow} from 'data/hooks';
+import {useOpponentLabel} from 'features/matches/useOpponentLabel';
 import {t} from 'i18n';
 import {formatDay} from 'i18n/dates';
 import {joinParts} from 'i18n/describeMatch';
 import {rowPlace} from 'i18n/describeRacks';
 import {useAppNavigation} from 'navigation';
 import {layout} from 'theme/layout';
-import {useOpponentLabel} from './useOpponentLabel';
 
 interface Props {
   run: Run;

@@ -13,7 +13,7 @@ interface Props {
   totals: Pick<Records, 'safetiesAttempted' | 'safetiesSuccessful' | 'fouls'>;
   byInning: InningTotals;
   discipline: Discipline;
-  variant?: 'ruled';
+  variant?: 'ruled' | 'line';
 }
 
 /** Safeties, fouls and innings, for a match or a career. */

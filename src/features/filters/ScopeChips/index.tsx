@@ -43,6 +43,6 @@ export function ScopeChips({scope, onChange}: Props) {
 }
 
 const styles = StyleSheet.create({
-  chip: {flexGrow: 0, paddingHorizontal: spacing.sm},
+  chip: {flexGrow: 0, paddingHorizontal: spacing.xs},
   narrowed: {borderColor: colors.red, backgroundColor: colors.red},
 });

@@ -1,0 +1,3 @@
+export const backgroundImage = (image: string) => ({
+  experimental_backgroundImage: image,
+});

@@ -1,0 +1,1 @@
+export const backgroundImage = (image: string) => ({backgroundImage: image});
