@@ -44,4 +44,47 @@ test('take the README’s screenshots', async ({player, page}) => {
   await shoot('match');
   await player.tap('Done', 'Records');
   await shoot('records');
+
+  await player.tapApart(
+    'Back',
+    'Keep score',
+    'Snooker',
+    'Sam T.',
+    'Best of 5',
+    'Start',
+  );
+  await player.tapApart(
+    'Their break…',
+    'Red',
+    'Blue',
+    'Red',
+    'My break…',
+    'Red',
+    'Black',
+    'Red',
+    'Pink',
+    'Red',
+    'Black',
+  );
+  await shoot('snooker');
+  await player.tapApart(
+    'Cancel',
+    'Discard',
+    'Keep score',
+    'Straight pool',
+    'Sam T.',
+    'Race to 100',
+    'Start',
+  );
+  await player.tapApart(
+    'They break',
+    'Safety',
+    'Balls left 9',
+    'Miss',
+    'Balls left 4',
+    'Safety',
+    'New rack…',
+    'Balls left 8',
+  );
+  await shoot('straight-pool');
 });

@@ -4,6 +4,7 @@ import {mergeBackup} from 'core/backup/merge';
 import {writeBackup} from 'core/backup/write';
 import {deleteRival, mergeRival, withEventsFollowing} from 'core/career';
 import {CAREER_LISTS, EMPTY_CAREER} from 'core/career/lists';
+import {readRecord} from 'core/career/migrations';
 import {saveRecord} from 'core/career/saveRecord';
 import {newDrill} from 'core/drills/drill';
 import {allItems} from 'core/paging';
@@ -208,4 +209,23 @@ test('10,000 rivals of one name become one, who has all their matches', () => {
     ids.slice(1),
   ]);
   expect(career.matches[0][0].opponentId).toBe(ids[0]);
+});
+
+test('a rival merged twice over stays merged through an old backup', () => {
+  const old = file.backup({
+    opponents: ['A', 'B', 'C'].map(name => file.rival(name)),
+    matches: [file.match('win', file.at(2026, 1, 1), {opponentId: 'A'})],
+  });
+  const phone = phoneWith(old);
+  for (let merges = 0; merges < 2; merges++) {
+    const [from, into] = allItems(phone.career.opponents);
+    phone.career = mergeRival(phone.career, {from, into, now: HISTORY_END});
+  }
+  expect(mergeBackup(phone, read(old).backup).career).toEqual(phone.career);
+});
+
+test('a version 1 choice to leave solo out counts as chosen, and so reaches a new phone', () => {
+  const {output} = readRecord('preferences', {countsSolo: false}, 1);
+  const backup = backupOf({...EMPTY, preferences: output});
+  expect(mergeBackup(EMPTY, backup).preferences.countsSolo).toBe(false);
 });

@@ -381,6 +381,8 @@ export function recountRecords(all, discipline) {
     safetiesAttempted: sum(racks, rack => rack.safetiesAttempted),
     safetiesSuccessful: sum(racks, rack => rack.safetiesSuccessful),
     fouls: sum(racks, rack => rack.fouls),
+    breakAndRuns: racks.filter(rack => rack.breakAndRun).length,
+    hasTotals: racks.length > 0,
     biggestWin: biggestWin(matches),
   };
 }

@@ -85,6 +85,7 @@ export function recordsOf(state, scope, discipline) {
   const records = selectRecords(state, scope, discipline);
   return {
     ...records,
+    fouls: records.fouls.all,
     runsByLength: undefined,
     perRack: historyOf(records.perRack),
     perBreak: historyOf(records.perBreak),

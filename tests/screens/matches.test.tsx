@@ -205,7 +205,7 @@ describe('Rivals', () => {
     expect(shows(/Mike Reynolds · 5–0/)).toBe(true);
     phone.files.choose(older);
     await tap('Settings', 'Restore backup');
-    expect(shows('Everything in this backup is already here.')).toBe(true);
+    expect(shows('With these choices, nothing changes.')).toBe(true);
   });
 
   test('a merge waits until both notes fit', async () => {

@@ -111,5 +111,9 @@ export const ACTIONS = {
       () => restoreBackup(backup),
     ]),
   ),
-  'delete all data': () => deleteAllData(),
+  'delete all data': () => async dispatch => {
+    // It reports a failure at once, and the write is tried again.
+    await dispatch(deleteAllData());
+    await dispatch(flushChanges());
+  },
 };

@@ -216,7 +216,7 @@ test('restoring the CSV export changes nothing', async () => {
   phone.files.choose(phone.files.shared[0].text);
   await tap('Restore backup');
   expect(alerts()).toEqual([
-    'This file is not a backup from this app. Nothing was changed.',
+    'This file is not a backup from this app. Use Import CSV for a spreadsheet. Nothing was changed.',
   ]);
   expect(phone.disk.values).toEqual(bytes);
 });

@@ -21,12 +21,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // A killed app has no timers. Here it would go on retrying its last write, and keep Jest from exiting.
 const startTimer = global.setTimeout;
-const timers = [];
-global.setTimeout = Object.assign((...parts) => {
-  timers.push(startTimer(...parts));
-  return timers.at(-1);
-}, startTimer);
-afterAll(() => {
-  jest.useRealTimers();
-  timers.forEach(timer => clearTimeout(timer));
-});
+global.setTimeout = Object.assign(
+  (...parts) => startTimer(...parts).unref(),
+  startTimer,
+);

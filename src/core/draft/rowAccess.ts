@@ -36,7 +36,7 @@ function scoreBeforeRows(entry: MatchEntry) {
   }
 }
 
-/** From here on the score follows the rows. It stays what it is. */
+/** Makes the score follow the rows from now on, without changing it. */
 export function letRowsTellScore(next: MatchEntry, entry: MatchEntry) {
   next.liftedRows.splice(0);
   if (!isToldByRows(entry) || entry.scoring?.discipline !== entry.discipline) {

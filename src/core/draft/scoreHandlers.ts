@@ -37,7 +37,7 @@ function surplusRows(entry: MatchEntry, score: Score) {
     .reverse();
 }
 
-/** A rack goes with the point that it won, and comes back with it. */
+/** Lowering a side's score sets its last won rack aside, and raising it puts the rack back. */
 function fitRowsToScore(next: MatchEntry, entry: MatchEntry) {
   for (const {index, row} of [...entry.liftedRows].reverse()) {
     while (next.rows.length < index) {
@@ -96,8 +96,11 @@ export const SCORE_HANDLERS: Handlers<ScoreAction> = {
       next.namedResults.forfeit = result;
     } else {
       next.namedResults.noRace = agrees(score, result) ? null : result;
-      next.override = score &&
-        next.namedResults.noRace && {score, isOutgrown: false};
+      const hasLeader = score && score.myScore !== score.oppScore;
+      next.override =
+        hasLeader && next.namedResults.noRace
+          ? {score, isOutgrown: false}
+          : null;
     }
   },
   makeOneFrame(next, _action, entry) {

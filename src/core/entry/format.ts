@@ -20,7 +20,7 @@ const plainRules = (discipline: Discipline | null) =>
 export const raceUnitOf = (discipline: Discipline | null) =>
   plainRules(discipline).scoreUnit;
 
-/** A race outlasts a change of discipline in play, but one that was only remembered yields to one that was entered. */
+/** Once play has begun, a new discipline keeps the race. An entered race is preferred to a remembered one. */
 export function keptRaceUnit({terms, discipline}: MatchEntry) {
   const kept = raceUnitOf(terms.usual.discipline);
   return (

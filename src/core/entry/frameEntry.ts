@@ -1,7 +1,13 @@
 import type {Match} from 'core/matches/match';
 import {longestOf, type Frame} from 'core/matches/rows';
-import {leaderOf, otherSide, type BySide, type Side} from 'core/matches/sides';
-import {memoByReference} from 'core/memo';
+import {
+  bySide,
+  leaderOf,
+  otherSide,
+  type BySide,
+  type Side,
+} from 'core/matches/sides';
+import {memoByReference, remembering} from 'core/memo';
 import {
   countIn,
   parsePoints,
@@ -112,11 +118,14 @@ export const tallyFrame = memoByReference((row: RowEntry) => {
 const isOver = ({frame}: RowEntry) =>
   frame.some(shot => 'ends' in shot) || frame.every(shot => 'field' in shot);
 
-export function readFrame(row: RowEntry, headStart: Match['headStart']): Frame {
+function readFrame(
+  row: RowEntry,
+  headStart: NonNullable<Match['headStart']>,
+): Frame {
   const play = readPlay(row);
   const {points: scored, arePointsTyped, runs, opponentRun} = tallyFrame(row);
   const points =
-    scored && headStart && !arePointsTyped
+    scored && !arePointsTyped
       ? {...scored, [headStart.side]: scored[headStart.side] + headStart.points}
       : scored;
   return {
@@ -129,3 +138,13 @@ export function readFrame(row: RowEntry, headStart: Match['headStart']): Frame {
     opponentRun,
   };
 }
+
+const READERS = bySide(side =>
+  remembering((points: number) =>
+    memoByReference((row: RowEntry) => readFrame(row, {side, points})),
+  ),
+);
+
+/** A tap changes one frame, so the others are not read or checked again. */
+export const frameReader = (headStart: Match['headStart']) =>
+  READERS[headStart?.side ?? 'me'](headStart?.points || 0);

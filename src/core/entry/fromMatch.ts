@@ -78,7 +78,7 @@ const turnsOf = ({opponentTurns, end}: Inning): RowEntry['inning'] =>
     ? {theirs: [...opponentTurns], mine: {end}, ballsLeft: FULL_RACK}
     : null;
 
-/** A winner whom the finish or the points imply leaves with them, unless the score depends on the row. */
+/** A winner implied by the finish or the points gets no claim of their own, so clearing those clears the winner. A row that counts in the score keeps its winner. */
 function claimsOf(row: Row, tellsScore: boolean): RowEntry['claims'] {
   const starred = row.breakAndRun ? 'breakAndRun' : null;
   const finish = row.kind === 'rack' ? row.finish : starred;

@@ -25,7 +25,7 @@ export const MatchEntrySchema = v.object({
   ),
   /** Who the player says won: against the score where there is no race, and by forfeit. */
   namedResults: v.object({noRace: result, forfeit: result}),
-  /** The score that the player overruled. Once a later one has agreed with them, they are overruling that score alone. */
+  /** The score at which the player named the trailing side as winner. Once that side has led (`isOutgrown`), the named winner holds only at this score. */
   override: orNull(
     v.object({
       score: v.object({myScore: v.number(), oppScore: v.number()}),

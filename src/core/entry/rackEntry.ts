@@ -23,7 +23,7 @@ function readRack(row: RowEntry, rules: DisciplineRules): Rack {
   };
 }
 
-/** A break-and-run's run and points are read from the rules, so they leave with it. */
+/** A break-and-run's run and points are not stored in the entry, so removing it removes them. */
 export const rackReader = memoByReference((rules: DisciplineRules) =>
   memoByReference((row: RowEntry) => readRack(row, rules)),
 );

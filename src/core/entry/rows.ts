@@ -50,7 +50,7 @@ export const shownRows = memoByReference((entry: MatchEntry) => {
   return {entered, read: readRows(entry, entered)};
 });
 
-/** Untouched rows are not stored. Once anything is said of them, blank ones count too. */
+/** Rows are stored only once the player has entered something in one, and then the blank ones are too. */
 export const areRowsLogged = (entry: MatchEntry) =>
   entry.rows.length > 0 ||
   entry.leastRows > 0 ||

@@ -9,7 +9,7 @@ import {bySide, type BySide} from 'core/matches/sides';
 import {inningsIn, pointsOf, sumBySide} from 'core/matches/timeline';
 import {memoByReference} from 'core/memo';
 import {formatOf, gameOf, readFormat, rulesFor} from './format';
-import {readFrame} from './frameEntry';
+import {frameReader} from './frameEntry';
 import {readInning} from './inningEntry';
 import {isSolo, type MatchEntry} from './matchEntry';
 import {rackReader} from './rackEntry';
@@ -24,7 +24,7 @@ function stopAtTarget(entry: MatchEntry, game: Game, racks: Rack[]) {
   const last = racks[index];
   const entered = last?.points;
   const {mostRackPoints, mostPastTarget} = rulesOf(game);
-  // Cut short, a wild figure would pass for a win.
+  // An impossible figure is left whole, so that it is refused.
   if (
     raceTo === null ||
     !entered ||
@@ -56,9 +56,7 @@ export function readRows(
       return stopAtTarget(entry, game, rows.map(rackReader(rules)));
     case 'frame': {
       const {headStart} = readFormat({...entry, discipline: game.discipline});
-      return rows.map(row =>
-        readFrame(row, headStart?.points ? headStart : null),
-      );
+      return rows.map(frameReader(headStart));
     }
     case 'inning':
       return rows.map((row, index) =>

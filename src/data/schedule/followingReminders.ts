@@ -1,9 +1,21 @@
 import {isAnyOf, type Middleware} from '@reduxjs/toolkit';
-import {careerSlice} from 'data/career/slice';
+import {
+  matchDeleted,
+  matchSaved,
+  recordsSaved,
+  rivalDeleted,
+  rivalMerged,
+} from 'data/career/slice';
 import type {AppDispatch, RootState} from 'data/store';
 import {reconcileReminders} from './thunks';
 
-const isCareerChange = isAnyOf(...Object.values(careerSlice.actions));
+const isEdit = isAnyOf(
+  matchSaved,
+  matchDeleted,
+  recordsSaved,
+  rivalDeleted,
+  rivalMerged,
+);
 
 /** An event changes with its rival's name and with its result, and so must its reminder. */
 export const followingReminders: Middleware<object, RootState, AppDispatch> =
@@ -14,7 +26,7 @@ export const followingReminders: Middleware<object, RootState, AppDispatch> =
     const outcome = next(action);
     const {leagueEvents, opponents, matches} = getState().career;
     if (
-      isCareerChange(action) &&
+      isEdit(action) &&
       leagueEvents !== before.leagueEvents &&
       (opponents !== before.opponents || matches !== before.matches)
     ) {

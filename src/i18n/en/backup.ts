@@ -70,7 +70,7 @@ export const backup = {
   empty: 'This file is empty.',
   notBackup: 'This file is not a backup from this app.',
   isSheet:
-    'This file is not a backup, but a spreadsheet. Use Import CSV to add its matches.',
+    'This file is not a backup from this app. Use Import CSV for a spreadsheet.',
   cutShort: 'This file is damaged or cut short.',
   newer: 'This backup is from a newer version. Update the app to restore it.',
   notUtf8:
