@@ -41,7 +41,7 @@ export default defineConfig({
     {
       name: 'bench',
       testDir: 'bench',
-      testMatch: ['commonTaps.ts', 'careerSizes.ts'],
+      testMatch: ['commonTaps.ts', 'careerSizes.ts', 'lateFrames.ts'],
     },
   ],
   webServer: {

@@ -15,7 +15,6 @@ import {StyleSheet} from 'react-native';
 import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {spacing} from 'theme';
 import {Cell, RowCountContext} from './Cell';
-import {useDrawDistance} from './useDrawDistance';
 
 const FIRST_ROWS = 100;
 // A screenful in one pass, where FlashList would measure after every two rows.
@@ -54,7 +53,6 @@ export function List<Item>({
     ({item, index}: ListRenderItemInfo<Item>) => renderItem(item, index),
     [renderItem],
   );
-  const {drawDistance, onLoad} = useDrawDistance();
   const rowCount = useRef(0);
   useLayoutEffect(() => {
     rowCount.current = data.length;
@@ -66,8 +64,6 @@ export function List<Item>({
         ref={list}
         data={data}
         overrideProps={FIRST_PASS}
-        drawDistance={drawDistance}
-        onLoad={onLoad}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}

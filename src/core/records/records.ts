@@ -104,7 +104,7 @@ const addShares = (first: Share, second: Share) => ({
 });
 
 function countRuns({topRuns, runsByLength}: Records, match: Match) {
-  for (const run of runsOf(match)) {
+  runsOf(match).forEach(run => {
     const {length} = run;
     runsByLength[length] = (runsByLength[length] ?? 0) + 1;
     if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
@@ -112,7 +112,7 @@ function countRuns({topRuns, runsByLength}: Records, match: Match) {
       topRuns.splice(place, Number(topRuns[place]?.length === length), run);
       topRuns.splice(TOP_RUNS);
     }
-  }
+  });
 }
 
 function countMonthlyRun(

@@ -11,8 +11,8 @@ export const rateLabel = (name: string, results: WinLoss) =>
 /** A win rate. Its parent speaks it. */
 export const RateBar = ({name, results}: {name: string; results: WinLoss}) => (
   <View style={layout.fill}>
-    <View style={layout.spread}>
-      <Text style={[layout.grow, layout.shrink]}>{name}</Text>
+    <View style={layout.row}>
+      <Text style={layout.fill}>{name}</Text>
       <Text face="label">{winRateText(results)}</Text>
       <Text face="caption" color="muted">
         {wonLostText(results)}

@@ -33,6 +33,7 @@ export function Welcome() {
       </Card>
       <Card>
         <Figure variant="line" label={t('home.winRate')} value={null} />
+        <Figure variant="line" label={t('home.bestRun')} value={null} />
         <Text face="caption" color="muted">
           {t('home.emptyMessage')}
         </Text>

@@ -48,7 +48,7 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
         <Input
           {...NUMBER_INPUT}
           label={t(`form.${side}`)}
-          placeholder="–"
+          placeholder="0"
           face="score"
           value={value}
           isInvalid={isInvalid}

@@ -6,7 +6,12 @@ import {sequenceOf} from 'core/matches/sequence';
 import {PointsAFrame} from 'features/figures/PointsAFrame';
 import {ScoreFigures} from 'features/figures/ScoreFigures';
 import {t} from 'i18n';
-import {marginText, scoreText, winRateText} from 'i18n/describeMatch';
+import {
+  joinParts,
+  marginText,
+  scoreText,
+  winRateText,
+} from 'i18n/describeMatch';
 import {rowsWord} from 'i18n/describeRacks';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
@@ -32,32 +37,31 @@ export function Bests({records, rules, whereOf, opener}: RecordsView) {
     label: string,
     value: string | number,
     match: Match,
-    spokenLabel?: string,
+    unit?: string,
   ) => (
     <Figure
       key={label}
       variant="ruled"
       label={label}
-      spokenLabel={spokenLabel}
       value={value}
-      detail={whereOf(match)}
+      detail={joinParts(whereOf(match), unit)}
       onPress={opener(match)}
     />
   );
   const lines = [
     mostInAMatch &&
       line(
-        t('records.breakAndRunsInAMatch'),
+        t('records.mostInAMatch'),
         mostInAMatch.count,
         mostInAMatch.match,
-        `${t('records.mostInAMatch')}:`,
+        t('records.breakAndRunsUnit'),
       ),
     mostInARow &&
       line(
-        t('records.breakAndRunsInARow'),
+        t('records.mostInARow'),
         mostInARow.count,
         mostInARow.match,
-        `${t('records.mostInARow')}:`,
+        t('records.breakAndRunsUnit'),
       ),
     mostRacksInARow &&
       line(
