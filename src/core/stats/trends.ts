@@ -58,8 +58,11 @@ export function rollingRates(
       }
     }
   }
+  let last = newestFirst.length;
   return weeks.map(week => {
-    const last = newestFirst.findIndex(match => match.playedAt < week.end);
+    while (last > 0 && newestFirst[last - 1]!.playedAt < week.end) {
+      last--;
+    }
     return (
       winRate(resultsOf(newestFirst.slice(last, last + RECENT_FORM_LENGTH))) ??
       0
