@@ -52,11 +52,9 @@ test('draw the balls', async ({page}) => {
         <circle cx="10" cy="10" r="8.75" fill="${fill}" stroke="${rim}"/>${markingsOf(name)}
       </svg>`,
     );
-    await page
-      .locator('svg')
-      .screenshot({
-        path: `src/components/Ball/${name}.png`,
-        omitBackground: true,
-      });
+    await page.locator('svg').screenshot({
+      path: `src/components/Ball/${name}.png`,
+      omitBackground: true,
+    });
   }
 });
