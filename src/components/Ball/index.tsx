@@ -1,4 +1,4 @@
-import {Image} from 'react-native';
+import {Image, type ImageSourcePropType} from 'react-native';
 import one from './1.png';
 import four from './4.png';
 import eight from './8.png';
@@ -13,7 +13,9 @@ interface Props {
   size?: number;
 }
 
-const NUMBERED = new Map<number | null, typeof red>([
+// Metro gives a number for each, and Vite an address.
+const PICTURES = new Map<number | null, unknown>([
+  [null, red],
   [1, one],
   [4, four],
   [8, eight],
@@ -26,7 +28,7 @@ const NUMBERED = new Map<number | null, typeof red>([
 export const Ball = ({number, size = 20}: Props) => (
   <Image
     aria-hidden
-    source={NUMBERED.get(number) ?? red}
+    source={PICTURES.get(number) as ImageSourcePropType}
     fadeDuration={0}
     style={{width: size, height: size}}
   />
