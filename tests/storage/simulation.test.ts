@@ -200,14 +200,7 @@ async function live(phone, random, stored) {
   let confirmed = 0;
   const restored = [];
   store.subscribe(() => states.push(contentOf(store)));
-  /** The events' links to their reminders follow a restore, unconfirmed: each launch makes them again. */
   function restoredAt(earliest) {
-    const unlinked = content => ({
-      ...content,
-      leagueEvents: content.leagueEvents.map(event =>
-        omit(event, 'notificationId'),
-      ),
-    });
     const merged = unlinked(restored.at(-1));
     const index = states.findIndex(
       (state, at) =>
@@ -251,8 +244,16 @@ async function live(phone, random, stored) {
     }
   }
   await drive(play(), disk);
-  return [...states.slice(confirmed), ...restored];
+  return [...states.slice(confirmed), ...restored.map(unlinked)];
 }
+
+/** Links to reminders change around a restore, unconfirmed: each launch makes them again. */
+const unlinked = content => ({
+  ...content,
+  leagueEvents: content.leagueEvents.map(event =>
+    omit(event, 'notificationId'),
+  ),
+});
 
 /** Damage is noticed, costs at most its own page, and is kept aside. */
 async function recoverFromDamage(phone, random, before) {
@@ -293,7 +294,11 @@ async function simulate(seed) {
     const allowed = await live(phone, random, stored);
     phone.disk.kill();
     stored = await reopened(phone);
-    const isAllowed = allowed.some(state => isDeepStrictEqual(state, stored));
+    const isAllowed = allowed.some(
+      state =>
+        isDeepStrictEqual(state, stored) ||
+        isDeepStrictEqual(state, unlinked(stored)),
+    );
     expect({launch, isAllowed}).toEqual({launch, isAllowed: true});
     if (phone.disk.values.size > 0 && random.chance(0.15)) {
       stored = await recoverFromDamage(phone, random, stored);
