@@ -90,7 +90,7 @@ testWithCareers(
     });
     expect(records).toMatchObject({
       framePoints: {frames: 20, me: 1166, opponent: 611},
-      fouls: 38,
+      fouls: {all: 38},
     });
     expect(ratio(records.framePoints.me, records.framePoints.frames, 1)).toBe(
       58.3,

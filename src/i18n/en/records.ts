@@ -14,7 +14,7 @@ export const records = {
   rateDetail: 'in %{rows} logged · %{rate}',
   bests: 'Bests',
   control: 'Control',
-  breakAndRunsUnit: 'break-and-runs',
+  mostNote: 'Most in a match and most in a row count break-and-runs.',
   timesAndLast: '%{#times} times, last %{opponent}',
   mostInAMatch: 'Most in a match',
   mostInARow: 'Most in a row',

@@ -1,17 +1,13 @@
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {Figure} from 'components/Figure';
+import {Text} from 'components/Text';
 import type {Match} from 'core/matches/match';
 import {sequenceOf} from 'core/matches/sequence';
 import {PointsAFrame} from 'features/figures/PointsAFrame';
 import {ScoreFigures} from 'features/figures/ScoreFigures';
 import {t} from 'i18n';
-import {
-  joinParts,
-  marginText,
-  scoreText,
-  winRateText,
-} from 'i18n/describeMatch';
+import {marginText, scoreText, winRateText} from 'i18n/describeMatch';
 import {rowsWord} from 'i18n/describeRacks';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
@@ -33,36 +29,21 @@ export function Bests({records, rules, whereOf, opener}: RecordsView) {
   const {biggestWin, mostInAMatch, mostInARow, mostRacksInARow} = records;
   const comeback = records.biggestComeback?.match;
   const from = comeback && sequenceOf(comeback).comebackFrom;
-  const line = (
-    label: string,
-    value: string | number,
-    match: Match,
-    unit?: string,
-  ) => (
+  const line = (label: string, value: string | number, match: Match) => (
     <Figure
       key={label}
       variant="ruled"
       label={label}
       value={value}
-      detail={joinParts(whereOf(match), unit)}
+      detail={whereOf(match)}
       onPress={opener(match)}
     />
   );
   const lines = [
     mostInAMatch &&
-      line(
-        t('records.mostInAMatch'),
-        mostInAMatch.count,
-        mostInAMatch.match,
-        t('records.breakAndRunsUnit'),
-      ),
+      line(t('records.mostInAMatch'), mostInAMatch.count, mostInAMatch.match),
     mostInARow &&
-      line(
-        t('records.mostInARow'),
-        mostInARow.count,
-        mostInARow.match,
-        t('records.breakAndRunsUnit'),
-      ),
+      line(t('records.mostInARow'), mostInARow.count, mostInARow.match),
     mostRacksInARow &&
       line(
         t('records.mostRacksInARow', {rows: rowsWord(rules)}),
@@ -78,5 +59,16 @@ export function Bests({records, rules, whereOf, opener}: RecordsView) {
     biggestWin &&
       line(t('home.biggestWin'), marginText(biggestWin), biggestWin),
   ];
-  return lines.some(Boolean) && <Card title={t('records.bests')}>{lines}</Card>;
+  return (
+    lines.some(Boolean) && (
+      <Card title={t('records.bests')}>
+        {lines}
+        {mostInAMatch && (
+          <Text face="caption" color="muted">
+            {t('records.mostNote')}
+          </Text>
+        )}
+      </Card>
+    )
+  );
 }
