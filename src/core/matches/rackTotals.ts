@@ -61,6 +61,10 @@ export interface CountInRows {
 export const NO_COUNT: CountInRows = {all: 0, inRows: 0, rows: 0};
 
 /** Imported totals are set against the racks of the score, where it counts racks. */
+export const rowsBehindTotals = (match: Match) =>
+  match.racks.length ||
+  (rulesOf(match).scoreUnit === 'points' ? 0 : match.myScore + match.oppScore);
+
 export function countInRows(
   match: Match,
   count: number | null | undefined,
@@ -69,9 +73,7 @@ export function countInRows(
   if (count === null || count === undefined) {
     return before;
   }
-  const countsRows = rulesOf(match).scoreUnit !== 'points';
-  const rows =
-    match.racks.length || (countsRows ? match.myScore + match.oppScore : 0);
+  const rows = rowsBehindTotals(match);
   return {
     all: before.all + count,
     inRows: before.inRows + (rows > 0 ? count : 0),

@@ -4,6 +4,7 @@ import type {Match} from 'core/matches/match';
 import {
   countInRows,
   NO_COUNT,
+  rowsBehindTotals,
   sumRacks,
   totalsOf,
   type CountInRows,
@@ -135,7 +136,7 @@ function countTotals(records: Records, match: Match, timeline: Timeline) {
   }
   const breakAndRuns = countInRows(match, totals.breakAndRuns);
   records.hasTotals = true;
-  records.racks += countInRows(match, 0).rows;
+  records.racks += rowsBehindTotals(match);
   records.breakAndRuns += breakAndRuns.all;
   records.safetiesAttempted += totals.safetiesAttempted;
   records.safetiesSuccessful += totals.safetiesSuccessful;

@@ -118,7 +118,9 @@ export function splitEvents(events: Paged<LeagueEvent>, now: number) {
 }
 
 export const nextEvent = (events: Paged<LeagueEvent>, now: number) =>
-  allItems(events).find(event => isUpcoming(event, now));
+  events
+    .find(page => page.some(event => isUpcoming(event, now)))
+    ?.find(event => isUpcoming(event, now));
 
 /** What an event fills in of its match. */
 export function matchOf(

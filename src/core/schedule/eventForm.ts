@@ -55,8 +55,10 @@ export function checkEventForm({weeks, ...event}: EventForm): Problems {
   };
 }
 
-export const changedFields = (before: EventEntry, typed: EventEntry) =>
-  TYPED.filter(field => before[field] !== cleanEvent(typed)[field]);
+export function changedFields(before: EventEntry, typed: EventEntry) {
+  const cleaned = cleanEvent(typed);
+  return TYPED.filter(field => before[field] !== cleaned[field]);
+}
 
 /** One ordinary event a week. Their ids follow from the first's, so saving twice adds none. */
 const weekly = (first: EventEntry, count: number) =>
