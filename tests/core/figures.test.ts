@@ -13,13 +13,9 @@ import {saveChoices} from 'data/preferences/thunks';
 import {HISTORY_END, makeHistory, makeMatch, seeded} from '../support/history';
 import {Phone} from '../support/phone';
 import {asEntered, asStored, withDetails} from './details';
-import {
-  inOrder,
-  recountBests,
-  recountHome,
-  recountRecords,
-  recountRival,
-} from './recount';
+import {inOrder} from './recount/counting';
+import {recountHome, recountRival} from './recount/home';
+import {recountBests, recountRecords} from './recount/records';
 import {homeOf, recordsOf, rivalOf} from './shown';
 
 /** Plays random changes on the real store and on a plain list, comparing after each. */

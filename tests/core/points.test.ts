@@ -19,7 +19,7 @@ import {
   targets,
   turn,
 } from './drafts';
-import {breakersOf, sum} from './recountBreaks';
+import {breakersOf, sum} from './recount/breaks';
 
 const apa = (...taps) =>
   play(board('nine_ball', [levels(4, 4), breaker('me')]), taps);

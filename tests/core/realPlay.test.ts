@@ -4,11 +4,11 @@ import {saveConcerns} from 'core/entry/saveConcerns';
 import {MatchSchema} from 'core/matches/match';
 import {percentOf} from 'core/records/breakAndRunRate';
 import {rivalry} from 'core/records/rivalry';
-import {countRunsOf} from 'core/records/runLengths';
+import {countRunsOf, topRuns} from 'core/records/runLengths';
 import {snookerTable} from 'core/scoreboard/snookerTable';
 import {percent, ratio} from 'core/stats/rates';
 import {board, breaker, give, play, race, recordsFrom, saved} from './drafts';
-import {inOrder} from './recount';
+import {inOrder} from './recount/counting';
 import {withInstants} from './shown';
 
 // Real careers are not part of the project; they are tested where they exist.
@@ -95,8 +95,10 @@ testWithCareers(
     expect(ratio(records.framePoints.me, records.framePoints.frames, 1)).toBe(
       58.3,
     );
-    expect(records.topRuns[0].length).toBe(30);
-    expect([10, 20].map(least => countRunsOf(records, least))).toEqual([20, 2]);
+    expect(topRuns(records.runsByLength)[0].latest.length).toBe(30);
+    expect(
+      [10, 20].map(least => countRunsOf(records.runsByLength, least)),
+    ).toEqual([20, 2]);
     expect(
       matches
         .flatMap(match => match.racks)

@@ -1,5 +1,5 @@
 // What cannot have happened at a table, judged without the app's rules.
-import {breakersOf, sum} from './recountBreaks';
+import {breakersOf, sum} from './recount/breaks';
 
 const SIDES = ['me', 'opponent'];
 const LONGEST_RUN = {

@@ -1,28 +1,24 @@
 /** @jest-environment ./tests/support/zonedEnvironment.js */
 import fc from 'fast-check';
 import {draftOf} from 'core/draft';
-import {rollingRates, weeklyResults} from 'core/stats/trends';
+import {rollingRates} from 'core/stats/trends';
 import {DAY, HOUR} from 'core/time';
 import {matchDeleted} from 'data/career/slice';
 import {saveMatch} from 'data/career/thunks';
 import {
   selectBreakAndRunChange,
   selectCountedMatches,
-  selectOverview,
+  selectWeeks,
   selectWinRateChange,
 } from 'data/figures/selectors';
 import {saveChoices} from 'data/preferences/thunks';
 import {makeHistory, makeMatch, seeded} from '../support/history';
 import {Phone} from '../support/phone';
 import {asEntered, asStored, withDetails} from './details';
-import {
-  inOrder,
-  recountBreakAndRunChange,
-  recountBreakdown,
-  recountHome,
-  recountRecords,
-  recountWinRateChange,
-} from './recount';
+import {recountBreakAndRunChange, recountWinRateChange} from './recount/change';
+import {inOrder} from './recount/counting';
+import {recountBreakdown, recountHome} from './recount/home';
+import {recountRecords} from './recount/records';
 import {breakdownOf, homeOf, recordsOf} from './shown';
 
 // Calendar days as plain numbers, which no clock change can stretch.
@@ -89,10 +85,7 @@ function expectRecount(state, scope, model, countsSolo) {
     scope.period === 'career'
       ? [counted, null]
       : daysOf(scope.period).map(during);
-  const weeks = weeklyResults(
-    selectOverview(state, scope).weeks,
-    'nine_ball',
-  ).slice(-40, -3);
+  const weeks = selectWeeks(state, scope, 'nine_ball').slice(-40, -3);
   const rolling = weeks.map(({end}) => {
     const last = own
       .filter(match => match.discipline === 'nine_ball' && match.playedAt < end)

@@ -7,7 +7,7 @@ import {SIDES} from 'core/matches/sides';
 import {timelineOf} from 'core/matches/timeline';
 import {boardOf} from 'core/scoreboard/board';
 import {board, breaker, give, NO_MEMORY, race, saved, targets} from './drafts';
-import {breakersOf} from './recountBreaks';
+import {breakersOf} from './recount/breaks';
 
 const SEEDED = {seed: 2027, numRuns: 200};
 

@@ -3,7 +3,7 @@ import moment from 'moment';
 import {RULES} from 'core/matches/disciplines';
 import {recentRate, sumOfRates} from 'core/records/breakAndRunRate';
 import {rivalry} from 'core/records/rivalry';
-import {countRunsOf, runBands} from 'core/records/runLengths';
+import {countRunsOf, runBands, topRuns} from 'core/records/runLengths';
 import {runsFrom} from 'core/records/runs';
 import {
   isInGroup,
@@ -12,7 +12,6 @@ import {
   toughestRivals,
 } from 'core/stats/breakdown';
 import {resultsOf} from 'core/stats/rates';
-import {weeklyResults} from 'core/stats/trends';
 import {weekKey} from 'core/time';
 import {selectMatches} from 'data/career/selectors';
 import {
@@ -20,6 +19,7 @@ import {
   selectOverview,
   selectRecentForm,
   selectRecords,
+  selectWeeks,
 } from 'data/figures/selectors';
 
 export const withInstants = match => ({
@@ -38,20 +38,24 @@ function summaryOf(overview, recentForm) {
     bestRun: bestRun ? [bestRun.length, bestRun.match.id] : undefined,
     biggestWin: overview.biggestWin?.id,
     rivals: Object.fromEntries(
-      [...overview.rivals].map(([id, {wins, losses}]) => [id, {wins, losses}]),
-    ),
-    mostPlayed: overview.mostPlayed?.opponentId,
-    weeks: Object.fromEntries(
-      weeklyResults(overview.weeks, null).map(({start, results}) => [
-        weekKey(start),
-        results,
+      overview.rivals.flatMap(({opponentId, wins, losses}) => [
+        [opponentId, {wins, losses}],
       ]),
     ),
+    mostPlayed: overview.mostPlayed?.opponentId,
+    rivalPlaces: undefined,
   };
 }
 
-export const homeOf = (state, scope) =>
-  summaryOf(selectOverview(state, scope), selectRecentForm(state, scope));
+export const homeOf = (state, scope) => ({
+  ...summaryOf(selectOverview(state, scope), selectRecentForm(state, scope)),
+  weeks: Object.fromEntries(
+    selectWeeks(state, scope, null).map(({start, results}) => [
+      weekKey(start),
+      results,
+    ]),
+  ),
+});
 
 export function rivalOf(state, id) {
   const {overview, recentForm, matches, ...rest} = rivalry(
@@ -89,17 +93,17 @@ export function recordsOf(state, scope, discipline) {
     runsByLength: undefined,
     perRack: historyOf(records.perRack),
     perBreak: historyOf(records.perBreak),
-    topRuns: records.topRuns.map(placeOf),
+    topRuns: topRuns(records.runsByLength).map(({latest}) => placeOf(latest)),
     mostInAMatch: best(records.mostInAMatch),
     mostInARow: best(records.mostInARow),
     mostRacksInARow: best(records.mostRacksInARow),
     biggestComeback: best(records.biggestComeback),
-    runsInBands: runBands(records, RULES[discipline]).reduce(
+    runsInBands: runBands(records.runsByLength, RULES[discipline]).reduce(
       (sum, band) => sum + band.count,
       0,
     ),
     runsFrom: RULES.snooker.milestones.map(least => ({
-      count: countRunsOf(records, least),
+      count: countRunsOf(records.runsByLength, least),
       list: runsFrom(selectCountedMatches(state, scope), discipline, least).map(
         placeOf,
       ),

@@ -174,9 +174,9 @@ test.each([
 ])('every break of a frame counts, entered %s', (_how, enter) => {
   const match = saved(enter());
   expect(match.racks[0]).toMatchObject({runs: [57, 12, 12], highRun: 57});
-  expect([10, 20].map(least => countRunsOf(recordsFrom(match), least))).toEqual(
-    [3, 1],
-  );
+  expect(
+    [10, 20].map(least => countRunsOf(recordsFrom(match).runsByLength, least)),
+  ).toEqual([3, 1]);
 });
 
 test('67–43 is asked about, and can be made one frame', () => {

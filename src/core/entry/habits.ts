@@ -28,6 +28,7 @@ interface Meetings {
   /** How often they have met, with older matches counting less, as of the match at `place`. */
   weight: number;
   place: number;
+  handicaps?: Partial<Record<Discipline, LastHandicap>>;
 }
 
 /** The last match with a handicap or a head start. It stands until the two play on even terms. */
@@ -44,8 +45,6 @@ export interface Habits {
   count: number;
   byRival: Map<string, Meetings>;
   byVenue: Map<string, Match>;
-  /** By discipline and rival. */
-  byHandicap: Map<string, LastHandicap>;
 }
 
 const RACE_CHIPS = 4;
@@ -61,9 +60,6 @@ function remember(latest: Map<string, Match>, key: string, match: Match) {
     latest.set(key, match);
   }
 }
-
-const handicapKey = (opponentId: string, discipline: Discipline) =>
-  `${discipline}/${opponentId}`;
 
 function countDiscipline({byDiscipline}: Habits, match: Match) {
   const own = (byDiscipline[match.discipline] ??= {
@@ -93,25 +89,24 @@ const weightNow = ({count}: Habits, meetings: Meetings | undefined) =>
     ? meetings.weight * 0.5 ** ((count - meetings.place) / HALF_LIFE)
     : 0;
 
-function countMeeting(habits: Habits, {createdAt}: Match, opponentId: string) {
+function withHandicap(known: Meetings['handicaps'], match: Match) {
+  const isStanding = Boolean(match.handicap ?? match.headStart);
+  const before = known?.[match.discipline];
+  const last = isStanding ? match : before?.isStanding && before.match;
+  return last && !match.forfeit
+    ? {...known, [match.discipline]: {match: last, isStanding}}
+    : known;
+}
+
+function countMeeting(habits: Habits, match: Match, opponentId: string) {
+  const {createdAt} = match;
   const before = habits.byRival.get(opponentId);
   habits.byRival.set(opponentId, {
     lastLoggedAt: Math.max(createdAt, before?.lastLoggedAt ?? createdAt),
     weight: weightNow(habits, before) + 1,
     place: habits.count,
+    handicaps: withHandicap(before?.handicaps, match),
   });
-}
-
-function countHandicap({byHandicap}: Habits, match: Match, opponentId: string) {
-  const isEven = !match.handicap && !match.headStart;
-  if (match.forfeit || (isEven && byHandicap.size === 0)) {
-    return;
-  }
-  const key = handicapKey(opponentId, match.discipline);
-  const last = isEven ? byHandicap.get(key)?.match : match;
-  if (last) {
-    byHandicap.set(key, {match: last, isStanding: !isEven});
-  }
 }
 
 const copyFormat = ({last, races}: FormatHabits) => ({last, races: {...races}});
@@ -123,7 +118,6 @@ export const habitsTally: Tally<Match, Habits> = {
     byDiscipline: {},
     byRival: new Map(),
     byVenue: new Map(),
-    byHandicap: new Map(),
   }),
   add(habits, match) {
     const {opponentId, venue} = match;
@@ -137,7 +131,6 @@ export const habitsTally: Tally<Match, Habits> = {
     }
     if (opponentId !== null) {
       countMeeting(habits, match, opponentId);
-      countHandicap(habits, match, opponentId);
     }
   },
   copy: habits => ({
@@ -155,7 +148,6 @@ export const habitsTally: Tally<Match, Habits> = {
     ),
     byRival: new Map(habits.byRival),
     byVenue: new Map(habits.byVenue),
-    byHandicap: new Map(habits.byHandicap),
   }),
 };
 
@@ -163,7 +155,7 @@ export const lastHandicap = (
   habits: Habits,
   opponentId: string,
   discipline: Discipline,
-) => habits.byHandicap.get(handicapKey(opponentId, discipline)) ?? null;
+) => habits.byRival.get(opponentId)?.handicaps?.[discipline] ?? null;
 
 const formatHabits = ({byDiscipline}: Habits, {discipline, inPoints}: Game) =>
   discipline && byDiscipline[discipline]?.[inPoints ? 'inPoints' : 'plain'];

@@ -8,7 +8,6 @@ export interface RackTotals {
   highRun: number;
   highRunIndex: number;
   breakAndRuns: number;
-
   safetiesAttempted: number;
   safetiesSuccessful: number;
   fouls: number;
@@ -18,7 +17,6 @@ export function sumRacks(racks: readonly Play[]): RackTotals {
   let highRun = 0;
   let highRunIndex = 0;
   let breakAndRuns = 0;
-
   let safetiesAttempted = 0;
   let safetiesSuccessful = 0;
   let fouls = 0;
@@ -40,7 +38,6 @@ export function sumRacks(racks: readonly Play[]): RackTotals {
     highRun,
     highRunIndex,
     breakAndRuns,
-
     safetiesAttempted,
     safetiesSuccessful,
     fouls,

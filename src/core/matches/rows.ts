@@ -111,12 +111,13 @@ function completeFrame(frame: Frame) {
 
 /** A whole row from any of its fields, with what each implies about the others. */
 export function toRow(kind: RowKind, fields: Partial<WrittenRow>): Row {
-  const row: Row = Object.assign({}, BLANK_ROWS[kind]);
+  const blank: Record<string, unknown> = BLANK_ROWS[kind];
+  const own: typeof blank = {};
   // A plain loop, since a launch reads thousands of rows.
-  const own: Record<string, unknown> = row;
-  for (const name in own) {
-    own[name] = fields[name as keyof WrittenRow] ?? own[name];
+  for (const name in blank) {
+    own[name] = fields[name as keyof WrittenRow] ?? blank[name];
   }
+  const row = own as Row;
   switch (row.kind) {
     case 'rack':
       return completeRack(row);

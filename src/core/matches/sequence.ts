@@ -22,12 +22,15 @@ export interface Sequence {
 export const deficitOf = (score: Score | null) =>
   score ? score.oppScore - score.myScore : 0;
 
-function longestStreak(steps: Step[], goesOn: (step: Step) => boolean) {
-  let [length, longest] = [0, 0];
-  steps.forEach(step => {
-    length = goesOn(step) ? length + 1 : 0;
-    longest = Math.max(longest, length);
-  });
+/** `goesOn` is null for a step that neither adds to the streak nor ends it. */
+function longestStreak(steps: Step[], goesOn: (step: Step) => boolean | null) {
+  let length = 0;
+  let longest = 0;
+  for (const step of steps) {
+    const outcome = goesOn(step);
+    length = outcome === null ? length : outcome ? length + 1 : 0;
+    longest = length > longest ? length : longest;
+  }
   return longest;
 }
 
@@ -62,8 +65,9 @@ export function sequenceOf(
   const told = isComplete ? steps.slice(0, racksPlayed(match) ?? 0) : [];
   return {
     breakAndRunsInARow: longestStreak(
-      steps.filter(step => step.row.breakAndRun || step.breaker !== 'opponent'),
-      step => step.row.breakAndRun,
+      steps,
+      ({row, breaker}) =>
+        row.breakAndRun || (breaker === 'opponent' ? null : false),
     ),
     racksInARow: longestStreak(told, step => step.winner === 'me'),
     onBreakOf: sharesOf(match, told),

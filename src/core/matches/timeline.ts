@@ -32,8 +32,14 @@ export const pointsOf = (row: Row) =>
 export const inningsIn = (rows: readonly Row[]) =>
   rows.filter(row => row.kind === 'inning');
 
-export const sumBySide = (gains: readonly (BySide | null)[]) =>
-  bySide(side => gains.reduce((sum, gain) => sum + (gain?.[side] ?? 0), 0));
+export function sumBySide(gains: readonly (BySide | null)[]): BySide {
+  const sum = {me: 0, opponent: 0};
+  gains.forEach(gain => {
+    sum.me += gain?.me ?? 0;
+    sum.opponent += gain?.opponent ?? 0;
+  });
+  return sum;
+}
 
 /** Their points add up to the score, or the racks without points can hold the rest of it. */
 function accountForPoints(match: Played) {
@@ -95,38 +101,55 @@ function inningGains({racks, innings}: Played) {
 }
 
 /** Counts up to the first unknown gain, and again from the last if `rest`, their sum, is known. */
-function runningScores(gains: (BySide | null)[], rest: BySide | null) {
+function addScores(
+  steps: Step[],
+  gains: (BySide | null)[],
+  rest: BySide | null,
+) {
   const firstUnknown = gains.indexOf(null);
   const lastUnknown = gains.lastIndexOf(null);
-  let [myScore, oppScore] = [0, 0];
-  return gains.map((gain, index): Score | null => {
+  let myScore = 0;
+  let oppScore = 0;
+  gains.forEach((gain, index) => {
     myScore += gain?.me ?? 0;
     oppScore += gain?.opponent ?? 0;
     if (rest && index >= lastUnknown) {
-      return {myScore: myScore + rest.me, oppScore: oppScore + rest.opponent};
+      steps[index]!.score = {
+        myScore: myScore + rest.me,
+        oppScore: oppScore + rest.opponent,
+      };
+    } else if (firstUnknown < 0 || index < firstUnknown) {
+      steps[index]!.score = {myScore, oppScore};
     }
-    return firstUnknown < 0 || index < firstUnknown
-      ? {myScore, oppScore}
-      : null;
   });
 }
 
-/** The breaker, winner and score after each row. A whitewash needs no rows to tell them. */
+/** A whitewash needs no rows to tell who won each. */
+function stepsOf(match: Played, played: number) {
+  const sweeper = whitewashBy(match);
+  const length = Math.max(match.racks.length, sweeper ? played : 0);
+  const steps: Step[] = [];
+  let winner: Side | null = null;
+  for (let index = 0; index < length; index++) {
+    const row = match.racks[index] ?? BLANK_ROWS[rulesOf(match).rowUnit];
+    const breaker = breakerAt(match, index, winner);
+    winner = row.winner ?? (index < played ? sweeper : null);
+    steps[index] = {row, breaker, winner, score: null};
+  }
+  return steps;
+}
+
+/** The breaker, winner and score after each row. */
 export function timelineOf(match: Played): Timeline {
   const {rowUnit, scoreUnit} = rulesOf(match);
   const played = racksPlayed(match) || 0;
-  const sweeper = whitewashBy(match);
-  const unlogged = sweeper ? Math.max(0, played - match.racks.length) : 0;
-  const rows = match.racks.concat(Array(unlogged).fill(BLANK_ROWS[rowUnit]));
-  const winners = rows.map(
-    (row, index) => row.winner ?? (index < played ? sweeper : null),
-  );
+  const steps = stepsOf(match, played);
   const gains =
     rowUnit === 'inning'
       ? inningGains(match)
       : scoreUnit === 'points'
-        ? rows.map(pointsOf)
-        : winners.slice(0, played).map(winner => winner && ONE_TO[winner]);
+        ? match.racks.map(pointsOf)
+        : steps.slice(0, played).map(({winner}) => winner && ONE_TO[winner]);
   const told = sumBySide(gains);
   const rest = bySide(side => match[SCORE_OF[side]] - told[side]);
   const unknown = gains.filter(gain => gain === null).length;
@@ -135,20 +158,15 @@ export function timelineOf(match: Played): Timeline {
     (scoreUnit === 'points'
       ? match.inPoints
       : rest.me + rest.opponent === unknown);
-  const scores = runningScores(gains, isRestKnown ? rest : null);
+  addScores(steps, gains, isRestKnown ? rest : null);
   return {
-    steps: rows.map((row, index) => ({
-      row,
-      breaker: breakerAt(match, index, winners[index - 1] ?? null),
-      winner: winners[index] ?? null,
-      score: scores[index] ?? null,
-    })),
+    steps,
     isComplete:
       played > 0 &&
       !match.forfeit &&
       // Points can end a match in the middle of its last rack.
       (match.inPoints
-        ? !winners.slice(0, -1).includes(null)
+        ? steps.slice(0, -1).every(({winner}) => winner !== null)
         : isRestKnown && unknown === 0),
   };
 }

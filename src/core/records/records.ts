@@ -26,9 +26,7 @@ import {
 } from './breakAndRunRate';
 import {framePoints, NO_FRAME_POINTS, type FramePoints} from './frameFigures';
 import {countRackFigures, noRackFigures, type RackFigures} from './rackFigures';
-import {runsOf, type Run} from './runs';
-
-const TOP_RUNS = 5;
+import {countRuns, type RunsByLength} from './runLengths';
 
 export interface Best {
   count: number;
@@ -53,15 +51,12 @@ export interface Records {
   framePoints: FramePoints;
   /** The longest run of each month that has one. */
   monthlyRuns: (Period & {length: number})[];
-  /** The latest run of each of the longest lengths. */
-  topRuns: Run[];
   mostInAMatch: Best | null;
   mostInARow: Best | null;
   mostRacksInARow: Best | null;
   /** Its count is the deficit. */
   biggestComeback: Best | null;
-  /** How many runs there were of each length. */
-  runsByLength: Record<number, number>;
+  runsByLength: RunsByLength;
   /** Some match has rows, or their sums. */
   hasTotals: boolean;
   racks: number;
@@ -104,18 +99,6 @@ const addShares = (first: Share, second: Share) => ({
   racks: first.racks + second.racks,
 });
 
-function countRuns({topRuns, runsByLength}: Records, match: Match) {
-  runsOf(match).forEach(run => {
-    const {length} = run;
-    runsByLength[length] = (runsByLength[length] ?? 0) + 1;
-    if (length >= (topRuns[TOP_RUNS - 1]?.length ?? 1)) {
-      const place = topRuns.filter(top => top.length > length).length;
-      topRuns.splice(place, Number(topRuns[place]?.length === length), run);
-      topRuns.splice(TOP_RUNS);
-    }
-  });
-}
-
 function countMonthlyRun(
   {monthlyRuns}: Records,
   length: number,
@@ -145,7 +128,7 @@ function countTotals(records: Records, match: Match, timeline: Timeline) {
   records.mostInAMatch = better(records.mostInAMatch, breakAndRuns.all, match);
   countMonthlyRun(records, totals.highRun, match.playedAt);
   countRackFigures(records.rackFigures, timeline);
-  countRuns(records, match);
+  countRuns(records.runsByLength, match);
   if (breakAndRuns.rows > 0) {
     countRate(
       records.perRack,
@@ -193,12 +176,11 @@ export const recordsTally = (
     rackFigures: noRackFigures(),
     framePoints: NO_FRAME_POINTS,
     monthlyRuns: [],
-    topRuns: [],
     mostInAMatch: null,
     mostInARow: null,
     mostRacksInARow: null,
     biggestComeback: null,
-    runsByLength: {},
+    runsByLength: [],
     hasTotals: false,
     racks: 0,
     breakAndRuns: 0,
@@ -227,8 +209,7 @@ export const recordsTally = (
     perBreak: copyHistory(records.perBreak),
     rackFigures: cloneDeep(records.rackFigures),
     monthlyRuns: [...records.monthlyRuns],
-    topRuns: [...records.topRuns],
-    runsByLength: {...records.runsByLength},
+    runsByLength: records.runsByLength.slice(),
   }),
 });
 

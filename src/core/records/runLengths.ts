@@ -1,8 +1,13 @@
 import type {DisciplineRules} from 'core/matches/disciplines';
-import type {Records} from './records';
+import type {Match} from 'core/matches/match';
+import {runsOf, type Run} from './runs';
 
+const TOP_RUNS = 5;
 const LONG_RUN_BAND = 10;
 const BANDS_OF_LONG_RUNS = 10;
+
+/** A run's length is its index, so lengths that never occurred are holes. */
+export type RunsByLength = {times: number; latest: Run}[];
 
 export interface RunBand {
   from: number;
@@ -11,21 +16,25 @@ export interface RunBand {
   count: number;
 }
 
-/** The runs whose length lies in `from`–`to`. */
-export const countRunsOf = (
-  {runsByLength}: Records,
-  from: number,
-  to = Infinity,
-) =>
-  Object.entries(runsByLength).reduce(
-    (sum, [length, count]) =>
-      Number(length) >= from && Number(length) <= to ? sum + count : sum,
-    0,
-  );
+export const countRuns = (runs: RunsByLength, match: Match) =>
+  runsOf(match).forEach(latest => {
+    const {length} = latest;
+    runs[length] = {times: (runs[length]?.times ?? 0) + 1, latest};
+  });
 
-/** Runs by length. A run of 0 was not recorded, so it has no band. */
-export function runBands(records: Records, rules: DisciplineRules): RunBand[] {
-  const longest = records.topRuns[0]?.length ?? 0;
+/** The longest lengths, each once. */
+export const topRuns = (runs: RunsByLength) =>
+  runs.filter(Boolean).slice(-TOP_RUNS).reverse();
+
+/** The runs whose length lies in `from`–`to`. */
+export const countRunsOf = (runs: RunsByLength, from: number, to = Infinity) =>
+  runs.slice(from, to + 1).reduce((sum, {times}) => sum + times, 0);
+
+export function runBands(
+  runs: RunsByLength,
+  rules: DisciplineRules,
+): RunBand[] {
+  const longest = Math.max(0, runs.length - 1);
   const {hasLongRuns} = rules;
   const step = hasLongRuns ? LONG_RUN_BAND : 1;
   const lastStart = hasLongRuns
@@ -36,7 +45,7 @@ export function runBands(records: Records, rules: DisciplineRules): RunBand[] {
     const from = Math.max(start, 1);
     const end = start + step - 1;
     const to = start + step > lastStart && longest > end ? Infinity : end;
-    bands.push({from, to, count: countRunsOf(records, from, to)});
+    bands.push({from, to, count: countRunsOf(runs, from, to)});
   }
   return bands;
 }

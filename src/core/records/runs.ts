@@ -15,23 +15,23 @@ export interface Run {
 export const runsIn = (row: Row) =>
   row.kind === 'frame' ? row.runs : [row.highRun];
 
+/** A run of 0 was not recorded, so it is left out. */
 export function runsOf(match: Match): Run[] {
+  const {racks, totals} = match;
+  if (racks.length === 0 && totals?.highRun) {
+    return [
+      {length: totals.highRun, rackIndex: null, breakAndRun: false, match},
+    ];
+  }
   const runs: Run[] = [];
-  match.racks.forEach((row, rackIndex) =>
-    runsIn(row).forEach(length =>
-      runs.push({length, rackIndex, breakAndRun: row.breakAndRun, match}),
-    ),
-  );
-  return match.totals && match.racks.length === 0
-    ? [
-        {
-          length: match.totals.highRun,
-          rackIndex: null,
-          breakAndRun: false,
-          match,
-        },
-      ]
-    : runs;
+  racks.forEach((row, rackIndex) => {
+    for (const length of runsIn(row)) {
+      if (length > 0) {
+        runs.push({length, rackIndex, breakAndRun: row.breakAndRun, match});
+      }
+    }
+  });
+  return runs;
 }
 
 /** Longest first, and the latest first among equals. */

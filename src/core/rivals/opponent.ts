@@ -4,7 +4,7 @@ import {checkLength, checkName} from 'core/input/checks';
 import {collectProblems, type Problems} from 'core/input/problems';
 import {cleanLine, nameKey} from 'core/input/text';
 import {memoByReference} from 'core/memo';
-import {findLast, type Paged} from 'core/paging';
+import {allItems, type Paged} from 'core/paging';
 
 export const OpponentSchema = v.object({
   id: v.string(),
@@ -29,14 +29,22 @@ export const MAX_RIVAL_NOTES = 2000;
 
 export const keyOfRival = memoByReference(({name}: Opponent) => nameKey(name));
 
-export function findByName(opponents: Paged<Opponent>, name: string) {
-  const key = nameKey(name);
-  return findLast(opponents, opponent => keyOfRival(opponent) === key);
-}
+const indexOf = memoByReference((opponents: Paged<Opponent>) => {
+  const byId = new Map<string | null, Opponent>();
+  const byName = new Map<string, Opponent>();
+  for (const rival of allItems(opponents)) {
+    [rival.id, ...rival.mergedIds].forEach(id => byId.set(id, rival));
+    byName.set(keyOfRival(rival), rival);
+  }
+  return {byId, byName};
+});
+
+export const findByName = (opponents: Paged<Opponent>, name: string) =>
+  indexOf(opponents).byName.get(nameKey(name));
 
 /** The rival that an id stands for now, which after a merge is another's. */
-export const findRival = (opponents: Paged<Opponent>, id: string) =>
-  findLast(opponents, rival => rival.id === id || rival.mergedIds.includes(id));
+export const findRival = (opponents: Paged<Opponent>, id: string | null) =>
+  indexOf(opponents).byId.get(id);
 
 export function checkRival(
   {id, name, notes}: RivalEntry,

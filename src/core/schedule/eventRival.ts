@@ -1,7 +1,11 @@
 import {cleanLine, nameKey} from 'core/input/text';
-import {memoByReference} from 'core/memo';
-import {allItems, type Paged} from 'core/paging';
-import {keyOfRival, type Opponent} from 'core/rivals/opponent';
+import type {Paged} from 'core/paging';
+import {
+  findByName,
+  findRival,
+  keyOfRival,
+  type Opponent,
+} from 'core/rivals/opponent';
 
 interface Fixture {
   title: string;
@@ -14,28 +18,14 @@ const VERSUS = /^vs?(\. ?| )(?=\S)/i;
 export const opponentIn = (title: string) =>
   cleanLine(title).replace(VERSUS, '');
 
-const indexOf = memoByReference((opponents: Paged<Opponent>) => {
-  const byId = new Map<string | null, Opponent>();
-  const byName = new Map<string, Opponent>();
-  for (const rival of allItems(opponents)) {
-    [rival.id, ...rival.mergedIds].forEach(id => byId.set(id, rival));
-    byName.set(keyOfRival(rival), rival);
-  }
-  return {byId, byName};
-});
-
 /** Until an event has a rival, its title can name one in full: "Sam Jones" is not Sam. */
-export function rivalOf(
+export const rivalOf = (
   {title, opponentId}: Fixture,
   opponents: Paged<Opponent>,
-) {
-  const {byId, byName} = indexOf(opponents);
-  return (
-    byId.get(opponentId) ??
-    byName.get(nameKey(title)) ??
-    byName.get(nameKey(opponentIn(title)))
-  );
-}
+) =>
+  findRival(opponents, opponentId) ??
+  findByName(opponents, title) ??
+  findByName(opponents, opponentIn(title));
 
 const isNamedIn = (title: string, rival: Opponent | undefined) =>
   rival && [title, opponentIn(title)].map(nameKey).includes(keyOfRival(rival));

@@ -103,10 +103,8 @@ export function resultsByVenue(pages: Paged<Match>): GroupResults[] {
 }
 
 /** Those who have beaten the player most, and then those beaten least. */
-export const toughestRivals = (
-  rivals: ReadonlyMap<string, HeadToHead>,
-): GroupResults[] =>
-  [...rivals.values()]
+export const toughestRivals = (rivals: readonly HeadToHead[]): GroupResults[] =>
+  rivals
     .filter(rival => rival.losses > 0)
     .sort(
       (first, second) =>

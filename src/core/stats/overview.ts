@@ -1,9 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
 import type {Tally} from 'core/paging/runningTally';
-import {weekOf, type Period} from 'core/time';
 import {
   addResults,
+  countResult,
   NO_RESULTS,
   played,
   withResult,
@@ -13,17 +14,12 @@ import {countScore, NO_SCORES, type ScoreTotals} from './scoreTotals';
 
 export type ResultsByDiscipline = Partial<Record<Discipline, WinLoss>>;
 
-export interface Week extends Period {
-  results: WinLoss;
-  byDiscipline: ResultsByDiscipline;
-}
-
 export interface HeadToHead extends WinLoss {
   opponentId: string;
   last: Match;
 }
 
-/** Every figure on Home, counted in play order. */
+/** The totals and bests on Home, counted in play order. */
 export interface Overview extends ScoreTotals {
   byDiscipline: ResultsByDiscipline;
   streak: {result: Result; length: number; since: number} | null;
@@ -32,9 +28,11 @@ export interface Overview extends ScoreTotals {
   breakAndRuns: number;
   bestRun: {length: number; match: Match} | null;
   biggestWin: Match | null;
-  rivals: Map<string, HeadToHead>;
+  /** A list, since each save copies it and a Map is slow to copy. It can have holes. */
+  rivals: HeadToHead[];
+  /** Each rival's place in that list. It only grows, so copies share it. */
+  rivalPlaces: Map<string, number>;
   mostPlayed: HeadToHead | null;
-  weeks: Week[];
 }
 
 /** `match` is the later of the two, and ties go to the most recent. */
@@ -44,19 +42,15 @@ export const biggerWin = (best: Match | null, match: Match) =>
     ? match
     : best;
 
-function countResult(results: ResultsByDiscipline, match: Match) {
-  results[match.discipline] = withResult(
-    results[match.discipline] ?? NO_RESULTS,
-    match.result,
-  );
-}
-
 export const overallResults = (results: ResultsByDiscipline) =>
   Object.values(results).reduce(addResults, NO_RESULTS);
 
 /** Such a player reads of frames and breaks, not racks and runs. */
 export const isOnlySnooker = ({byDiscipline}: Overview) =>
   Object.keys(byDiscipline).join() === 'snooker';
+
+export const headToHeadIn = ({rivals, rivalPlaces}: Overview, id: string) =>
+  rivals[rivalPlaces.get(id) ?? -1];
 
 function countStreak(overview: Overview, {result, playedAt}: Match) {
   if (overview.streak?.result !== result) {
@@ -94,24 +88,19 @@ function countRival(overview: Overview, match: Match) {
   if (opponentId === null) {
     return;
   }
-  const before = overview.rivals.get(opponentId) ?? NO_RESULTS;
+  const {rivals, rivalPlaces} = overview;
+  let place = rivalPlaces.get(opponentId);
+  if (place === undefined) {
+    place = rivalPlaces.size;
+    rivalPlaces.set(opponentId, place);
+  }
+  const before = rivals[place] ?? NO_RESULTS;
   const {wins, losses} = withResult(before, match.result);
   const rival = {wins, losses, opponentId, last: match};
-  overview.rivals.set(opponentId, rival);
+  rivals[place] = rival;
   if (!overview.mostPlayed || wins + losses >= played(overview.mostPlayed)) {
     overview.mostPlayed = rival;
   }
-}
-
-function countWeek({weeks}: Overview, match: Match) {
-  let week = weeks[weeks.length - 1];
-  if (!week || match.playedAt >= week.end) {
-    const {start, end} = weekOf(match.playedAt);
-    week = {start, end, results: NO_RESULTS, byDiscipline: {}};
-    weeks.push(week);
-  }
-  week.results = withResult(week.results, match.result);
-  countResult(week.byDiscipline, match);
 }
 
 export const overviewTally: Tally<Match, Overview> = {
@@ -124,32 +113,29 @@ export const overviewTally: Tally<Match, Overview> = {
     breakAndRuns: 0,
     bestRun: null,
     biggestWin: null,
-    rivals: new Map(),
+    rivals: [],
+    rivalPlaces: new Map(),
     mostPlayed: null,
-    weeks: [],
   }),
   add(overview, match) {
-    countResult(overview.byDiscipline, match);
+    countResult(
+      (overview.byDiscipline[match.discipline] ??= {...NO_RESULTS}),
+      match.result,
+    );
     countStreak(overview, match);
     countScore(overview, match);
     countRacks(overview, match);
     overview.soloEntries += match.isSolo ? 1 : 0;
     countRival(overview, match);
-    countWeek(overview, match);
     overview.biggestWin = biggerWin(overview.biggestWin, match);
   },
   copy: overview => ({
     ...overview,
-    byDiscipline: {...overview.byDiscipline},
+    byDiscipline: mapValues(
+      overview.byDiscipline,
+      results => results && {...results},
+    ),
     streak: overview.streak && {...overview.streak},
-    rivals: new Map(overview.rivals),
-    // Only the last week can still gain a match.
-    weeks: overview.weeks
-      .slice(0, -1)
-      .concat(
-        overview.weeks
-          .slice(-1)
-          .map(week => ({...week, byDiscipline: {...week.byDiscipline}})),
-      ),
+    rivals: overview.rivals.slice(),
   }),
 };

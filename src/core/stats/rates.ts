@@ -14,6 +14,10 @@ export const played = ({wins, losses}: WinLoss) => wins + losses;
 export const withResult = ({wins, losses}: WinLoss, result: Result): WinLoss =>
   result === 'win' ? {wins: wins + 1, losses} : {wins, losses: losses + 1};
 
+/** In place, for a tally that counts every match at launch. */
+export const countResult = (results: WinLoss, result: Result) =>
+  result === 'win' ? results.wins++ : results.losses++;
+
 export const addResults = (first: WinLoss, second: WinLoss): WinLoss => ({
   wins: first.wins + second.wins,
   losses: first.losses + second.losses,

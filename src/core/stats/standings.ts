@@ -1,8 +1,8 @@
 import {inPlayOrder, type Match} from 'core/matches/match';
 import {allItems, type Paged} from 'core/paging';
-import type {HeadToHead} from './overview';
-import {NO_RESULTS, played, type WinLoss} from './rates';
 import {keyOfRival, type Opponent} from 'core/rivals/opponent';
+import {headToHeadIn, type Overview} from './overview';
+import {NO_RESULTS, played, type WinLoss} from './rates';
 
 export interface Standing {
   opponent: Opponent;
@@ -13,11 +13,11 @@ export interface Standing {
 /** Most played first, then the latest meeting; unplayed rivals go by name. */
 export const rankRivals = (
   opponents: Paged<Opponent>,
-  headToHeads: ReadonlyMap<string, HeadToHead>,
+  overview: Overview,
 ): Standing[] =>
   allItems(opponents)
     .map(opponent => {
-      const results = headToHeads.get(opponent.id);
+      const results = headToHeadIn(overview, opponent.id);
       return {opponent, results: results ?? NO_RESULTS, last: results?.last};
     })
     .sort((first, second) =>

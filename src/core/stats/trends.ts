@@ -2,9 +2,9 @@ import type {Discipline} from 'core/matches/disciplines';
 import type {Match, Result} from 'core/matches/match';
 import {memoByReference} from 'core/memo';
 import {lastItems, type Page, type Paged} from 'core/paging';
-import type {Period} from 'core/time';
-import type {Week} from './overview';
-import {resultsOf, winRate, type WinLoss} from './rates';
+import type {Tally} from 'core/paging/runningTally';
+import {weekOf, type Period} from 'core/time';
+import {countResult, resultsOf, winRate, type WinLoss} from './rates';
 
 const RECENT_FORM_LENGTH = 10;
 
@@ -14,21 +14,35 @@ export const recentForm = (pages: Paged<Match>): Result[] =>
     .reverse()
     .map(match => match.result);
 
-export interface WeekResults extends Period {
+export interface Week extends Period {
   results: WinLoss;
 }
 
 /** Weeks without a match in the discipline are left out. */
-export function weeklyResults(
-  weeks: readonly Week[],
+export const weeksTally = (
   discipline: Discipline | null,
-): readonly WeekResults[] {
-  return discipline === null
-    ? weeks
-    : weeks.flatMap(({start, end, byDiscipline: {[discipline]: results}}) =>
-        results ? {start, end, results} : [],
-      );
-}
+): Tally<Match, Week[]> => ({
+  start: () => [],
+  add(weeks, match) {
+    if (discipline !== null && match.discipline !== discipline) {
+      return;
+    }
+    let week = weeks[weeks.length - 1];
+    if (!week || match.playedAt >= week.end) {
+      const {start, end} = weekOf(match.playedAt);
+      week = {start, end, results: {wins: 0, losses: 0}};
+      weeks.push(week);
+    }
+    countResult(week.results, match.result);
+  },
+  // Only the last week can still gain a match.
+  copy: weeks =>
+    weeks
+      .slice(0, -1)
+      .concat(
+        weeks.slice(-1).map(week => ({...week, results: {...week.results}})),
+      ),
+});
 
 /** The win rate over the ten matches up to each week's end. The weeks are in order. */
 export function rollingRates(

@@ -8,7 +8,7 @@ import {breakAndRunChange} from 'core/records/breakAndRunRate';
 import {headlineOf, recordsTally} from 'core/records/records';
 import {rankRivals} from 'core/stats/standings';
 import {winRateChange} from 'core/stats/change';
-import {overviewTally} from 'core/stats/overview';
+import {headToHeadIn, overviewTally} from 'core/stats/overview';
 import {NO_RESULTS} from 'core/stats/rates';
 import {
   CAREER,
@@ -18,7 +18,7 @@ import {
   stretchesOf,
   type Scope,
 } from 'core/stats/scope';
-import {hasSolo, recentForm} from 'core/stats/trends';
+import {hasSolo, recentForm, weeksTally} from 'core/stats/trends';
 import type {Period} from 'core/time';
 import {selectMatches, selectOpponents} from 'data/career/selectors';
 import type {RootState} from 'data/store';
@@ -34,6 +34,9 @@ const countersFor = weakMapMemoize(
   ) => ({
     select: createSelection({start, end, leagueOnly, countsSolo}),
     overview: memoByReference(runningTally(overviewTally)),
+    weeks: weakMapMemoize((discipline: Discipline | null) =>
+      memoByReference(runningTally(weeksTally(discipline))),
+    ),
     records: weakMapMemoize((discipline: Discipline) =>
       memoByReference(runningTally(recordsTally(discipline))),
     ),
@@ -99,8 +102,17 @@ const selectMatchesBefore = (state: RootState, scope: Scope) =>
 export const selectOverview = (state: RootState, scope: Scope) =>
   selectCounters(state, scope).own.overview(selectCountedMatches(state, scope));
 
+export const selectWeeks = (
+  state: RootState,
+  scope: Scope,
+  discipline: Discipline | null,
+) =>
+  selectCounters(state, scope).own.weeks(discipline)(
+    selectCountedMatches(state, scope),
+  );
+
 export const selectHeadToHead = (state: RootState, rivalId: string) =>
-  selectOverview(state, CAREER).rivals.get(rivalId) ?? NO_RESULTS;
+  headToHeadIn(selectOverview(state, CAREER), rivalId) ?? NO_RESULTS;
 
 export const selectRecords = (
   state: RootState,
@@ -143,7 +155,7 @@ export const selectHasSolo = createSelector([selectMatches], hasSolo);
 
 export const selectStandings = createSelector(
   [selectOpponents, (state: RootState) => selectOverview(state, CAREER)],
-  (opponents, overview) => rankRivals(opponents, overview.rivals),
+  rankRivals,
 );
 
 /** Why a scope has no match of a discipline: the narrowest choice that hides one. */

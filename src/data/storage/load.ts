@@ -70,9 +70,11 @@ export async function readStorage(storage: KeyValueDisk): Promise<Stored> {
       lists[list].map(entry => ({
         list,
         entry,
-        text: chunkKeys(list, entry)
-          .map(key => values[key] ?? '')
-          .join(''),
+        // Most pages are one chunk, which `join` would copy.
+        text: chunkKeys(list, entry).reduce(
+          (text, key) => text + (values[key] ?? ''),
+          '',
+        ),
       })),
     ),
   };

@@ -2,28 +2,24 @@ import {useState} from 'react';
 import {Card} from 'components/Card';
 import {LineChart} from 'components/Chart/LineChart';
 import type {Discipline} from 'core/matches/disciplines';
-import type {Match} from 'core/matches/match';
-import type {Paged} from 'core/paging';
-import type {Week} from 'core/stats/overview';
 import {winRate} from 'core/stats/rates';
-import {rollingRates, weeklyResults} from 'core/stats/trends';
+import {rollingRates} from 'core/stats/trends';
 import {weekKey} from 'core/time';
-import {useNow} from 'data/hooks';
+import {selectWeeks} from 'data/figures/selectors';
+import {useAppSelector, useNow} from 'data/hooks';
 import {DisciplineFilter} from 'features/filters/DisciplineFilter';
 import {NothingInScope} from 'features/filters/FigureScope';
 import {t} from 'i18n';
 import {formatShortDate} from 'i18n/dates';
 import {winRateText, wonLostText} from 'i18n/describeMatch';
+import type {HomeView} from './useHome';
 
-interface Props {
-  weeks: readonly Week[];
-  matches: Paged<Match>;
-}
-
-export function WeeklyTrend({weeks, matches}: Props) {
+export function WeeklyTrend({scope, matches}: HomeView) {
   const now = useNow();
   const [discipline, setDiscipline] = useState<Discipline | null>(null);
-  const plotted = weeklyResults(weeks, discipline);
+  const plotted = useAppSelector(state =>
+    selectWeeks(state, scope, discipline),
+  );
   return (
     <Card
       title={t('home.weekly')}

@@ -48,7 +48,7 @@ export function HomeScene() {
           <>
             <RecordsCard overview={overview} />
             <Breakdown {...home} />
-            <WeeklyTrend weeks={overview.weeks} matches={home.matches} />
+            <WeeklyTrend {...home} />
             <DisciplineRates results={overview.byDiscipline} />
           </>
         ) : isEmpty ? (

@@ -3,7 +3,12 @@ import {Card} from 'components/Card';
 import {BarChart} from 'components/Chart/BarChart';
 import {LineChart} from 'components/Chart/LineChart';
 import {Figure} from 'components/Figure';
-import {countRunsOf, runBands, type RunBand} from 'core/records/runLengths';
+import {
+  countRunsOf,
+  runBands,
+  topRuns,
+  type RunBand,
+} from 'core/records/runLengths';
 import {RunRow} from 'features/figures/RunRow';
 import {t} from 'i18n';
 import {formatMonth} from 'i18n/dates';
@@ -15,7 +20,7 @@ import type {RecordsView} from './useRecords';
 
 export function HighestRun(view: RecordsView) {
   const {records, rules} = view;
-  const [best] = records.topRuns;
+  const best = topRuns(records.runsByLength)[0]?.latest;
   return (
     <>
       <Figure
@@ -31,7 +36,7 @@ export function HighestRun(view: RecordsView) {
             <Figure
               key={length}
               label={t('records.milestone', {length})}
-              value={best && countRunsOf(records, length)}
+              value={best && countRunsOf(records.runsByLength, length)}
               isUnit
               detail={
                 best && records.racks > 0
@@ -51,7 +56,7 @@ const bandText = ({from, to}: RunBand) =>
   to === Infinity ? `${from}+` : to === from ? `${from}` : `${from}–${to}`;
 
 export function RunLengths({records, rules}: RecordsView) {
-  const bands = runBands(records, rules);
+  const bands = runBands(records.runsByLength, rules);
   const title = t(`records.${rules.runWord}Lengths`, {
     rows: t(`racks.${rules.rowUnit}Section`),
   });
@@ -85,13 +90,8 @@ export function RunLengths({records, rules}: RecordsView) {
 export const TopRuns = ({records, rules}: RecordsView) => (
   <Card title={t(`records.${rules.runWord}Top`)} style={styles.card}>
     <View>
-      {records.topRuns.map((run, place) => (
-        <RunRow
-          key={place}
-          isInCard
-          run={run}
-          times={records.runsByLength[run.length]}
-        />
+      {topRuns(records.runsByLength).map(({times, latest}) => (
+        <RunRow key={latest.length} isInCard run={latest} times={times} />
       ))}
     </View>
   </Card>

@@ -42,7 +42,7 @@ function DisciplineRecords(view: RecordsView) {
           />
         </Card>
       )}
-      {records.topRuns.length > 0 && (
+      {records.runsByLength.length > 0 && (
         <>
           <TopRuns {...view} />
           <RunLengths {...view} />
