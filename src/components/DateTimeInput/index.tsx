@@ -41,14 +41,12 @@ export function DateTimeInput({
       <Chip
         label={`${isDayOnly ? label : t('common.date')}: ${formatDate(value)}`}
         text={formatDate(value)}
-        icon="calendar-outline"
         onPress={() => DateTimePickerAndroid.open({...picker, mode: 'date'})}
       />
       {!isDayOnly && (
         <Chip
           label={t('common.timeIs', {time: formatTime(value)})}
           text={formatTime(value)}
-          icon="clock-outline"
           onPress={() => DateTimePickerAndroid.open({...picker, mode: 'time'})}
         />
       )}

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -20,14 +20,10 @@ export function Disclosure({title, summary, isOpen, onToggle}: Props) {
       aria-expanded={isOpen}
       onPress={onToggle}
       style={[layout.row, styles.heading]}>
-      <View style={styles.words}>
+      <Text face="caption" color="muted" style={layout.fill}>
         <Text face="label">{title}</Text>
-        {summary ? (
-          <Text face="caption" color="muted" style={layout.shrink}>
-            {summary}
-          </Text>
-        ) : null}
-      </View>
+        {summary ? `  ${summary}` : null}
+      </Text>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
     </Touchable>
   );
@@ -35,5 +31,4 @@ export function Disclosure({title, summary, isOpen, onToggle}: Props) {
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: spacing.xs},
-  words: {...layout.spread, flex: 1, justifyContent: 'flex-start'},
 });

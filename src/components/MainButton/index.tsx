@@ -35,6 +35,7 @@ export function MainButton({
 
 const styles = StyleSheet.create({
   button: {
+    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',

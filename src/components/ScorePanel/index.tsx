@@ -34,11 +34,15 @@ export function ScorePanel({
 const styles = StyleSheet.create({
   panel: {
     flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    padding: 6,
+    justifyContent: 'space-around',
+    paddingHorizontal: 5,
+    paddingVertical: 6,
     borderRadius: radii.lg,
     borderWidth: 1,
     backgroundColor: colors.sunken,
   },
-  player: {maxWidth: '100%', paddingHorizontal: spacing.xxs},
+  player: {width: '100%', paddingHorizontal: spacing.xxs, textAlign: 'center'},
 });

@@ -4,7 +4,7 @@ import {TitleBar, type TitleBarProps} from 'components/TitleBar';
 import {colors, spacing} from 'theme';
 
 interface Props extends TitleBarProps {
-  /** Stays in reach below the content, and above the keyboard. */
+  /** A row of buttons that stays in reach below the content, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -13,7 +13,7 @@ export function Screen({footer, children, ...titleBar}: Props) {
   return (
     <View style={styles.screen}>
       <TitleBar {...titleBar} />
-      <View style={styles.screen}>{children}</View>
+      {children}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -22,7 +22,8 @@ export function Screen({footer, children, ...titleBar}: Props) {
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.screen},
   footer: {
-    gap: spacing.xs,
+    flexDirection: 'row',
+    gap: 6,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,

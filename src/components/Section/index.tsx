@@ -6,36 +6,33 @@ import {layout} from 'theme/layout';
 
 interface Props {
   title: string;
-  /** A lesser control opposite the title. */
-  aside?: ReactNode;
   /** A few words on the title's line. */
   note?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({title, aside, note, children}: Props) {
+/** A heading and what follows it. The parent's gap spaces them. */
+export function Section({title, note, children}: Props) {
   const heading = (
-    <Text face="eyebrow" color="muted">
+    <Text face="eyebrow" color="muted" style={!note && styles.heading}>
       {title}
     </Text>
   );
   return (
-    <View style={styles.section}>
-      {aside || note ? (
-        <View style={aside ? styles.withAside : layout.row}>
+    <>
+      {note ? (
+        <View style={[layout.row, styles.heading]}>
           {heading}
-          {aside ?? note}
+          {note}
         </View>
       ) : (
         heading
       )}
       {children}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The aside is thumb-sized, and borrows its height from the gaps around it.
-  withAside: {...layout.spread, marginTop: -spacing.sm, marginBottom: -6},
-  section: {gap: 6, marginTop: spacing.xxs},
+  heading: {marginTop: spacing.xxs, marginBottom: -2},
 });

@@ -1,23 +1,33 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Meter} from 'components/Meter';
 import {Text} from 'components/Text';
 import {winRate, type WinLoss} from 'core/stats/rates';
 import {winRateText, wonLostText} from 'i18n/describeMatch';
 import {layout} from 'theme/layout';
 
-export const rateLabel = (name: string, results: WinLoss) =>
-  `${name}: ${winRateText(results)}, ${wonLostText(results)}`;
+interface Props {
+  name: string;
+  results: WinLoss;
+  /** How the wins and losses are written, if not with a dash. */
+  record?: string;
+}
 
 /** A win rate. Its parent speaks it. */
-export const RateBar = ({name, results}: {name: string; results: WinLoss}) => (
+export const RateBar = ({
+  name,
+  results,
+  record = wonLostText(results),
+}: Props) => (
   <View style={layout.fill}>
-    <View style={layout.row}>
-      <Text style={layout.fill}>{name}</Text>
-      <Text face="label">{winRateText(results)}</Text>
-      <Text face="caption" color="muted">
-        {wonLostText(results)}
+    <View style={layout.spread}>
+      <Text style={layout.shrink}>{name}</Text>
+      <Text face="caption" color="muted" style={styles.rate}>
+        <Text face="label">{winRateText(results)}</Text>
+        {`  ${record}`}
       </Text>
     </View>
     <Meter percent={winRate(results) ?? 0} />
   </View>
 );
+
+const styles = StyleSheet.create({rate: {marginLeft: 'auto'}});

@@ -4,22 +4,33 @@ import type {ScoreTotals} from 'core/stats/scoreTotals';
 import {t, type TextKey} from 'i18n';
 import {percentText, wonLostText} from 'i18n/describeMatch';
 
-const share = (label: TextKey, made: number, lost: number) =>
-  made + lost > 0 && (
-    <Figure
-      label={t(label)}
-      value={percentText(percent(made, made + lost))}
-      detail={t('racks.madeOf', {made, attempted: made + lost})}
-    />
-  );
+interface Props {
+  totals: ScoreTotals;
+  variant?: 'half' | 'third';
+}
 
 /** What final scores tell, without any rows. */
-export const ScoreFigures = ({totals}: {totals: ScoreTotals}) => (
-  <>
-    {share('home.racksWon', totals.racksWon, totals.racksLost)}
-    {share('snooker.framesWon', totals.framesWon, totals.framesLost)}
-    {played(totals.deciders) > 0 && (
-      <Figure label={t('home.deciders')} value={wonLostText(totals.deciders)} />
-    )}
-  </>
-);
+export function ScoreFigures({totals, variant}: Props) {
+  const share = (label: TextKey, made: number, lost: number) =>
+    made + lost > 0 && (
+      <Figure
+        variant={variant}
+        label={t(label)}
+        value={percentText(percent(made, made + lost))}
+        detail={t('racks.madeOf', {made, attempted: made + lost})}
+      />
+    );
+  return (
+    <>
+      {share('home.racksWon', totals.racksWon, totals.racksLost)}
+      {share('snooker.framesWon', totals.framesWon, totals.framesLost)}
+      {played(totals.deciders) > 0 && (
+        <Figure
+          variant={variant}
+          label={t('home.deciders')}
+          value={wonLostText(totals.deciders)}
+        />
+      )}
+    </>
+  );
+}

@@ -32,15 +32,18 @@ export function SideBySide({title, columns, lines}: Props) {
     shown.length > 0 && (
       <Card>
         <View style={layout.row}>
-          <Text role="heading" face="label" style={layout.fill}>
+          <Text role="heading" face="label" style={layout.grow}>
             {title}
           </Text>
           {SIDES.map(side => (
-            <View key={side} aria-hidden style={styles.cell}>
-              <Text face="gridLabel" color="muted">
-                {columns[side]}
-              </Text>
-            </View>
+            <Text
+              key={side}
+              aria-hidden
+              face="gridLabel"
+              color="muted"
+              style={[styles.column, side === 'me' && layout.shrink]}>
+              {columns[side]}
+            </Text>
           ))}
         </View>
         {shown.map(line => (
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   cell: {width: '26%', alignItems: 'flex-end'},
+  column: {width: '26%', textAlign: 'right'},
   detail: {textAlign: 'right', fontWeight: '400'},
 });

@@ -27,7 +27,7 @@ export const board = {
   correct: 'Correct the %{rows}: %{discs}',
   meWon: 'I won',
   opponentWon: 'They won',
-  moreInDetails: 'Correct runs, safeties and fouls',
+  moreInDetails: 'Correct more in Details',
   mePadTitle: 'Your points',
   opponentPadTitle: 'Points for %{opponent}',
   addPoints: 'Add %{points}',

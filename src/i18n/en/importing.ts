@@ -59,8 +59,8 @@ export const importing = {
   isLeague: 'These are league matches',
 
   rowsFound: {
-    one: 'The file has 1 row. Answer these to see a preview.',
-    other: 'The file has %{#count} rows. Answer these to see a preview.',
+    one: 'The file has 1 row. Your answers say how to read it.',
+    other: 'The file has %{#count} rows. Your answers say how to read it.',
   },
   preview: 'To add',
   newRivals: {zero: '', one: '1 new rival', other: '%{#count} new rivals'},

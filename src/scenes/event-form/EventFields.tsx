@@ -42,7 +42,6 @@ export function EventFields({
       />
       <Suggestions
         texts={suggested.rivals}
-        icon="sword-cross"
         onChoose={title => onChange({title})}
       />
       <WhenField
@@ -78,7 +77,6 @@ export function EventFields({
       />
       <Suggestions
         texts={suggested.venues}
-        icon="map-marker-outline"
         onChoose={venue => onChange({venue})}
       />
       <Section title={t('disciplines.one')}>

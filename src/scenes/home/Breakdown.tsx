@@ -12,8 +12,9 @@ import {
 } from 'core/stats/breakdown';
 import {selectRivalNames} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
-import {RateBar, rateLabel} from 'features/figures/RateBar';
+import {RateBar} from 'features/figures/RateBar';
 import {t} from 'i18n';
+import {recordText, winRateText, wonLostText} from 'i18n/describeMatch';
 import {groupName} from 'i18n/describeScope';
 import {useAppNavigation} from 'navigation';
 import {layout} from 'theme/layout';
@@ -59,13 +60,15 @@ export function Breakdown({matches, overview, scope}: HomeView) {
       )}
       {lines.slice(0, shown).map(({group, results}) => {
         const name = groupName(group, rivalNames);
+        const record =
+          group.kind === 'rival' ? recordText(results) : wonLostText(results);
         return (
           <Touchable
             key={name}
-            label={rateLabel(name, results)}
+            label={`${name}: ${winRateText(results)}, ${record}`}
             style={layout.row}
             onPress={() => navigation.navigate('MatchGroup', {group})}>
-            <RateBar name={name} results={results} />
+            <RateBar name={name} results={results} record={record} />
           </Touchable>
         );
       })}

@@ -1,23 +1,19 @@
-import {StyleSheet, View} from 'react-native';
-import {KeepScoreButton} from 'features/matches/KeepScoreButton';
+import {SideButton} from 'components/SideButton';
 import {LogMatchButton} from 'features/matches/LogMatchButton';
+import {t} from 'i18n';
 import {useAppNavigation} from 'navigation';
-import {layout} from 'theme/layout';
 
 export function Footer() {
   const navigation = useAppNavigation();
   return (
-    <View style={styles.buttons}>
-      <KeepScoreButton
+    <>
+      <SideButton
+        label={t('board.open')}
         onPress={() =>
           navigation.navigate('MatchForm', {prefilled: {view: 'setUp'}})
         }
       />
-      <View style={layout.fill}>
-        <LogMatchButton />
-      </View>
-    </View>
+      <LogMatchButton />
+    </>
   );
 }
-
-const styles = StyleSheet.create({buttons: {flexDirection: 'row', gap: 6}});

@@ -22,6 +22,7 @@ import {
 import type {OnProgress} from 'data/transfer/runInSlices';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation';
+import {layout} from 'theme/layout';
 import {ColumnChips} from './ColumnChips';
 import {Preview} from './Preview';
 import {Questions} from './Questions';
@@ -67,7 +68,9 @@ export function SheetImport({sheet}: {sheet: Sheet}) {
 
   const footer =
     isStoring || progress !== null ? (
-      <Progress share={progress ?? 1} />
+      <View style={layout.fill}>
+        <Progress share={progress ?? 1} />
+      </View>
     ) : added ? (
       <MainButton label={t('common.done')} onPress={navigation.goBack} />
     ) : (

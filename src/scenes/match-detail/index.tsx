@@ -69,7 +69,7 @@ function MatchDetail({
         />
       }
       footer={
-        <View style={layout.wrap}>
+        <>
           <Chip
             label={t('match.logAnother')}
             style={styles.action}
@@ -80,39 +80,35 @@ function MatchDetail({
             style={styles.action}
             onPress={detail.onDone}
           />
-        </View>
+        </>
       }>
       <ScrollArea isReadOnly>
         <View style={layout.row}>
-          <Ball number={rules.ball} size={36} />
-          <View style={layout.fill}>
-            <Text face="strong">
-              {joinParts(
-                disciplineName(match.discipline),
-                formatText(match),
-                match.inPoints && t('form.pointsScore'),
-              )}
-            </Text>
-            <Text face="caption" color="muted">
-              {joinParts(
-                formatDateTime(match.playedAt),
-                match.venue,
-                match.isLeague && t('match.league'),
-                match.isSolo && t('match.solo'),
-                skillLevels && t('match.levels', skillLevels),
-                headStart &&
-                  t('snooker.hadStart', {
-                    player:
-                      headStart.side === 'me'
-                        ? t('match.you')
-                        : detail.opponent,
-                    points: headStart.points,
-                  }),
-              )}
-            </Text>
-          </View>
+          <Ball number={rules.ball} size={28} />
+          <Text face="strong" style={layout.fill}>
+            {joinParts(
+              disciplineName(match.discipline),
+              formatText(match),
+              match.inPoints && t('form.pointsScore'),
+            )}
+          </Text>
           <ResultBadge result={match.result} size="word" />
         </View>
+        <Text face="caption" color="muted" style={styles.when}>
+          {joinParts(
+            formatDateTime(match.playedAt),
+            match.venue,
+            match.isLeague && t('match.league'),
+            match.isSolo && t('match.solo'),
+            skillLevels && t('match.levels', skillLevels),
+            headStart &&
+              t('snooker.hadStart', {
+                player:
+                  headStart.side === 'me' ? t('match.you') : detail.opponent,
+                points: headStart.points,
+              }),
+          )}
+        </Text>
         <View style={styles.panels}>
           {sides.map(([player, score, hasWon], side) => (
             <ScorePanel

@@ -3,6 +3,7 @@ import {colors, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   panels: {flexDirection: 'row', gap: 6},
+  when: {marginTop: -6},
   action: {flexBasis: 120, minHeight: 52},
   line: {
     flexDirection: 'row',

@@ -72,7 +72,6 @@ export function DetailsSection() {
           <Chip
             isQuiet
             label={t('match.league')}
-            icon={isLeague ? 'checkbox-marked' : 'checkbox-blank-outline'}
             isSelected={isLeague}
             onPress={() => act({kind: 'league', isOn: !isLeague})}
           />
@@ -80,7 +79,6 @@ export function DetailsSection() {
         <Message text={describeProblem(problems.venue)} />
         <Suggestions
           texts={suggestVenues(venues, values.venue)}
-          icon="map-marker-outline"
           onChoose={text => act({kind: 'venue', text})}
         />
       </Section>

@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Text} from 'components/Text';
 import type {Result, Score} from 'core/matches/match';
@@ -6,7 +6,6 @@ import {t} from 'i18n';
 import {resultText, scoreText} from 'i18n/describeMatch';
 import {COLUMN_WIDTH, spacing} from 'theme';
 import {useTextScale} from 'theme/textScale';
-import {styles} from './styles';
 
 const CHIP_PITCH = 47;
 const LABEL_WIDTH = 36;
@@ -31,29 +30,36 @@ export function FinalScores({result, scores, chosen, onChoose}: Props) {
   // Just too wide for one more chip to join the row.
   const flexBasis = room / (columns + 1);
   return (
-    <View style={styles.finalRow}>
+    <View style={styles.scores}>
       <Text
         aria-hidden
         face="gridLabel"
         color={result === 'win' ? 'green' : 'redText'}
-        style={{width: LABEL_WIDTH}}>
+        style={styles.label}>
         {t(`form.${result}Row`)}
       </Text>
-      <View style={styles.finalScores}>
-        {scores.map(score => (
-          <Chip
-            key={scoreText(score)}
-            label={resultText(result, score)}
-            text={scoreText(score)}
-            fill={result === 'win' ? 'green' : 'red'}
-            isSelected={
-              chosen !== null && scoreText(chosen) === scoreText(score)
-            }
-            style={[styles.finalScore, {flexBasis}]}
-            onPress={() => onChoose(score)}
-          />
-        ))}
-      </View>
+      {scores.map(score => (
+        <Chip
+          key={scoreText(score)}
+          label={resultText(result, score)}
+          text={scoreText(score)}
+          fill={result === 'win' ? 'green' : 'red'}
+          isSelected={chosen !== null && scoreText(chosen) === scoreText(score)}
+          style={[styles.score, {flexBasis}]}
+          onPress={() => onChoose(score)}
+        />
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scores: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 3,
+    paddingLeft: LABEL_WIDTH,
+  },
+  label: {position: 'absolute', top: 15, left: 0},
+  score: {paddingHorizontal: 2},
+});

@@ -1,12 +1,11 @@
-import {Keyboard, View} from 'react-native';
+import {Keyboard} from 'react-native';
 import {MainButton} from 'components/MainButton';
+import {SideButton} from 'components/SideButton';
 import {faultySetup} from 'core/scoreboard/board';
 import {useFormFrame} from 'features/forms/EntryForm/formContext';
-import {KeepScoreButton} from 'features/matches/KeepScoreButton';
 import {t} from 'i18n';
 import {SaveMatchButton} from 'scenes/match-draft/SaveMatchButton';
 import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
-import {styles} from './styles';
 
 function useStartPlay() {
   const {read, show} = useOpenDraft();
@@ -26,9 +25,11 @@ export function Footer({isNew}: {isNew: boolean}) {
   const onStart = useStartPlay();
   const isForfeit = useEntry(entry => entry.terms.isForfeit);
   return (
-    <View style={styles.panels}>
-      {isNew && !isForfeit && <KeepScoreButton onPress={onStart} />}
-      <SaveMatchButton style={styles.save} />
-    </View>
+    <>
+      {isNew && !isForfeit && (
+        <SideButton label={t('board.open')} onPress={onStart} />
+      )}
+      <SaveMatchButton />
+    </>
   );
 }

@@ -28,7 +28,7 @@ export function HandicapTargets() {
   return (
     <View style={layout.wrap}>
       {fields.map(({name, value, problem}) => (
-        <View key={name} style={[layout.grow, {flexBasis}]}>
+        <View key={name} style={[layout.grow, layout.stack, {flexBasis}]}>
           <Field
             {...NUMBER_INPUT}
             label={t(`form.${name}`)}

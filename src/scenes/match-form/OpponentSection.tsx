@@ -108,7 +108,6 @@ export function OpponentSection() {
           <Chip
             label={t('form.newRival')}
             text={t('form.newShort')}
-            icon="plus"
             onPress={() => onType(newName ?? (typedName || offeredName))}
           />
           <Chip

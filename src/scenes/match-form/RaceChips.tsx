@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {Message} from 'components/Message';
@@ -10,7 +9,6 @@ import {t} from 'i18n';
 import {raceText} from 'i18n/describeMatch';
 import {describeProblem} from 'i18n/describeProblem';
 import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
-import {layout} from 'theme/layout';
 import {useTextScale} from 'theme/textScale';
 import {styles} from './styles';
 
@@ -35,35 +33,33 @@ export function RaceChips() {
 
   return (
     <>
-      <View style={layout.wrap}>
-        {races.map(race => (
-          <Chip
-            key={race}
-            label={raceText(game.discipline, race)}
-            text={String(raceStyle === 'bestOf' ? bestOf(race) : race)}
-            isSelected={race === raceTo}
-            onPress={() => {
-              setTyping(false);
-              act({kind: 'race', raceTo: race});
-            }}
-          />
-        ))}
-        <Input
-          {...NUMBER_INPUT}
-          label={t('form.raceTo')}
-          face="label"
-          // A chip's race is not repeated here, except while it is being typed.
-          value={isTyping || raceTo === undefined || isTypedRace ? typed : ''}
-          onChangeText={text => {
-            setTyping(true);
-            act({kind: 'typeRace', text});
+      {races.map(race => (
+        <Chip
+          key={race}
+          label={raceText(game.discipline, race)}
+          text={String(raceStyle === 'bestOf' ? bestOf(race) : race)}
+          isSelected={race === raceTo}
+          onPress={() => {
+            setTyping(false);
+            act({kind: 'race', raceTo: race});
           }}
-          onEndEditing={() => setTyping(false)}
-          placeholder={t(`form.${raceStyle}Other`)}
-          isInvalid={Boolean(problem)}
-          style={[styles.raceInput, {width}, isTypedRace && styles.typedRace]}
         />
-      </View>
+      ))}
+      <Input
+        {...NUMBER_INPUT}
+        label={t('form.raceTo')}
+        face="label"
+        // A chip's race is not repeated here, except while it is being typed.
+        value={isTyping || raceTo === undefined || isTypedRace ? typed : ''}
+        onChangeText={text => {
+          setTyping(true);
+          act({kind: 'typeRace', text});
+        }}
+        onEndEditing={() => setTyping(false)}
+        placeholder={t(`form.${raceStyle}Other`)}
+        isInvalid={Boolean(problem)}
+        style={[styles.raceInput, {width}, isTypedRace && styles.typedRace]}
+      />
       <Message text={describeProblem(problem)} />
       {raceStyle === 'bestOf' && isTypedRace && (
         <Message

@@ -24,6 +24,7 @@ export function RaceSection({offersForfeit}: {offersForfeit: boolean}) {
     rules: rulesFor(entry),
     format: formatOf(entry).kind,
     levels: formatOf(entry).skillLevels,
+    inPoints: formatOf(entry).inPoints,
     hasNoRace: isNoRace(entry),
     hasHeadStart: readFormat(entry).headStart !== null,
     forfeitProblem: entry.terms.isForfeit ? problems.result : undefined,
@@ -33,6 +34,7 @@ export function RaceSection({offersForfeit}: {offersForfeit: boolean}) {
     rules,
     format,
     levels,
+    inPoints,
     hasNoRace,
     hasHeadStart,
     forfeitProblem,
@@ -43,8 +45,8 @@ export function RaceSection({offersForfeit}: {offersForfeit: boolean}) {
 
   return (
     <Section title={t(`form.${rules.raceStyle}Section`)}>
-      <RaceChips />
       <View style={layout.wrap}>
+        <RaceChips />
         <Chip
           isQuiet
           label={t('match.noRace')}
@@ -66,6 +68,15 @@ export function RaceSection({offersForfeit}: {offersForfeit: boolean}) {
             onPress={() => setShowsLevels(!showsLevels)}
           />
         )}
+        {rules.canScoreInPoints && (
+          <Chip
+            isQuiet
+            label={t('form.scoreInPoints')}
+            text={t('form.inPoints')}
+            isSelected={inPoints}
+            onPress={() => act({kind: 'inPoints', isOn: !inPoints})}
+          />
+        )}
         {rules.rowUnit === 'frame' && (
           <Chip
             isQuiet
@@ -79,7 +90,10 @@ export function RaceSection({offersForfeit}: {offersForfeit: boolean}) {
             isQuiet
             label={t('match.forfeit')}
             isSelected={format === 'forfeit'}
-            onPress={() => act({kind: 'forfeit', isOn: format !== 'forfeit'})}
+            onPress={() => {
+              setShowsLevels(false);
+              act({kind: 'forfeit', isOn: format !== 'forfeit'});
+            }}
           />
         )}
       </View>

@@ -2,12 +2,7 @@ import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Section} from 'components/Section';
-import {
-  canNameResult,
-  formatOf,
-  rulesFor,
-  validTargets,
-} from 'core/entry/format';
+import {canNameResult, rulesFor, validTargets} from 'core/entry/format';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {resultOf} from 'core/entry/readEntry';
 import {looksLikePoints} from 'core/entry/saveConcerns';
@@ -32,7 +27,6 @@ function pickScore(entry: MatchEntry, problems: Problems) {
   return {
     rules,
     score,
-    inPoints: formatOf(entry).inPoints,
     mayBePoints: looksLikePoints(entry),
     targets: validTargets(entry),
     leader: resultOf(entry) ?? (isLevel ? null : resultByScore(score)),
@@ -52,7 +46,6 @@ export function ScoreSection() {
   const {
     rules,
     score,
-    inPoints,
     mayBePoints,
     targets,
     leader,
@@ -63,19 +56,8 @@ export function ScoreSection() {
   const opponent = useOpponent().name || t('form.opponent');
   const finals = targets && finalScores(targets);
 
-  const pointsSwitch = rules.canScoreInPoints && (
-    <Chip
-      label={t('form.scoreInPoints')}
-      face="caption"
-      icon={inPoints ? 'checkbox-marked' : 'checkbox-blank-outline'}
-      color={inPoints ? 'text' : 'muted'}
-      isSelected={inPoints}
-      style={styles.link}
-      onPress={() => act({kind: 'inPoints', isOn: !inPoints})}
-    />
-  );
   return (
-    <Section title={t(`form.${rules.scoreUnit}Score`)} aside={pointsSwitch}>
+    <Section title={t(`form.${rules.scoreUnit}Score`)}>
       <View style={styles.panels}>
         <ScoreStepper
           side="myScore"

@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Input, NUMBER_INPUT} from 'components/Input';
 import {ScorePanel} from 'components/ScorePanel';
@@ -43,25 +43,23 @@ export function ScoreStepper({side, player, isLeading, isWide}: Props) {
   );
   return (
     <ScorePanel player={player} outline={isLeading ? 'text' : undefined}>
-      <View style={[styles.stepperRow, isWide && styles.stepperColumn]}>
-        {!isWide && stepper(-1)}
-        <Input
-          {...NUMBER_INPUT}
-          label={t(`form.${side}`)}
-          placeholder="0"
-          face="score"
-          value={value}
-          isInvalid={isInvalid}
-          onChangeText={text => act({kind: 'typeScore', field: side, text})}
-          style={[
-            styles.numeral,
-            isWide ? styles.wideNumeral : styles.inlineNumeral,
-            {fontSize},
-          ]}
-        />
-        {isWide && stepper(-1)}
-        {stepper(1)}
-      </View>
+      {!isWide && stepper(-1)}
+      <Input
+        {...NUMBER_INPUT}
+        label={t(`form.${side}`)}
+        placeholder="0"
+        face="score"
+        value={value}
+        isInvalid={isInvalid}
+        onChangeText={text => act({kind: 'typeScore', field: side, text})}
+        style={[
+          styles.numeral,
+          isWide ? styles.wideNumeral : styles.inlineNumeral,
+          {fontSize},
+        ]}
+      />
+      {isWide && stepper(-1)}
+      {stepper(1)}
     </ScorePanel>
   );
 }

@@ -6,17 +6,8 @@ export const styles = StyleSheet.create({
   otherOpponents: {flexGrow: 1, maxWidth: '100%'},
   venue: {flexGrow: 9, flexBasis: 160},
   raceInput: {flexGrow: 1, paddingHorizontal: 2, textAlign: 'center'},
-  link: {flexGrow: 0, borderWidth: 0, backgroundColor: colors.screen},
-  save: {flex: 1},
   typedRace: {borderColor: colors.red, backgroundColor: colors.red},
   panels: {flexDirection: 'row', gap: 6},
-  stepperRow: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  stepperColumn: {flexWrap: 'wrap', justifyContent: 'space-around'},
   stepper: {borderRadius: radii.pill, backgroundColor: colors.text},
   numeral: {
     height: 72,
@@ -27,7 +18,4 @@ export const styles = StyleSheet.create({
   },
   inlineNumeral: {flex: 1, width: MIN_TARGET},
   wideNumeral: {width: '100%'},
-  finalScore: {paddingHorizontal: 2},
-  finalRow: {flexDirection: 'row', alignItems: 'center'},
-  finalScores: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 3},
 });

@@ -22,17 +22,19 @@ export function Filters({filter, onFilter, found, results}: MatchesView) {
           chosen={filter.discipline}
           onChoose={discipline => onFilter({discipline})}
         />
-        {RESULTS.map(result => (
-          <Chip
-            key={result}
-            isQuiet
-            label={t(`matches.${result}Filter`)}
-            isSelected={filter.result === result}
-            onPress={() =>
-              onFilter({result: filter.result === result ? null : result})
-            }
-          />
-        ))}
+        <View style={[layout.wrap, layout.grow]}>
+          {RESULTS.map(result => (
+            <Chip
+              key={result}
+              isQuiet
+              label={t(`matches.${result}Filter`)}
+              isSelected={filter.result === result}
+              onPress={() =>
+                onFilter({result: filter.result === result ? null : result})
+              }
+            />
+          ))}
+        </View>
       </View>
       {found.length > 0 && <Text face="label">{tallyText(results)}</Text>}
     </View>

@@ -7,6 +7,7 @@ import {IconButton} from 'components/IconButton';
 import {MainButton} from 'components/MainButton';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {SideButton} from 'components/SideButton';
 import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {Sheet} from 'components/Sheet';
 import type {Drill} from 'core/drills/drill';
@@ -41,7 +42,10 @@ export function PracticeScene() {
         hasRoutine ? (
           <>
             {canResume && (
-              <Chip label={t('practice.startOver')} onPress={onStartOver} />
+              <SideButton
+                label={t('practice.startOver')}
+                onPress={onStartOver}
+              />
             )}
             <MainButton
               label={t(

@@ -12,17 +12,22 @@ import {rowsWord} from 'i18n/describeRacks';
 import {layout} from 'theme/layout';
 import type {RecordsView} from './useRecords';
 
-export const Results = ({records}: RecordsView) => (
-  <View style={layout.wrap}>
-    <Figure
-      label={t('home.winRate')}
-      value={winRateText(records.results)}
-      detail={t('home.wonLost', {...records.results})}
-    />
-    <ScoreFigures totals={records.scores} />
-    <PointsAFrame {...records.framePoints} />
-  </View>
-);
+export function Results({records}: RecordsView) {
+  // Three tiles share a row, and four make two.
+  const variant = records.framePoints.frames > 0 ? 'half' : 'third';
+  return (
+    <View style={layout.wrap}>
+      <Figure
+        variant={variant}
+        label={t('home.winRate')}
+        value={winRateText(records.results)}
+        detail={t('home.wonLost', {...records.results})}
+      />
+      <ScoreFigures variant={variant} totals={records.scores} />
+      <PointsAFrame {...records.framePoints} />
+    </View>
+  );
+}
 
 /** Each opens its match. One that has not been set has no line. */
 export function Bests({records, rules, whereOf, opener}: RecordsView) {

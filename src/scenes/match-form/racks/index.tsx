@@ -47,23 +47,27 @@ function Rows({panel, onPanel}: RowsProps) {
     areAskedFor: entry.leastRows > 0,
   }));
   const {rules, read, isBlank, areAskedFor} = view;
+  // Once offered it stays, so that no row moves under a thumb.
+  const [wasBlank] = useState(isBlank);
   const drawn = Math.max(useGrowingCount(read.length), (panel?.index ?? 0) + 1);
   return (
     <View style={styles.rows}>
       {rules.tracksBreaks && !view.isSolo && <BreakChoice />}
-      <View style={layout.row}>
-        <Text face="caption" color="muted" style={layout.fill}>
-          {t('racks.nothingToRecordHint', {rows: rowsWord(rules)})}
-        </Text>
-        <Chip
-          style={styles.asIs}
-          isQuiet
-          label={t('racks.nothingToRecord')}
-          isSelected={isBlank && areAskedFor}
-          disabled={!isBlank}
-          onPress={() => act({kind: 'nothingToRecord', isOn: !areAskedFor})}
-        />
-      </View>
+      {(wasBlank || isBlank) && (
+        <View style={layout.spread}>
+          <Text face="caption" color="muted" style={styles.asIsHint}>
+            {t('racks.nothingToRecordHint', {rows: rowsWord(rules)})}
+          </Text>
+          <Chip
+            style={styles.asIs}
+            isQuiet
+            label={t('racks.nothingToRecord')}
+            isSelected={isBlank && areAskedFor}
+            disabled={!isBlank}
+            onPress={() => act({kind: 'nothingToRecord', isOn: !areAskedFor})}
+          />
+        </View>
+      )}
       {read.slice(0, drawn).map((row, index) => (
         <RackRow
           key={index}

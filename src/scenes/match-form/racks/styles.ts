@@ -6,7 +6,8 @@ export const styles = StyleSheet.create({
   card: {gap: spacing.xxs, paddingHorizontal: 5, paddingVertical: spacing.xxs},
   rows: {gap: spacing.xxs, paddingBottom: spacing.xxs},
   row: {flexDirection: 'row', gap: spacing.xxs},
-  asIs: {flexGrow: 0, maxWidth: '50%'},
+  asIs: {flexGrow: 0},
+  asIsHint: {flexGrow: 1, flexBasis: '45%'},
   numberCell: {flex: 1, minWidth: MIN_TARGET},
   number: {flex: 1, justifyContent: 'center', paddingLeft: 2},
   mark: {

@@ -1,16 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {Chip} from 'components/Chip';
-import {t} from 'i18n';
 import {colors, radii} from 'theme';
 
 /** Stands beside a screen's main button. */
-export const KeepScoreButton = ({onPress}: {onPress(): void}) => (
-  <Chip
-    label={t('board.open')}
-    face="boardLabel"
-    style={styles.button}
-    onPress={onPress}
-  />
+export const SideButton = (props: {label: string; onPress(): void}) => (
+  <Chip {...props} face="boardLabel" style={styles.button} />
 );
 
 const styles = StyleSheet.create({
