@@ -1,10 +1,10 @@
-import {Image, type ImageSourcePropType} from 'react-native';
 import one from './1.png';
 import four from './4.png';
 import eight from './8.png';
 import nine from './9.png';
 import ten from './10.png';
 import fourteen from './14.png';
+import {Picture} from './Picture';
 import red from './red.png';
 
 interface Props {
@@ -13,7 +13,6 @@ interface Props {
   size?: number;
 }
 
-// Metro gives a number for each, and Vite an address.
 const PICTURES = new Map<number | null, unknown>([
   [null, red],
   [1, one],
@@ -26,10 +25,5 @@ const PICTURES = new Map<number | null, unknown>([
 
 /** A picture from `scripts/balls.ts` is one native view, where the drawing was five. */
 export const Ball = ({number, size = 20}: Props) => (
-  <Image
-    aria-hidden
-    source={PICTURES.get(number) as ImageSourcePropType}
-    fadeDuration={0}
-    style={{width: size, height: size}}
-  />
+  <Picture source={PICTURES.get(number)} size={size} />
 );

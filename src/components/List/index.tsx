@@ -19,6 +19,8 @@ import {Cell, RowCountContext} from './Cell';
 const FIRST_ROWS = 100;
 // A screenful in one pass, where FlashList would measure after every two rows.
 const FIRST_PASS = {initialDrawBatchSize: 12};
+// How far past the screen it draws. Until it is scrolled, about one row is enough.
+const DRAW_DISTANCE = {atRest: 30, scrolled: 250};
 
 interface Props<Item> {
   items: readonly Item[];
@@ -43,6 +45,7 @@ export function List<Item>({
   empty,
 }: Props<Item>) {
   const [limit, setLimit] = useState(FIRST_ROWS);
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atRest);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
@@ -64,6 +67,8 @@ export function List<Item>({
         ref={list}
         data={data}
         overrideProps={FIRST_PASS}
+        drawDistance={drawDistance}
+        onScroll={() => setDrawDistance(DRAW_DISTANCE.scrolled)}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}

@@ -13,6 +13,9 @@ export function searchRivals<Rival extends Named>(
   query: string,
 ) {
   const words = searchWords(query);
+  if (words.length === 0) {
+    return rivals;
+  }
   const whole = searchKey(query);
   return sortBy(
     rivals.filter(rival => words.every(word => keyOf(rival).includes(word))),

@@ -35,7 +35,6 @@ function open(
     draft,
     saved: saved?.entry,
     isResumed: waiting !== undefined,
-    initial: first.entry,
     source: {
       read: () => draft.read().entry,
       subscribe: draft.subscribe,

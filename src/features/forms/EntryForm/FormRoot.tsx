@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import {useMemo, useState, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {Form, useForm} from 'react-final-form';
@@ -24,8 +25,8 @@ export interface SaveQuestion<Values = never> {
 
 export interface FormRootProps<Values> extends LeaveEvents<Values> {
   /** Read once: later values would erase what has been typed. */
-  initial: Values;
-  /** For values that live in the store. The form is handed them to validate and submit. */
+  initial?: Values;
+  /** Instead, values that live in the store. The form is empty until Save hands them over. */
   source?: Omit<FormReader<Values>, 'problems'> & {
     /** The values with which nothing would be lost, if there are any. */
     unchanged: Values | null;
@@ -53,7 +54,7 @@ export function FormRoot<Values extends object>({
   return (
     <Form<Values>
       initialValues={initial}
-      validate={props.check}
+      validate={values => (isEmpty(values) ? {} : props.check(values))}
       onSubmit={onSubmit}
       subscription={NO_UPDATES}
       render={() => (
@@ -61,9 +62,7 @@ export function FormRoot<Values extends object>({
           {children}
           <LeaveGuard
             {...props}
-            unchanged={
-              submitted ?? (props.source ? props.source.unchanged : initial)
-            }
+            unchanged={submitted ?? initial ?? props.source?.unchanged ?? null}
           />
         </Frame>
       )}

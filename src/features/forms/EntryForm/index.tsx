@@ -8,6 +8,7 @@ import {FormScreen, SaveButton} from './FormScreen';
 type Draw<Values> = (controls: FormControls<Values>) => ReactNode;
 
 interface Props<Values> extends FormRootProps<Values> {
+  initial: Values;
   title: string;
   saveLabel?: string;
   actions?: ReactNode;
