@@ -29,4 +29,6 @@ module.exports = {
   // Every test that draws a screen runs as both phones.
   projects: [on('ios'), {...on('android'), testMatch: ['**/*.test.tsx']}],
   testTimeout: 60000,
+  // A worker keeps every suite's modules. At 2 GB it cannot exit in the half second that Jest allows.
+  workerIdleMemoryLimit: '600MB',
 };

@@ -15,12 +15,11 @@ import {StyleSheet} from 'react-native';
 import {useScrollToTop} from 'components/ScrollArea/useScrollToTop';
 import {spacing} from 'theme';
 import {Cell, RowCountContext} from './Cell';
+import {useDrawDistance} from './useDrawDistance';
 
 const FIRST_ROWS = 100;
 // A screenful in one pass, where FlashList would measure after every two rows.
 const FIRST_PASS = {initialDrawBatchSize: 12};
-// How far past the screen it draws. Until it is scrolled, about one row is enough.
-const DRAW_DISTANCE = {atRest: 30, scrolled: 250};
 
 interface Props<Item> {
   items: readonly Item[];
@@ -45,7 +44,6 @@ export function List<Item>({
   empty,
 }: Props<Item>) {
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atRest);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
@@ -56,6 +54,7 @@ export function List<Item>({
     ({item, index}: ListRenderItemInfo<Item>) => renderItem(item, index),
     [renderItem],
   );
+  const {drawDistance, onLoad} = useDrawDistance();
   const rowCount = useRef(0);
   useLayoutEffect(() => {
     rowCount.current = data.length;
@@ -68,7 +67,7 @@ export function List<Item>({
         data={data}
         overrideProps={FIRST_PASS}
         drawDistance={drawDistance}
-        onScroll={() => setDrawDistance(DRAW_DISTANCE.scrolled)}
+        onLoad={onLoad}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}
