@@ -1,10 +1,10 @@
-import {LONG_NAME, season} from './tour';
+import {LONG_NAME, makeSeason} from '../tests/support/season';
 
 const [ME, THEM] = ['Rack to me…', 'Rack to opponent…'];
 
 async function setUp(player, ...taps) {
   await player.subscribe();
-  await player.restore(season());
+  await player.restore(makeSeason());
   await player.tap('Keep score', taps.shift());
   await player.newRival('Sam T.');
   await player.tap(...taps);

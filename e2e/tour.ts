@@ -1,23 +1,5 @@
-import {makeHistory, seeded, withPlay} from '../tests/support/history';
+import {LONG_NAME, makeSeason} from '../tests/support/season';
 import {expect} from './player';
-
-export const LONG_NAME =
-  'Maximiliana Featherstonehaugh-Wolfeschlegelstein the Third';
-
-export function season() {
-  const history = makeHistory({
-    seed: 5,
-    matches: 120,
-    rivals: 9,
-    drills: 5,
-    sessions: 40,
-    events: 5,
-  });
-  const random = seeded(6);
-  history.matches = history.matches.map(match => withPlay(random, match));
-  history.opponents[1].name = LONG_NAME;
-  return history;
-}
 
 /** Each tour calls `look` with a name once a screen is ready. */
 export async function tourEmpty(player, look) {
@@ -83,11 +65,11 @@ export async function tourFull(player, look) {
   await player.subscribe();
   await tap('Settings');
   await look('settings');
-  await player.chooseBackup(season());
+  await player.chooseBackup(makeSeason());
   await player.sees('Add to my data');
   await look('restore-preview');
   await tap('Add to my data');
-  const edited = season();
+  const edited = makeSeason();
   edited.opponents[0].notes = 'Rushes the last ball';
   edited.matches[3].venue = 'Union Hall';
   await player.chooseBackup(edited);

@@ -16,7 +16,9 @@ import {
   isControl,
   isInput,
   isModal,
+  isScroller,
   isText,
+  lineage,
   nameOf,
   visibleViews,
 } from './screen/views';
@@ -154,7 +156,13 @@ export class Phone {
 
   /** Whether a text can be read with no scrolling. */
   isInSight(text) {
-    return holdsBox(this.app.screen.safeArea, boxOf(this.find(text, isText)));
+    const view = this.find(text, isText);
+    const ports = lineage(view)
+      .filter(isScroller)
+      .map(port => boxOf(port));
+    return [this.app.screen.safeArea, ...ports].every(area =>
+      holdsBox(area, boxOf(view)),
+    );
   }
 
   layoutFaults() {

@@ -1,5 +1,6 @@
 import {test} from '../e2e/player';
-import {makeHistory, seeded, withPlay} from '../tests/support/history';
+import {makeHistory, seeded} from '../tests/support/history';
+import {withPlay} from '../tests/support/play';
 
 // The README's pictures, from the running app with a generated season.
 test.use({deviceScaleFactor: 1.5});

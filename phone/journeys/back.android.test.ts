@@ -1,4 +1,5 @@
-import {chooseBackup, makeSeason, phoneWith, subscribedPhone} from './steps';
+import {makeSeason} from '../../tests/support/season';
+import {chooseBackup, phoneWith, subscribedPhone} from './steps';
 
 const BOARD = ['Log match', '9-ball', 'Solo', 'Race to 7', 'Keep score'];
 const SNOOKER = ['Keep score', 'Snooker', 'Solo', 'Start'];

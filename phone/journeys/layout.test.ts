@@ -1,11 +1,6 @@
 import {SMALL, USUAL} from '../models';
-import {
-  LONG_NAME,
-  makeSeason,
-  phoneWith,
-  startBoard,
-  subscribedPhone,
-} from './steps';
+import {LONG_NAME, makeSeason} from '../../tests/support/season';
+import {phoneWith, startBoard, subscribedPhone} from './steps';
 
 const MODELS = [SMALL, USUAL].flatMap(model =>
   [1, 2].map(textScale => ({...model, textScale})),

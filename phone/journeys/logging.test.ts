@@ -1,11 +1,5 @@
-import {
-  addRival,
-  logWin,
-  LONG_NAME,
-  makeSeason,
-  phoneWith,
-  subscribedPhone,
-} from './steps';
+import {LONG_NAME, makeSeason} from '../../tests/support/season';
+import {addRival, logWin, phoneWith, subscribedPhone} from './steps';
 
 test('a new player subscribes, logs a match, and finds it after a relaunch', async () => {
   const phone = await subscribedPhone();
@@ -76,4 +70,11 @@ test('a rival is found in the sheet with the keyboard open', async () => {
   await phone.type('Search rivals', 'maxi');
   await phone.tap(LONG_NAME, 'Race to 7', 'Won 7–5', 'Save…');
   phone.sees(`Head-to-head with ${LONG_NAME}`);
+});
+
+test('a venue’s suggestions show above the keyboard', async () => {
+  const phone = await phoneWith(makeSeason());
+  await phone.tap('Log match', '9-ball', 'Race to 7');
+  await phone.type('Venue', 'cor');
+  expect(phone.isInSight('Corner Club')).toBe(true);
 });

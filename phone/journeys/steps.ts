@@ -1,7 +1,4 @@
 import {Phone} from '..';
-import {makeHistory, seeded, withPlay} from '../../tests/support/history';
-
-export const LONG_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein';
 
 export async function subscribedPhone(model) {
   const phone = new Phone(model);
@@ -29,22 +26,6 @@ export async function chooseBackup(phone, text) {
   files.chosen = 'my backup.json';
   files.addDocument(files.chosen, text);
   await phone.tap('Restore backup');
-}
-
-/** A season with racks, drills and events, and one rival with a long name. */
-export function makeSeason() {
-  const season = makeHistory({
-    seed: 5,
-    matches: 120,
-    rivals: 9,
-    drills: 5,
-    sessions: 10,
-    events: 3,
-  });
-  const random = seeded(6);
-  season.matches = season.matches.map(match => withPlay(random, match));
-  season.opponents[1].name = LONG_NAME;
-  return season;
 }
 
 /** On Home, with a history restored. */

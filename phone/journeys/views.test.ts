@@ -2,7 +2,7 @@ import {makeHistory} from '../../tests/support/history';
 import {isIos} from '../models';
 import {phoneWith} from './steps';
 
-const BUDGETS = {launch: 270, matches: 260, form: 161};
+const BUDGETS = {launch: 255, matches: 260, form: 161};
 
 test('the common screens keep to their budgets of native views', async () => {
   const phone = await phoneWith(makeHistory({matches: 250}));

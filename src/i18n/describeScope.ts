@@ -19,7 +19,7 @@ export function periodName(period: PeriodChoice) {
 
 /** Both rates, and what each covers. `season` is the saved one that a season is set against. */
 export function comparisonText(
-  {rate, earlierRate, since}: RateChange,
+  {rate, earlierRate, since, isDaySplit}: RateChange,
   period: PeriodChoice,
   season: Season | null,
 ) {
@@ -32,7 +32,10 @@ export function comparisonText(
       ? t('scope.onlyRate', {
           rate: rate === null ? rates.earlierRate : rates.rate,
         })
-      : t('scope.careerRates', {...rates, since: formatFullDate(since)});
+      : t(isDaySplit ? 'scope.splitDayRates' : 'scope.careerRates', {
+          ...rates,
+          since: formatFullDate(since),
+        });
   }
   if (typeof period === 'number') {
     return t('scope.yearRates', {

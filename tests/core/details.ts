@@ -1,7 +1,7 @@
 // Generated matches, given what only the boards record.
 import * as v from 'valibot';
 import {MatchSchema} from 'core/matches/match';
-import {withPlay} from '../support/history';
+import {withPlay} from '../support/play';
 import {withInstants} from './shown';
 
 function frameDetails(random, row) {

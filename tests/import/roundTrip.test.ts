@@ -4,7 +4,8 @@ import {selectRivalNames} from 'data/career/selectors';
 import {addImported, previewImport} from 'data/transfer/importThunks';
 import {exportCsv, saveBackup} from 'data/transfer/thunks';
 import {createOpponentLabel} from 'i18n/describeMatch';
-import {makeHistory, seeded, withPlay} from '../support/history';
+import {makeHistory, seeded} from '../support/history';
+import {withPlay} from '../support/play';
 import {Phone} from '../support/phone';
 import {sheetOf} from './harness';
 

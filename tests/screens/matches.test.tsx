@@ -240,3 +240,15 @@ describe('Rivals', () => {
     });
   });
 });
+
+test('a walkover asks for no racks, and is named when it is deleted', async () => {
+  await launch();
+  await tap('Log match', '9-ball', 'Solo', 'Forfeit', 'I won', 'Save…');
+  expect([has('Edit'), has('Add racks to this match')]).toEqual([true, false]);
+  await tap('Delete');
+  expect(
+    shows(
+      'Won by forfeit against Ghost, Wed 6 Jan 2027. This cannot be undone.',
+    ),
+  ).toBe(true);
+});

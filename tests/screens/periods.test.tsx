@@ -203,3 +203,14 @@ test('a discipline that the scope hides stays chosen, with the reason', async ()
   await tap('Discipline filter…', '8-ball');
   expect(shows('No 8-ball matches yet')).toBe(true);
 });
+
+test('halves that meet within a day say so', async () => {
+  await launchWith(
+    backup({
+      matches: [match('loss', at(2026, 6, 1)), match('loss', at(2026, 6, 1))],
+    }),
+  );
+  expect(names('Change…')).toEqual([
+    'Change: too early, 0% since partway through 1 Jun 2026, 0% before',
+  ]);
+});

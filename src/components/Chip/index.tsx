@@ -41,6 +41,7 @@ export function Chip({
         styles.chip,
         rest.isSelected === false && !isQuiet && styles.choice,
         rest.isSelected && styles[fill],
+        rest['aria-expanded'] && styles.open,
         style,
       ]}
       {...rest}>
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
   red: {backgroundColor: colors.red, borderColor: colors.red},
   green: {backgroundColor: colors.green, borderColor: colors.green},
   gold: {backgroundColor: colors.gold, borderColor: colors.gold},
+  open: {borderColor: colors.text},
   text: {flexShrink: 1, minWidth: 0, textAlign: 'center'},
 });

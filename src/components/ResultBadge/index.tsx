@@ -25,7 +25,7 @@ const disc = (fill: Color, ink: Color, letter: string) => (
   </Svg>
 );
 
-// Drawn, because the row around a disc names the result in full.
+// Drawn, not text: a row's name says "Win", and must contain all of the row's words.
 const DISCS = {
   win: disc('green', 'onBright', 'M10 11.5l2.7 9 3.3-8 3.3 8 2.7-9'),
   loss: disc('red', 'text', 'M13.5 11.5v9h6'),
@@ -49,7 +49,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-
   slot: {aspectRatio: 1},
   word: {height: spacing.xl, paddingHorizontal: spacing.sm},
   win: {backgroundColor: colors.green},

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from 'theme';
-import {layout} from 'theme/layout';
 import {RevealContext, useReveal} from './useReveal';
 import {useScrollToTop} from './useScrollToTop';
 
@@ -22,8 +21,7 @@ export function ScrollArea({failedSaves = 0, isReadOnly, children}: Props) {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={controls.onScroll}
-      onLayout={controls.onLayout}
-      contentContainerStyle={layout.grow}>
+      onLayout={controls.onLayout}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <RevealContext value={controls}>{children}</RevealContext>
       </View>
@@ -32,5 +30,5 @@ export function ScrollArea({failedSaves = 0, isReadOnly, children}: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: spacing.xs, padding: spacing.sm},
+  content: {gap: spacing.xs, padding: spacing.sm},
 });

@@ -11,6 +11,8 @@ import {
 
 const MARGIN = 16;
 const ROOM_FOR_LABEL = 56;
+// A line of suggestions, or an error, beneath the input being typed in.
+const ROOM_BELOW_INPUT = 44;
 // An error sits below its field, which must come into view with it.
 const ROOM_FOR_FIELD = 150;
 
@@ -18,7 +20,7 @@ export interface Revealer {
   /** The errors on screen, with their messages. */
   errors: Map<HostInstance, string>;
   reveal(view: HostInstance | null): void;
-  /** Names the input to keep in view when the keyboard opens. */
+  /** Names the input to keep in view, now and when the keyboard opens. */
   keepInView(input: HostInstance | null): void;
 }
 
@@ -59,9 +61,11 @@ export function useReveal(failedSaves: number) {
       top: top - Math.min(room, height / 2),
       bottom,
     });
-    const reveal = (view: HostInstance | null) => {
+    const reveal = (view: HostInstance | null, roomBelow = 0) => {
       if (view) {
-        measure(view).then(span => show(extendUp(span, ROOM_FOR_LABEL)));
+        measure(view).then(({top, bottom}) =>
+          show(extendUp({top, bottom: bottom + roomBelow}, ROOM_FOR_LABEL)),
+        );
       }
     };
 
@@ -85,13 +89,14 @@ export function useReveal(failedSaves: number) {
       revealFirstError,
       keepInView(input: HostInstance | null) {
         focused = input;
+        reveal(focused, ROOM_BELOW_INPUT);
       },
       onScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
         offset = nativeEvent.contentOffset.y;
       },
       onLayout({nativeEvent}: LayoutChangeEvent) {
         height = nativeEvent.layout.height;
-        reveal(focused);
+        reveal(focused, ROOM_BELOW_INPUT);
       },
     };
   }, []);

@@ -27,7 +27,7 @@ export function savedDraft({matches, opponents}: Career, id: string) {
   );
 }
 
-/** Each part as the player has changed it, and otherwise as it is now. */
+/** A three-way merge: what the player edited since `opened`, laid over `now`. */
 function withChanges<Value>(opened: Value, edited: Value, now: Value): Value {
   if (dequal(opened, edited)) {
     return now;
@@ -50,7 +50,7 @@ function rebase(opened: MatchEntry, edited: MatchEntry, now: MatchEntry) {
   });
   return {
     ...withChanges(opened, edited, now),
-    // Its parts mean nothing apart.
+    // Taken whole, or one rival's id could get another's name.
     opponent: (dequal(opened.opponent, edited.opponent) ? now : edited)
       .opponent,
     rows: dropRightWhile(rows, isBlankRow),

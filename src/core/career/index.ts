@@ -70,7 +70,7 @@ export interface RivalDeletion {
   keepMatches: boolean;
 }
 
-/** This is no edit, so a backup can still name the rival of a match. */
+/** The matches keep their `updatedAt`, so that a restore does not take this for an edit. */
 function replaceRival(
   career: Career,
   id: string,

@@ -117,7 +117,7 @@ function playedRows(old: SecondDraft) {
     : dropRightWhile(rows, isBlankRow);
 }
 
-/** Null if it is no such draft. It builds today's draft, so later steps must let that pass. */
+/** Null unless it is a version 2 draft. The result has today's shape, which later migrations must accept. */
 export function fromSecondDraft(stored: unknown): Draft | null {
   const parsed = v.safeParse(SecondDraftSchema, stored);
   if (!parsed.success) {

@@ -37,7 +37,7 @@ function writeTurn(
 }
 
 export const INNING_HANDLERS: Handlers<InningAction> = {
-  /** A higher number than the last takes balls off the run again. */
+  /** More balls left than at the last tap is a correction, and shortens the run. */
   ballsLeft(next, {amount}, entry) {
     const {shooter, index, run, ballsLeft, playsAgain} = straightTable(entry);
     const {score, targets} = boardOf(entry);
@@ -49,7 +49,7 @@ export const INNING_HANDLERS: Handlers<InningAction> = {
     const pocketed = Math.max(-run, Math.min(ballsLeft - amount, needed));
     const left = ballsLeft - pocketed;
     if (pocketed !== 0) {
-      // A turn with nothing in it is kept only to say that the table did not pass.
+      // An empty turn is kept only where it shows that the same player shoots again.
       const turn =
         run + pocketed > 0 || playsAgain
           ? {run: run + pocketed, end: null}

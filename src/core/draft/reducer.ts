@@ -40,7 +40,7 @@ export interface Outcome {
   refusal: Refusal | null;
 }
 
-/** A star or a run is noted of some rows only, so it starts no score. */
+/** Players star only some racks, so a star or a run alone does not start a score. */
 const isAboutScore = (action: Action) =>
   action.kind === 'winner' ||
   (action.kind === 'typeInRow' && action.field === 'points');

@@ -39,7 +39,7 @@ function claimFinish(row: RowEntry, by: Side, finish: Finish | null) {
   row.claims = finish ? [...others, {by, finish}] : others;
 }
 
-/** Text replaces text that was typed since the last shot, and is left out if it changes nothing. */
+/** Typing is logged among a frame's shots. Only the last text between two shots is kept, and only if it changes the field. */
 export function typeInFrame(
   next: MatchEntry,
   {index, field, text}: {index: number; field: FrameField; text: string},

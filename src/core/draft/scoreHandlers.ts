@@ -76,7 +76,7 @@ export const SCORE_HANDLERS: Handlers<ScoreAction> = {
     setScore(next, scoreTexts(score), entry),
   typeScore: (next, {field, text}, entry) =>
     setScore(next, {...shownScore(entry), [field]: text}, entry),
-  /** Counting along starts the other side at 0. */
+  /** The first tap on + or − also fills the other score with 0. */
   stepScore(next, {field, step}, entry) {
     const {myScore, oppScore, [field]: own} = shownScore(entry);
     setScore(
@@ -89,7 +89,7 @@ export const SCORE_HANDLERS: Handlers<ScoreAction> = {
       entry,
     );
   },
-  /** Agreeing with the score is no override, so the result follows the score again. */
+  /** Naming the leader as winner clears the override, so the result follows the score again. */
   result(next, {result}, entry) {
     const score = scoreOf(entry);
     if (entry.terms.isForfeit) {

@@ -84,7 +84,7 @@ export const SET_UP_HANDLERS: Handlers<SetUpAction> = {
   inPoints(next, {isOn}) {
     next.terms.inPoints = isOn;
   },
-  /** What the levels chose is now the player's choice. */
+  /** Keeps the settings that the skill levels implied, as if the player had chosen them. */
   typeTarget(next, {field, text}, entry) {
     const {targets, isByLevel, inPoints, breakOrder} = formatOf(entry);
     Object.assign(raceIn(next), {
@@ -131,7 +131,7 @@ export const SET_UP_HANDLERS: Handlers<SetUpAction> = {
     next.terms.breakOrder = order;
   },
   useSaved(next, {saved}) {
-    // The reducer goes on to trim the rows, and `saved` is not its to change.
+    // A copy, because the reducer trims the rows in place.
     Object.assign(next, saved, {rows: [...saved.rows]});
   },
 };

@@ -34,7 +34,7 @@ export const MatchEntrySchema = v.object({
   ),
   firstBreaker: v.nullable(SideSchema),
   innings: v.string(),
-  /** Up to the last that holds anything. */
+  /** Blank rows at the end are left out. */
   rows: v.array(RowEntrySchema),
   /** Rows that a lowered score has no room for. They return if it rises again. */
   liftedRows: v.array(v.object({index: v.number(), row: RowEntrySchema})),

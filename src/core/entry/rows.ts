@@ -58,7 +58,7 @@ export const areRowsLogged = (entry: MatchEntry) =>
     rulesFor(entry).tracksBreaks &&
     !isSolo(entry));
 
-/** How many rows come up to the last in which anything happened to the player. */
+/** The number of rows up to the last in which the player noted or played anything. */
 export const enteredCount = (entry: MatchEntry) =>
   rulesFor(entry).rowUnit === 'inning'
     ? findLastIndex(entry.rows, hasOwnInning) + 1

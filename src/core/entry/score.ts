@@ -44,7 +44,7 @@ function stopAtTarget(entry: MatchEntry, game: Game, racks: Rack[]) {
   );
 }
 
-/** Rows as the kind that a game has. */
+/** Reads the entered rows as racks, frames or innings, to suit the game. */
 export function readRows(
   entry: MatchEntry,
   rows: readonly RowEntry[] = entry.rows,
@@ -79,7 +79,7 @@ export function gainedInRows(entry: MatchEntry, game: Game, start = NO_POINTS) {
   return bySide(side => later.filter(row => row.winner === side).length);
 }
 
-/** Rows that tell the whole score tell it in racks or in points, whichever is chosen now. */
+/** If the whole score comes from the rows, it follows a switch between racks and points. */
 function scoringOf(entry: MatchEntry): MatchEntry['scoring'] {
   const {scoring} = entry;
   return scoring &&
@@ -126,7 +126,7 @@ export const hasScore = (entry: MatchEntry) =>
 export const hasPlay = (entry: MatchEntry) =>
   entry.rows.length > 0 || hasScore(entry);
 
-/** The rows, as the game that is chosen now, tell the score. */
+/** True if the score is added up from the rows of the game that is chosen now. */
 export function isToldByRows(entry: MatchEntry) {
   const scoring = scoringOf(entry);
   const scored = scoring && rulesOf(scoring);

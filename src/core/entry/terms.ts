@@ -28,7 +28,7 @@ const UsualSchema = v.object({
   ownLevel: level,
 });
 
-/** What one rival last gave or got. */
+/** The handicap or head start of the last match against one rival. */
 const AllowanceSchema = v.object({
   targets,
   inPoints: v.boolean(),
@@ -63,7 +63,7 @@ export const TermsSchema = v.object({
 
 export type Terms = v.InferOutput<typeof TermsSchema>;
 
-/** What the app knows of the player's ways. */
+/** The habits and settings that a draft's defaults come from. */
 export interface Memory {
   habits: Habits;
   choices: Pick<Choices, 'eightBallLevel' | 'nineBallLevel'>;

@@ -28,7 +28,7 @@ export const knownVenues = (
     ...others,
   ]);
 
-/** Past venues that fit what is typed; the others, once it is one of them. */
+/** Past venues that contain the typed text. If it is a whole venue already, the other recent ones. */
 export function suggestVenues(venues: Venues, typed: string) {
   const wanted =
     venues.get(nameKey(typed))?.venue === typed ? '' : searchKey(typed);

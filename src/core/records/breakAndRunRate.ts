@@ -93,6 +93,6 @@ export function breakAndRunChange(
     sampleOf(sumOfRates(own.matches.slice(half))),
     sampleOf(sumOfRates(own.matches.slice(0, half))),
     1,
-    own.matches[half]?.playedAt,
+    [own.matches[half - 1]?.playedAt, own.matches[half]?.playedAt],
   );
 }

@@ -11,7 +11,7 @@ import {breakerAt, pointsOf} from 'core/matches/timeline';
 import {memoByReference} from 'core/memo';
 import {straightTable} from './straightTable';
 
-/** These can wait for Save. */
+/** Faults in these fields do not stop play from starting. */
 const LATER_FIELDS = ['playedAt', 'venue', 'notes'];
 
 function hasEnded(entry: MatchEntry) {
@@ -79,7 +79,7 @@ export const boardOf = memoByReference((entry: MatchEntry) => {
 
 export type Board = ReturnType<typeof boardOf>;
 
-/** A rack in points cannot be given like this before its winner's points are known. */
+/** True if the board must ask for the winner's points before it gives the rack. */
 export const lacksPoints = (
   {rules, current}: Board,
   side: Side,

@@ -1,5 +1,6 @@
 import type {Match} from 'core/matches/match';
-import {countItems, splitAt, type Paged} from 'core/paging';
+import {countItems, lastItems, splitAt, type Paged} from 'core/paging';
+import {isSameDay} from 'core/time';
 import {percent, played, resultsIn} from './rates';
 
 const FEWEST_TRIES = 10;
@@ -20,6 +21,8 @@ export interface RateChange {
   amount: number;
   /** Where the later half of a career begins. */
   since: number | null;
+  /** The earlier half ends on that same day. */
+  isDaySplit: boolean;
 }
 
 /** Two samples of one steady player differ by this much about one time in twenty. */
@@ -32,16 +35,24 @@ function isBeyondChance(own: Sample, earlier: Sample) {
   return gap >= STANDARD_ERRORS * error;
 }
 
+/** For the halves of a career, it also takes when the earlier ends and the later begins. */
 export function compareRates(
   own: Sample,
   earlier: Sample,
   decimals: number,
-  since: number | null = null,
+  [until, since]: (number | undefined)[] = [],
 ): RateChange {
   const rate = percent(own.hits, own.tries, decimals);
   const earlierRate = percent(earlier.hits, earlier.tries, decimals);
   const gain = Math.round(((rate ?? 0) - (earlierRate ?? 0)) * 10) / 10;
-  const change = {rate, earlierRate, amount: Math.abs(gain), since};
+  const change = {
+    rate,
+    earlierRate,
+    amount: Math.abs(gain),
+    since: since ?? null,
+    isDaySplit:
+      until !== undefined && since !== undefined && isSameDay(until, since),
+  };
   if (Math.min(own.tries, earlier.tries) < FEWEST_TRIES) {
     return {...change, verdict: 'tooEarly'};
   }
@@ -64,10 +75,8 @@ export function winRateChange(own: Paged<Match>, before: Paged<Match> | null) {
     return compareRates(winsIn(own), winsIn(before), 0);
   }
   const [earlier, later] = splitAt(own, earlierHalfOf(countItems(own)));
-  return compareRates(
-    winsIn(later),
-    winsIn(earlier),
-    0,
+  return compareRates(winsIn(later), winsIn(earlier), 0, [
+    lastItems(earlier, 1)[0]?.playedAt,
     later[0]?.[0]?.playedAt,
-  );
+  ]);
 }

@@ -24,7 +24,9 @@ export function DeleteMatchDialog({match, onClose}: Props) {
     <Dialog
       title={t('match.deleteTitle')}
       message={t('match.deleteMessage', {
-        result: resultText(match.result, match),
+        result: match.forfeit
+          ? t(`match.${match.result}ByForfeit`)
+          : resultText(match.result, match),
         opponent: opponentLabel(match),
         date: formatDate(match.playedAt),
       })}

@@ -6,6 +6,7 @@ import {IconButton} from 'components/IconButton';
 import {Message} from 'components/Message';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
+import {Section} from 'components/Section';
 import {Spinner} from 'components/Spinner';
 import {Text} from 'components/Text';
 import {PLAN_PERIODS} from 'core/entitlement';
@@ -74,6 +75,7 @@ export function PaywallScene({navigation}: SceneProps<'Paywall'>) {
               </View>
             ))}
           </View>
+          {plans?.[0] && <Section title={t('paywall.choose')} />}
           {plans?.map(plan => (
             <PlanCard
               key={plan.productId}

@@ -28,7 +28,7 @@ export const match = {
   logAnother: 'Log another',
   viewRival: 'Head-to-head with %{name}',
   noRacks:
-    'No %{rows} were logged one by one. They give your runs, safeties and fouls.',
+    'Add this match’s %{rows} to record your runs, safeties and fouls in each.',
   addRows: 'Add %{rows} to this match',
   highestBreakBest: 'New best: a break of %{count}',
   highRunBest: 'New best: a high run of %{count}',
@@ -38,6 +38,8 @@ export const match = {
   },
   breakAndRunsInARowBest: 'New best: %{count} break-and-runs in a row',
   deleteTitle: 'Delete this match?',
+  winByForfeit: 'Won by forfeit',
+  lossByForfeit: 'Lost by forfeit',
   deleteMessage:
     '%{result} against %{opponent}, %{date}. This cannot be undone.',
   deleteConfirm: 'Delete match',

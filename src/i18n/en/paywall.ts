@@ -17,6 +17,7 @@ export const paywall = {
   afterTrial: 'Billed when the trial ends, unless you cancel',
   billedNow: 'Billed today',
   required: 'A subscription is required to use the app.',
+  choose: 'Tap a plan to subscribe',
   renews: 'Renews automatically',
   unconfirmed:
     'You seem to be offline, so your subscription could not be confirmed. Connect to the internet and the app opens again. Your history is safe.',

@@ -18,6 +18,8 @@ export const racks = {
   frameInvitation: 'Breaks, safeties, fouls',
   inningInvitation: 'Runs, safeties, fouls',
   nothingToRecord: 'Nothing to record',
+  blanksCount:
+    'These %{rows} now count in your rates, even those that stay blank.',
   nothingToRecordHint:
     'To count these %{rows} in your rates even if they stay blank:',
   meBreaks: 'I break',
@@ -62,7 +64,7 @@ export const racks = {
   opponentRun: 'Their highest break',
   pointsCell: '%{row} points',
   runPoints: 'Points: 7–3',
-  breakPoints: 'Points: 67–43',
+  breakPoints: 'Your–their points',
   howItEnded: 'How it ended',
   breakShot: 'The break',
   inRow: '%{text} in %{row}',

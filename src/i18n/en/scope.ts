@@ -32,6 +32,8 @@ export const scope = {
   steadyMark: 'Steady',
   tooEarlyMark: 'Too early to say',
   careerRates: '%{rate} since %{since}, %{earlierRate} before',
+  splitDayRates:
+    '%{rate} since partway through %{since}, %{earlierRate} before',
   onlyRate: '%{rate} so far',
   yearRates: '%{rate} in %{year}, %{earlierRate} in %{earlierYear}',
   recentRates: '%{rate} in the last 3 months, %{earlierRate} in the 3 before',

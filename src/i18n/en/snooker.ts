@@ -34,7 +34,7 @@ export const snooker = {
   endFrame: 'End frame',
   concedeHint: 'If the frame was conceded, say who won it.',
   correctPoints: 'Correct its points and breaks',
-  breaksPlaceholder: 'Breaks: 34, 22',
+  breaksPlaceholder: 'Your breaks',
   makeOneFrame: 'Make it one frame',
   headStart: 'Head start',
   headStartSection: 'Head start in every frame',

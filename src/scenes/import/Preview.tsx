@@ -109,12 +109,10 @@ export function Preview({
         />
       )}
       {leftOut.length > shown && (
-        <View>
-          <Chip
-            label={t('backup.showMore', {count: leftOut.length - shown})}
-            onPress={() => setShown(shown + CAUSES_PER_PAGE)}
-          />
-        </View>
+        <Chip
+          label={t('backup.showMore', {count: leftOut.length - shown})}
+          onPress={() => setShown(shown + CAUSES_PER_PAGE)}
+        />
       )}
     </>
   );

@@ -94,14 +94,12 @@ export function SheetImport({sheet}: {sheet: Sheet}) {
           </Revealed>
         )}
         {added ? (
-          <View>
-            <Chip
-              label={t('common.undo')}
-              icon="undo"
-              disabled={isStoring}
-              onPress={() => store(undoImport(added), null)}
-            />
-          </View>
+          <Chip
+            label={t('common.undo')}
+            icon="undo"
+            disabled={isStoring}
+            onPress={() => store(undoImport(added), null)}
+          />
         ) : (
           <>
             {reading && (

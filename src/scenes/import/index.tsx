@@ -1,5 +1,4 @@
 import {useCallback} from 'react';
-import {View} from 'react-native';
 import {Chip} from 'components/Chip';
 import {Message} from 'components/Message';
 import {Progress} from 'components/Progress';
@@ -34,9 +33,7 @@ export function ImportScene({navigation, route}: SceneProps<'Import'>) {
               isOutcome
               text={`${t(`importing.${read.code}`, {...IMPORT_LIMITS, ...read})} ${t('backup.nothingChanged')}`}
             />
-            <View>
-              <Chip label={t('importing.another')} onPress={onPick} />
-            </View>
+            <Chip label={t('importing.another')} onPress={onPick} />
           </>
         ) : (
           <Progress share={progress ?? 0} />

@@ -12,6 +12,7 @@ import {ScrollArea} from 'components/ScrollArea';
 import {Text} from 'components/Text';
 import {rulesOf} from 'core/matches/disciplines';
 import type {Match} from 'core/matches/match';
+import {totalsOf} from 'core/matches/rackTotals';
 import {closingRun, timelineOf} from 'core/matches/timeline';
 import {selectMatch} from 'data/career/selectors';
 import {useAppSelector} from 'data/hooks';
@@ -53,6 +54,10 @@ function MatchDetail({
   const rows = {steps: timeline.steps.slice(0, match.racks.length), rules};
   const rowKind = match.racks[0]?.kind;
   const {skillLevels, headStart} = match;
+  const wasPlayed =
+    !match.forfeit ||
+    match.myScore + match.oppScore > 0 ||
+    totalsOf(match) !== null;
   const sides = [
     [t('match.you'), match.myScore, match.result === 'win'],
     [detail.opponent, match.oppScore, match.result === 'loss'],
@@ -146,20 +151,24 @@ function MatchDetail({
         ) : (
           <RackByRack {...rows} />
         )}
-        <RackFigures match={match} timeline={timeline} onEdit={detail.onEdit} />
+        {wasPlayed && (
+          <RackFigures
+            match={match}
+            timeline={timeline}
+            onEdit={detail.onEdit}
+          />
+        )}
         {match.notes.trim() !== '' && (
           <Card title={t('match.notes')}>
             <Text selectable>{match.notes}</Text>
           </Card>
         )}
         {detail.onOpenRival && (
-          <View>
-            <Chip
-              label={t('match.viewRival', {name: detail.opponent})}
-              icon="sword-cross"
-              onPress={detail.onOpenRival}
-            />
-          </View>
+          <Chip
+            label={t('match.viewRival', {name: detail.opponent})}
+            icon="sword-cross"
+            onPress={detail.onOpenRival}
+          />
         )}
         {rowKind && rowKind !== 'frame' && (
           <RackTable {...rows} closingRun={closingRun(match, timeline)} />

@@ -108,6 +108,7 @@ export function OpponentSection() {
           <Chip
             label={t('form.newRival')}
             text={t('form.newShort')}
+            aria-expanded={isNaming}
             onPress={() => onType(newName ?? (typedName || offeredName))}
           />
           <Chip

@@ -12,7 +12,8 @@ import {useEntry, useOpenDraft} from 'scenes/match-draft/useDraft';
 import {useTextScale} from 'theme/textScale';
 import {styles} from './styles';
 
-const RACE_INPUT_WIDTH = 64;
+// Leaves room for No race on its line, on a phone 360 points wide.
+const RACE_INPUT_WIDTH = 56;
 
 export function RaceChips() {
   const {act, memory} = useOpenDraft();

@@ -58,13 +58,11 @@ export function Summary({routine, step, scoresOf, onGoTo}: RoutineView) {
             </View>
           );
         })}
-        <View>
-          <Chip
-            label={t('practice.previous')}
-            icon="skip-previous"
-            onPress={() => onGoTo(step - 1)}
-          />
-        </View>
+        <Chip
+          label={t('practice.previous')}
+          icon="skip-previous"
+          onPress={() => onGoTo(step - 1)}
+        />
       </ScrollArea>
     </Screen>
   );

@@ -2,6 +2,8 @@ import {ownBreaksOf} from './breaks';
 import {winsAndLosses} from './counting';
 import {recountRecords} from './records';
 
+const dayOf = match => new Date(match.playedAt).toDateString();
+
 /** `before` is null under Career. `sampleOf` gives hits and tries, and `scale` is 10 for one decimal. */
 function changeOf(own, before, sampleOf, scale) {
   const later = before
@@ -30,6 +32,8 @@ function changeOf(own, before, sampleOf, scale) {
     earlierRate: m ? then / scale : null,
     amount: Math.abs(now - then) / scale,
     since: (!before && later[0]?.playedAt) || null,
+    isDaySplit:
+      !before && later.length > 0 && dayOf(later[0]) === dayOf(earlier.at(-1)),
   };
 }
 

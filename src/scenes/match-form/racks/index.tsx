@@ -56,7 +56,9 @@ function Rows({panel, onPanel}: RowsProps) {
       {(wasBlank || isBlank) && (
         <View style={layout.spread}>
           <Text face="caption" color="muted" style={styles.asIsHint}>
-            {t('racks.nothingToRecordHint', {rows: rowsWord(rules)})}
+            {t(isBlank ? 'racks.nothingToRecordHint' : 'racks.blanksCount', {
+              rows: rowsWord(rules),
+            })}
           </Text>
           <Chip
             style={styles.asIs}
