@@ -155,7 +155,9 @@ export async function tourFull(player, look) {
   await player.type('Score', '15');
   await tap('Save and go on');
   await expect(page.getByText('Drill 2 of 4')).toBeVisible();
-  await tap('Skip', 'Skip', 'Skip');
+  await tap('Cancel');
+  await look('practice-paused');
+  await tap('Resume routine', 'Skip', 'Skip', 'Skip');
   await look('routine-done');
   await tap('Done');
   await tab('Schedule');
