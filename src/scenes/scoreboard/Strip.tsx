@@ -1,6 +1,11 @@
-import {useRef} from 'react';
+import {memo, useRef, type RefObject} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {DISC_SIZE, discText, RackDisc} from 'components/RackDisc';
+import {
+  DISC_SIZE,
+  discText,
+  RackDisc,
+  type DiscProps,
+} from 'components/RackDisc';
 import {Touchable} from 'components/Touchable';
 import type {MatchEntry} from 'core/entry/matchEntry';
 import {playedSoFar} from 'core/entry/readEntry';
@@ -49,6 +54,24 @@ function lastDiscs(entry: MatchEntry, room: number) {
   return discs;
 }
 
+/** Notes in `touched` that a finger has landed on it. */
+const StripDisc = memo(
+  ({
+    touched,
+    ...disc
+  }: DiscProps & {touched: RefObject<number | undefined>}) => (
+    <View
+      collapsable={false}
+      style={[styles.disc, disc.isOwnBreak !== undefined && styles.aboveDot]}
+      onStartShouldSetResponderCapture={() => {
+        touched.current = disc.number - 1;
+        return false;
+      }}>
+      <RackDisc {...disc} />
+    </View>
+  ),
+);
+
 /** One control, since a disc is smaller than a thumb. It opens the sheet at the disc that was touched. */
 export function Strip() {
   const {open} = useBoard();
@@ -73,16 +96,7 @@ export function Strip() {
         touched.current = undefined;
       }}>
       {discs.map(disc => (
-        <View
-          key={disc.number}
-          collapsable={false}
-          style={[styles.disc, rules.tracksBreaks && styles.aboveDot]}
-          onStartShouldSetResponderCapture={() => {
-            touched.current = disc.number - 1;
-            return false;
-          }}>
-          <RackDisc {...disc} />
-        </View>
+        <StripDisc key={disc.number} {...disc} touched={touched} />
       ))}
     </Touchable>
   );

@@ -1,3 +1,5 @@
+import {dequal} from 'dequal';
+import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Announcement} from 'components/Announcement';
 import type {Score} from 'core/matches/match';
@@ -16,9 +18,19 @@ interface Props {
   panelOf(side: Side): PanelContent;
 }
 
+// Most taps change only one side.
+const SidePanel = memo(Panel, dequal);
+
 export function Panels({score, detail, panelOf}: Props) {
   const players = {me: t('match.you'), opponent: useOpponent().name};
   const panels = bySide(panelOf);
+  const latest = useRef(panels);
+  useLayoutEffect(() => {
+    latest.current = panels;
+  });
+  const [presses] = useState(() =>
+    bySide(side => () => latest.current[side].action?.onPress()),
+  );
   const digits = Math.max(
     ...SIDES.map(side => String(panels[side].value).length),
   );
@@ -32,9 +44,15 @@ export function Panels({score, detail, panelOf}: Props) {
         aria-label={detail}
         style={styles.panels}>
         {SIDES.map(side => (
-          <Panel
+          <SidePanel
             key={side}
             {...panels[side]}
+            action={
+              panels[side].action && {
+                ...panels[side].action,
+                onPress: presses[side],
+              }
+            }
             player={players[side]}
             digits={digits}
           />
